@@ -1,0 +1,71 @@
+-- Up Migration
+
+create type mandate_status as enum ('pending', 'active', 'failed', 'revoked');
+
+-- A parent with no row has the mandate status "none".
+create table mandates (
+  id uuid primary key default gen_random_uuid(),
+  parent_id uuid references user_profiles on delete set null,
+  provider_customer_id text not null,
+  provider_method_id text not null unique,
+  last4 text,
+  status mandate_status not null,
+  created_at timestamptz not null,
+  updated_at timestamptz not null
+);
+create unique index on mandates (parent_id) where status in ('pending', 'active');
+create index on mandates (parent_id, created_at);
+
+create type invoice_status as enum ('draft', 'processing', 'paid', 'failed', 'refunded', 'void');
+create type payment_method as enum ('direct_debit', 'card');
+create type payment_failure_reason as enum (
+  'insufficient_funds', 'account_closed', 'no_such_account', 'debit_not_authorised',
+  'card_declined', 'no_mandate', 'other'
+);
+
+-- The descriptive and seller columns are copies, so that later edits leave a receipt unchanged.
+create table invoices (
+  id uuid primary key default gen_random_uuid(),
+  number integer generated always as identity (start with 1001) unique,
+  parent_id uuid references user_profiles on delete set null,
+  enrolment_id uuid references enrolments on delete set null,
+  status invoice_status not null,
+  payment_method payment_method not null,
+  amount_cents integer not null check (amount_cents >= 0),
+  gst_cents integer not null check (gst_cents >= 0),
+  refunded_cents integer not null default 0 check (refunded_cents between 0 and amount_cents),
+  due_date date not null,
+  title text not null,
+  child_name text,
+  period_name text not null,
+  discipline discipline not null,
+  is_camp boolean not null,
+  unit_price_cents integer not null,
+  charged_dates date[] not null,
+  seller_name text,
+  seller_abn text,
+  provider_payment_id text,
+  failure_reason payment_failure_reason,
+  first_failed_at timestamptz,
+  paid_at timestamptz,
+  created_at timestamptz not null
+);
+create index on invoices (parent_id, number);
+create index on invoices (enrolment_id);
+create index on invoices (status, due_date);
+
+create type payment_attempt_status as enum ('open', 'paid', 'failed');
+
+create table payment_attempts (
+  id uuid primary key default gen_random_uuid(),
+  invoice_id uuid not null references invoices,
+  attempt_number integer not null,
+  mandate_id uuid references mandates,
+  status payment_attempt_status not null,
+  provider_payment_id text unique,
+  failure_reason payment_failure_reason,
+  created_at timestamptz not null,
+  settled_at timestamptz,
+  unique (invoice_id, attempt_number)
+);
+create unique index on payment_attempts (invoice_id) where status = 'open';

@@ -1,0 +1,49 @@
+import { Logger as WorkerLogger, run, type RunnerOptions, type TaskList } from 'graphile-worker';
+import type pg from 'pg';
+import { loadContext, type Dependencies } from '../context.ts';
+import { createPool } from '../database/connection.ts';
+import type { Task } from './task.ts';
+
+const JOB_CONCURRENCY = 6;
+const WORKER_POOL_SIZE = 4;
+
+function createTaskList(tasks: Task[], dependencies: Dependencies): TaskList {
+  const taskList: TaskList = {};
+  for (const task of tasks) {
+    taskList[task.name] = async (payload, { job }) => {
+      try {
+        await task.run(await loadContext(dependencies), payload);
+      } catch (err) {
+        dependencies.logger.error({ err, task: task.name, attempt: job.attempts }, 'job failed');
+        throw err;
+      }
+    };
+  }
+  return taskList;
+}
+
+export function createWorkerOptions(
+  tasks: Task[],
+  dependencies: Dependencies,
+  pool: pg.Pool,
+): RunnerOptions {
+  const logger = new WorkerLogger(() => (_level, message) => dependencies.logger.debug(message));
+  return {
+    pgPool: pool,
+    taskList: createTaskList(tasks, dependencies),
+    parsedCronItems: [],
+    noHandleSignals: true,
+    logger,
+  };
+}
+
+/** Returns the function that stops the worker once its running jobs have finished. */
+export async function startWorker(tasks: Task[], dependencies: Dependencies) {
+  const pool = createPool(dependencies.config.DATABASE_URL, dependencies.logger, WORKER_POOL_SIZE);
+  const options = createWorkerOptions(tasks, dependencies, pool);
+  const runner = await run({ ...options, concurrency: JOB_CONCURRENCY });
+  return async () => {
+    await runner.stop();
+    await pool.end();
+  };
+}

@@ -1,0 +1,37 @@
+import { createApp } from './app.ts';
+import { startBackgroundWork } from './background.ts';
+import { parseConfig } from './config.ts';
+import type { Dependencies } from './context.ts';
+import { connectClient, createDatabase, createPool } from './database/connection.ts';
+import { createSmtpMailer } from './gateways/mailer.ts';
+import { closeHttpServer, getServerPort, openHttpServer } from './http/listen.ts';
+import { createLogger } from './logger.ts';
+import { runCommand, stopOnSignal } from './run-command.ts';
+import { systemClock } from './time/clock.ts';
+
+await runCommand(async () => {
+  const config = parseConfig(process.env);
+  await (await connectClient(config.DATABASE_URL)).end();
+
+  const logger = createLogger(config.LOG_LEVEL);
+  const dependencies: Dependencies = {
+    database: createDatabase(createPool(config.DATABASE_URL, logger)),
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+    paymentGateway: null,
+    pushGateway: null,
+    config,
+    logger,
+  };
+
+  const server = await openHttpServer(config.PORT);
+  server.on('request', createApp(dependencies));
+  const stopBackgroundWork = await startBackgroundWork(dependencies);
+  logger.info({ port: getServerPort(server) }, 'server listening');
+
+  stopOnSignal(async () => {
+    await closeHttpServer(server);
+    await stopBackgroundWork();
+    await dependencies.database.destroy();
+  });
+});

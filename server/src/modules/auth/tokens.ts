@@ -1,0 +1,23 @@
+import { randomBytes } from 'node:crypto';
+import type { Context } from '../../context.ts';
+import type { Database } from '../../database/connection.ts';
+import { hashToken } from '../../http/authenticate.ts';
+
+const TOKEN_BYTE_COUNT = 32;
+
+/** Returns a new bearer token for `userId`. Only its hash is stored. */
+export async function createToken(
+  { database, now }: Pick<Context, 'database' | 'now'>,
+  userId: string,
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await database
+    .insertInto('authTokens')
+    .values({ tokenHash: hashToken(token), userId, lastUsedAt: now })
+    .execute();
+  return token;
+}
+
+export async function revokeToken(database: Database, tokenHash: string): Promise<void> {
+  await database.deleteFrom('authTokens').where('tokenHash', '=', tokenHash).execute();
+}

@@ -1,0 +1,4 @@
+import type { Module } from '../../module.ts';
+import { settingsRoutes } from './routes.ts';
+
+export const settingsModule: Module = { routes: settingsRoutes };

@@ -1,0 +1,5 @@
+import type { Database } from '../../database/connection.ts';
+
+export function getSettings(database: Database) {
+  return database.selectFrom('settings').selectAll().executeTakeFirstOrThrow();
+}

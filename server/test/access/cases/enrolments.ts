@@ -1,0 +1,3 @@
+import type { AccessCases } from '../access-case.ts';
+
+export const enrolmentsCases: AccessCases = {};

@@ -1,0 +1,5 @@
+import { CONFIRMED_USERS, type AccessCases } from '../access-case.ts';
+
+export const settingsCases: AccessCases = {
+  'GET /settings': { callers: CONFIRMED_USERS },
+};
