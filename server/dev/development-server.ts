@@ -9,6 +9,8 @@ import { closeHttpServer, getServerPort, openHttpServer } from '../src/http/list
 import { runScans } from '../src/jobs/scheduler.ts';
 import { createLogger } from '../src/logger.ts';
 import { scans } from '../src/registry.ts';
+import { FakePaymentGateway } from '../test/fake-payment-gateway/fake-payment-gateway.ts';
+import { AutomaticSettlement } from './automatic-settlement.ts';
 import { createDevelopmentConfig } from './config.ts';
 import { createControlRouter } from './control-router.ts';
 import { FakePushGateway } from './fake-push-gateway.ts';
@@ -24,6 +26,8 @@ export interface DevelopmentServerOptions {
   publicHost?: string;
   /** The clock's first reading; the default is the real time. */
   startsAt?: Date;
+  /** Whether the fake gateway confirms mandates and settles debits without a command. */
+  settlesAutomatically?: boolean;
 }
 
 /** The preview runs on another origin, so it needs images that helmet's default would block. */
@@ -48,17 +52,28 @@ export async function startDevelopmentServer(options: DevelopmentServerOptions) 
   const logger = createLogger(config.LOG_LEVEL);
   const clock = new OffsetClock();
   if (options.startsAt) clock.setNow(options.startsAt);
+  const paymentGateway = await FakePaymentGateway.start({
+    webhookUrl: `http://127.0.0.1:${getServerPort(httpServer)}/webhooks/payments`,
+    clock,
+    publicHost: options.publicHost,
+    refundsUnknownPayments: true,
+  });
 
   const dependencies = {
     database: createDatabase(createPool(config.DATABASE_URL, logger)),
     clock,
     mailer: createSmtpMailer(config),
-    paymentGateway: null,
+    paymentGateway,
     pushGateway: new FakePushGateway(),
     config,
     logger,
   } satisfies Dependencies;
-  const controls = { ...dependencies, mailCatcher, runScans: () => runScans(scans, dependencies) };
+  const controls = {
+    ...dependencies,
+    mailCatcher,
+    automaticSettlement: new AutomaticSettlement(dependencies, !!options.settlesAutomatically),
+    runScans: () => runScans(scans, dependencies),
+  };
 
   const app = express()
     .use(cors({ maxAge: 3600, exposedHeaders: ['Content-Disposition'] }), allowCrossOriginResources)
@@ -71,8 +86,10 @@ export async function startDevelopmentServer(options: DevelopmentServerOptions) 
     ...controls,
     url,
     async stop() {
+      controls.automaticSettlement.stop();
       await closeHttpServer(httpServer, 500);
       await stopBackgroundWork();
+      await paymentGateway.stop();
       await mailCatcher.stop();
       await dependencies.database.destroy();
     },

@@ -18,6 +18,7 @@ await runCommand(async () => {
     databaseUrl,
     port: 3000,
     publicHost: process.env.DEVELOPMENT_HOST,
+    settlesAutomatically: true,
   });
   server.mailCatcher.on('mail', ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`));
   server.pushGateway.on('push', ({ title, body }) => console.log(`Push: ${title}. ${body}`));

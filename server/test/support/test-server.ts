@@ -14,6 +14,7 @@ import { closeHttpServer, getServerPort, openHttpServer } from '../../src/http/l
 import { createWorkerOptions } from '../../src/jobs/worker.ts';
 import { createLogger } from '../../src/logger.ts';
 import { scans, tasks } from '../../src/registry.ts';
+import { FakePaymentGateway } from '../fake-payment-gateway/fake-payment-gateway.ts';
 import { FakeMailer } from './fake-mailer.ts';
 import { resetDatabase } from './reset-database.ts';
 import { TestClock } from './test-clock.ts';
@@ -26,6 +27,7 @@ export class TestServer {
   dependencies!: Dependencies;
   clock!: TestClock;
   mailer!: FakeMailer;
+  paymentGateway!: FakePaymentGateway;
   pushGateway!: FakePushGateway;
   /** The JSON lines logged during the current test. */
   logLines: string[] = [];
@@ -52,6 +54,11 @@ export class TestServer {
     await resetDatabase(this.database);
     this.clock = new TestClock();
     this.mailer = new FakeMailer();
+    await this.paymentGateway?.stop();
+    this.paymentGateway = await FakePaymentGateway.start({
+      webhookUrl: `${this.url}/webhooks/payments`,
+      clock: this.clock,
+    });
     this.pushGateway = new FakePushGateway();
     this.logLines = [];
     this.statementCount = 0;
@@ -59,7 +66,7 @@ export class TestServer {
       database: this.database,
       clock: this.clock,
       mailer: this.mailer,
-      paymentGateway: null,
+      paymentGateway: this.paymentGateway,
       pushGateway: this.pushGateway,
       config: createDevelopmentConfig({ DATABASE_URL: this.databaseUrl, PUBLIC_URL: this.url }),
       logger: createLogger('info', { write: (line) => this.recordLogLine(line) }),
@@ -69,6 +76,7 @@ export class TestServer {
   }
 
   async stop(): Promise<void> {
+    await this.paymentGateway?.stop();
     await closeHttpServer(this.httpServer);
     await this.pool.end();
     await dropDatabase(this.databaseName);
