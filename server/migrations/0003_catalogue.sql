@@ -64,7 +64,7 @@ create table classes (
   cancelled_at timestamptz,
   archived_at timestamptz
 );
-create index on classes (term_id, weekday, start_time);
+create index on classes (term_id, weekday, start_time, id);
 create index on classes (coach_id, term_id);
 
 create table class_sessions (

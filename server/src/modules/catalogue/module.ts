@@ -1,3 +1,4 @@
 import type { Module } from '../../module.ts';
+import { catalogueRoutes } from './routes.ts';
 
-export const catalogueModule: Module = {};
+export const catalogueModule: Module = { routes: catalogueRoutes };

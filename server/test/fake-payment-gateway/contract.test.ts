@@ -1,0 +1,4 @@
+import { describePaymentGatewayContract } from '../support/payment-gateway-contract.ts';
+import { startFakeHarness } from './fake-harness.ts';
+
+describePaymentGatewayContract(startFakeHarness);
