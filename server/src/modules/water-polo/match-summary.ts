@@ -2,7 +2,12 @@ import { sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import type { Database } from '../../database/connection.ts';
-import type { MatchEventType, MatchSide, MatchStage } from '../../database/tables.generated.ts';
+import type {
+  MatchEventType,
+  MatchSide,
+  MatchStage,
+  MatchStatus,
+} from '../../database/tables.generated.ts';
 import { idSchema, instantSchema } from '../../http/schemas.ts';
 
 /** The event types that add to the score. A shoot-out goal does not. */
@@ -118,4 +123,17 @@ export function formatMatchTitle(
 /** "Round 5", "Semi-final" or "Final". */
 export function formatRound({ round, stage }: { round: number; stage: MatchStage }): string {
   return { regular: `Round ${round}`, semi_final: 'Semi-final', final: 'Final' }[stage];
+}
+
+/** True once scoring has started or a result exists. */
+export function hasStarted({ status }: { status: MatchStatus }): boolean {
+  return status === 'live' || status === 'final' || status === 'forfeit';
+}
+
+export function isTeamInMatch({ homeTeam, awayTeam }: MatchSummary, teamId: string): boolean {
+  return homeTeam.id === teamId || awayTeam?.id === teamId;
+}
+
+export function listSchoolTeamIds({ homeTeam, awayTeam }: MatchSummary): string[] {
+  return [homeTeam, awayTeam].flatMap((team) => (team?.squadName ? [team.id] : []));
 }

@@ -1,0 +1,25 @@
+import { runInTransaction, type UserContext } from '../../context.ts';
+import { requireFound } from '../../http/problem.ts';
+import { recordAuditEntry } from '../audit/record-audit-entry.ts';
+import { insertAdjustment } from './standings-queries.ts';
+import { lockTeam } from './team-queries.ts';
+import type { AdjustmentInput } from './team-schemas.ts';
+
+function describeAdjustment(teamName: string, points: number): string {
+  const amount = `${Math.abs(points)} ladder ${Math.abs(points) === 1 ? 'point' : 'points'}`;
+  return points > 0 ? `Added ${amount} to ${teamName}` : `Deducted ${amount} from ${teamName}`;
+}
+
+/** An adjustment is never edited or deleted; an opposite one reverses it. */
+export function adjustPoints(context: UserContext, teamId: string, input: AdjustmentInput) {
+  return runInTransaction(context, async (context) => {
+    const team = requireFound(await lockTeam(context.database, teamId), 'team');
+    await insertAdjustment(context.database, { ...input, teamId, createdAt: context.now });
+    await recordAuditEntry(context, {
+      action: 'adjust_points',
+      subjectId: teamId,
+      summary: describeAdjustment(team.name, input.points),
+      reason: input.reason,
+    });
+  });
+}

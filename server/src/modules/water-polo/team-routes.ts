@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
+import { ADMIN_ROLES, ALL_ROLES, defineRoute, STAFF_ROLES } from '../../http/route.ts';
+import { noContentSchema } from '../../http/schemas.ts';
+import { adjustPoints } from './adjust-points.ts';
+import { createdRecordSchema } from './competition-schemas.ts';
+import { deleteTeam } from './delete-team.ts';
+import { getSeasonStatistics } from './get-season-statistics.ts';
+import { getTeam } from './get-team.ts';
+import { listChildTeams, listManagedTeams } from './list-teams.ts';
+import { createTeam, updateTeam } from './save-team.ts';
+import { seasonStatisticsSchema } from './statistics-schemas.ts';
+import { listCoaches, listTrainingClasses } from './team-queries.ts';
+import {
+  adjustmentInputSchema,
+  childTeamSchema,
+  teamDetailSchema,
+  teamInputSchema,
+  teamOptionsSchema,
+  teamSummarySchema,
+} from './team-schemas.ts';
+
+export const teamRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/teams',
+    summary: 'List the teams that the user manages',
+    roles: STAFF_ROLES,
+    query: pageQuerySchema,
+    response: createPageSchema(teamSummarySchema),
+    handle: (context, { query }) => listManagedTeams(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/children/{childId}/teams',
+    summary: "List a child's teams, with the child's season in each",
+    roles: ALL_ROLES,
+    response: z.array(childTeamSchema),
+    handle: (context, { params }) => listChildTeams(context, params.childId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/teams/{teamId}',
+    summary: 'Get a team with its matches, form and standings',
+    roles: ALL_ROLES,
+    response: teamDetailSchema,
+    handle: (context, { params }) => getTeam(context, params.teamId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/teams/{teamId}/statistics',
+    summary: "Get the season statistics of a team, or of the user's children in it",
+    roles: ALL_ROLES,
+    response: seasonStatisticsSchema,
+    handle: (context, { params }) => getSeasonStatistics(context, params.teamId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/admin/competitions/{competitionId}/team-options',
+    summary: 'List the coaches and training classes that a school team can have',
+    roles: ADMIN_ROLES,
+    response: teamOptionsSchema,
+    handle: async ({ database }, { params }) => ({
+      coaches: await listCoaches(database),
+      classes: await listTrainingClasses(database, params.competitionId),
+    }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/admin/competitions/{competitionId}/teams',
+    summary: 'Add a team to a competition',
+    roles: ADMIN_ROLES,
+    body: teamInputSchema,
+    response: createdRecordSchema,
+    handle: (context, { params, body }) => createTeam(context, params.competitionId, body),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/admin/teams/{teamId}',
+    summary: 'Edit a team',
+    roles: ADMIN_ROLES,
+    body: teamInputSchema,
+    response: noContentSchema,
+    handle: (context, { params, body }) => updateTeam(context, params.teamId, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/admin/teams/{teamId}',
+    summary: 'Delete a team that has no matches',
+    roles: ADMIN_ROLES,
+    response: noContentSchema,
+    handle: (context, { params }) => deleteTeam(context, params.teamId),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/admin/teams/{teamId}/adjustments',
+    summary: "Add to or deduct from a team's points",
+    roles: ADMIN_ROLES,
+    body: adjustmentInputSchema,
+    response: noContentSchema,
+    handle: (context, { params, body }) => adjustPoints(context, params.teamId, body),
+  }),
+];
