@@ -42,3 +42,32 @@ create table team_sheet_players (
   foreign key (match_id, team_id) references team_sheets on delete cascade,
   unique (child_id, match_id)
 );
+
+create type stand_down_reason as enum ('injury', 'concussion');
+
+-- A stand-down applies in every team of the child, up to and including end_date.
+create table stand_downs (
+  child_id uuid primary key references children on delete cascade,
+  reason stand_down_reason not null,
+  note text not null default '',
+  end_date date not null
+);
+
+-- starts_at is part of the key, so a match that moves is reminded again.
+create table match_reminders (
+  match_id uuid not null references matches on delete cascade,
+  child_id uuid not null references children on delete cascade,
+  starts_at timestamptz not null,
+  primary key (match_id, child_id, starts_at)
+);
+create index on match_reminders (child_id);
+
+-- is_present is null when a coach has cleared the mark; the row stays so that a replay cannot restore it.
+create table match_attendance (
+  match_id uuid not null references matches on delete cascade,
+  child_id uuid not null references children on delete cascade,
+  is_present boolean,
+  marked_at timestamptz not null,
+  primary key (match_id, child_id)
+);
+create index on match_attendance (child_id);
