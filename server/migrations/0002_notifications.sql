@@ -20,6 +20,7 @@ create table notifications (
 );
 create index on notifications (user_id, sequence);
 create index on notifications (user_id) where read_at is null;
+create index on notifications (subject_id);
 
 -- A device is registered for as long as the session that registered it exists.
 create table push_devices (
@@ -29,3 +30,22 @@ create table push_devices (
 );
 create index on push_devices (user_id);
 create index on push_devices (auth_token_hash);
+
+create type audience_type as enum ('everyone', 'program', 'class', 'team');
+
+-- A message whose notifications are not all stored yet. Recipients are processed in ID order, and
+-- last_recipient_id is the last one done. The row is deleted when none remains.
+create table broadcasts (
+  id uuid primary key default gen_random_uuid(),
+  audience_type audience_type not null,
+  audience_id uuid,
+  sender_id uuid references user_profiles on delete set null,
+  category notification_category not null,
+  title text not null,
+  body text not null,
+  subject_type notification_subject_type,
+  subject_id uuid,
+  last_recipient_id uuid,
+  check ((audience_type = 'everyone') = (audience_id is null)),
+  check ((subject_type is null) = (subject_id is null))
+);

@@ -1,3 +1,4 @@
 import type { Module } from '../../module.ts';
+import { homeRoutes } from './routes.ts';
 
-export const homeModule: Module = {};
+export const homeModule: Module = { routes: homeRoutes };

@@ -1,5 +1,5 @@
 import type { Task } from '../../jobs/task.ts';
-import { findDelivery, listDeviceTokens } from './queries.ts';
+import { findDelivery, listDeviceTokens } from './delivery-queries.ts';
 
 type DeliveryTask = Task<{ notificationId: string }>;
 

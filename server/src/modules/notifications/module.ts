@@ -1,4 +1,9 @@
 import type { Module } from '../../module.ts';
+import { sendBroadcastTask } from './create-broadcast.ts';
 import { sendEmailTask, sendPushTask } from './delivery-tasks.ts';
+import { notificationRoutes } from './routes.ts';
 
-export const notificationsModule: Module = { tasks: [sendPushTask, sendEmailTask] };
+export const notificationsModule: Module = {
+  routes: notificationRoutes,
+  tasks: [sendPushTask, sendEmailTask, sendBroadcastTask],
+};

@@ -23,3 +23,19 @@ export async function listDeviceTokens(database: Database, userId: string, now: 
     .execute();
   return devices.map((device) => device.deviceToken);
 }
+
+/** A device token that another session registered moves to this one. */
+export async function upsertDevice(
+  database: Database,
+  device: { deviceToken: string; userId: string; authTokenHash: string },
+): Promise<void> {
+  await database
+    .insertInto('pushDevices')
+    .values(device)
+    .onConflict((conflict) => conflict.column('deviceToken').doUpdateSet(device))
+    .execute();
+}
+
+export async function deleteSessionDevices(database: Database, authTokenHash: string) {
+  await database.deleteFrom('pushDevices').where('authTokenHash', '=', authTokenHash).execute();
+}

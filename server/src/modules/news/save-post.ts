@@ -1,0 +1,40 @@
+import { runInTransaction, type UserContext } from '../../context.ts';
+import { createBroadcast } from '../notifications/create-broadcast.ts';
+import { renderBody } from './markdown.ts';
+import { newsProblems } from './problems.ts';
+import { insertPost, insertRead, lockReferencedRow, updatePostRow } from './queries.ts';
+import { getPost } from './read-posts.ts';
+import type { PostInput } from './schemas.ts';
+
+async function createPostValues({ database }: UserContext, input: PostInput) {
+  if (input.imageId && !(await lockReferencedRow(database, 'newsImages', input.imageId))) {
+    throw newsProblems.createForField('imageId', 'image_expired', 'imageId is not an image');
+  }
+  if (input.eventId && !(await lockReferencedRow(database, 'events', input.eventId))) {
+    throw newsProblems.createForField('eventId', 'event_deleted', 'eventId is not an event');
+  }
+  return { ...input, ...renderBody(input.body) };
+}
+
+export function publishPost(context: UserContext, input: PostInput) {
+  return runInTransaction(context, async (context) => {
+    const { database, user, now } = context;
+    const values = await createPostValues(context, input);
+    const { id } = await insertPost(database, { ...values, publishedAt: now });
+    await insertRead(database, { userId: user.id, postId: id, readAt: now });
+    await createBroadcast(
+      context,
+      { audienceType: 'everyone', audienceId: null, senderId: user.id },
+      { category: 'news', title: values.title, body: values.excerpt, subject: { type: 'news_post', id } },
+    );
+    return getPost(context, id);
+  });
+}
+
+/** Keeps the post's date and notifies nobody. */
+export function updatePost(context: UserContext, postId: string, input: PostInput) {
+  return runInTransaction(context, async (context) => {
+    await updatePostRow(context.database, postId, await createPostValues(context, input));
+    return getPost(context, postId);
+  });
+}

@@ -1,0 +1,22 @@
+import { runInTransaction, type UserContext } from '../../context.ts';
+import { createBroadcast } from '../notifications/create-broadcast.ts';
+import { resolveAudience } from './audiences.ts';
+import { noticeProblems } from './problems.ts';
+import { getSender } from './queries.ts';
+import type { NoticeInput } from './schemas.ts';
+
+/** A notice has no subject: a tap on its push opens the inbox, which shows the whole text. */
+export function sendNotice(context: UserContext, input: NoticeInput) {
+  return runInTransaction(context, async (context) => {
+    const { audience, name, recipientCount } = await resolveAudience(context, input);
+    if (recipientCount === 0) throw noticeProblems.create('no_recipients', 'recipientCount is 0');
+
+    const sender = await getSender(context);
+    await createBroadcast(context, audience, {
+      category: 'classes',
+      title: input.title,
+      body: `${input.body}\nFrom ${sender.fullName} to ${name}`,
+    });
+    return { name, recipientCount };
+  });
+}
