@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { loadContext } from '../../src/context.ts';
 import { createNotifications } from '../../src/modules/notifications/create-notifications.ts';
 import { createParent } from '../factories/users.ts';
+import { loadInbox } from '../support/inbox.ts';
 import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
@@ -37,4 +38,28 @@ test('a notification with isEmailed is also emailed', async () => {
   await server.runJobs();
 
   expect(server.mailer.listMails(parent.email)).toMatchObject([{ subject: 'Pool closed' }]);
+});
+
+test('a failing push is logged and stays in the inbox', async () => {
+  server.pushGateway.isUnavailable = true;
+  const parent = await createParent(server);
+  await notifyUser(parent);
+
+  expect(await loadInbox(server, parent)).toMatchObject([{ title: 'Pool closed' }]);
+  expect(server.logLines.map((line) => JSON.parse(line))).toContainEqual(
+    expect.objectContaining({ msg: 'job failed', task: 'send_push' }),
+  );
+});
+
+test.each([
+  ['news', 'notifyNews'],
+  ['events', 'notifyEvents'],
+  ['classes', 'notifyClasses'],
+  ['payments', 'notifyPayments'],
+])('with the %s toggle off, the inbox entry arrives without a push', async (category, column) => {
+  const parent = await createParent(server, { [column]: false });
+  await notifyUser(parent, { category });
+
+  expect(await loadInbox(server, parent)).toHaveLength(1);
+  expect(server.pushGateway.pushes).toEqual([]);
 });

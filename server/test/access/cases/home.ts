@@ -1,3 +1,5 @@
-import type { AccessCases } from '../access-case.ts';
+import { CONFIRMED_USERS, type AccessCases } from '../access-case.ts';
 
-export const homeCases: AccessCases = {};
+export const homeCases: AccessCases = {
+  'GET /home': { callers: CONFIRMED_USERS },
+};
