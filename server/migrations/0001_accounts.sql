@@ -33,6 +33,8 @@ create table user_profiles (
   notify_events boolean not null default true,
   notify_classes boolean not null default true,
   notify_payments boolean not null default true,
+  -- Keeps Profile Setup complete for a parent who deletes their only child.
+  has_deleted_child boolean not null default false,
   deactivated_at timestamptz,
   created_at timestamptz not null
 );

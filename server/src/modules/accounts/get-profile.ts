@@ -1,18 +1,19 @@
 import type { z } from 'zod';
 import type { AuthenticatedUser, UserContext } from '../../context.ts';
 import { requireFound } from '../../http/problem.ts';
-import { findProfile } from './queries.ts';
+import { findEmergencyContact, findProfile } from './queries.ts';
 import type { profileSchema } from './schemas.ts';
 
 type Profile = z.input<typeof profileSchema>;
 
 function getSetupStep(
   user: AuthenticatedUser,
-  profile: Pick<Profile, 'mobile' | 'childCount'>,
+  profile: { mobile: string; childCount: number; hasDeletedChild: boolean },
 ): Profile['setupStep'] {
   if (!user.isEmailConfirmed) return 'confirm_email';
   if (profile.mobile === '') return 'details';
-  return user.role === 'parent' && profile.childCount === 0 ? 'first_child' : null;
+  const hasAddedChild = profile.childCount > 0 || profile.hasDeletedChild;
+  return user.role === 'parent' && !hasAddedChild ? 'first_child' : null;
 }
 
 export async function getProfile({ database, user, now }: UserContext): Promise<Profile> {
@@ -29,4 +30,8 @@ export async function getProfile({ database, user, now }: UserContext): Promise<
     setupStep: getSetupStep(user, profile),
     serverTime: now,
   };
+}
+
+export async function getEmergencyContact({ database, user }: UserContext) {
+  return requireFound(await findEmergencyContact(database, user.id), 'profile');
 }

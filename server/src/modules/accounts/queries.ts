@@ -4,7 +4,7 @@ export function findProfile(database: Database, userId: string) {
   return database
     .selectFrom('userProfiles')
     .crossJoin('settings')
-    .select(['id', 'email', 'fullName', 'mobile', 'schoolName'])
+    .select(['id', 'email', 'fullName', 'mobile', 'hasDeletedChild', 'schoolName'])
     .select(['notifyNews', 'notifyEvents', 'notifyClasses', 'notifyPayments'])
     .select((eb) =>
       eb
@@ -15,6 +15,14 @@ export function findProfile(database: Database, userId: string) {
         .$notNull()
         .as('childCount'),
     )
+    .where('id', '=', userId)
+    .executeTakeFirst();
+}
+
+export function findEmergencyContact(database: Database, userId: string) {
+  return database
+    .selectFrom('userProfiles')
+    .select(['emergencyName', 'emergencyPhone'])
     .where('id', '=', userId)
     .executeTakeFirst();
 }

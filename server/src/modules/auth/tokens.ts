@@ -21,3 +21,11 @@ export async function createToken(
 export async function revokeToken(database: Database, tokenHash: string): Promise<void> {
   await database.deleteFrom('authTokens').where('tokenHash', '=', tokenHash).execute();
 }
+
+export async function revokeUserTokens(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('authTokens').where('userId', '=', userId).execute();
+}
+
+export async function revokeTokensUnusedSince(database: Database, cutoff: Date): Promise<void> {
+  await database.deleteFrom('authTokens').where('lastUsedAt', '<', cutoff).execute();
+}

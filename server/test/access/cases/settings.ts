@@ -1,5 +1,6 @@
-import { CONFIRMED_USERS, type AccessCases } from '../access-case.ts';
+import { ADMINS, CONFIRMED_USERS, type AccessCases } from '../access-case.ts';
 
 export const settingsCases: AccessCases = {
   'GET /settings': { callers: CONFIRMED_USERS },
+  'PUT /admin/settings': { callers: ADMINS },
 };

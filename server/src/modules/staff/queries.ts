@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection.ts';
+import type { StaffMember } from './schemas.ts';
+
+/** The deactivated profile that past classes, camps and teams name once their coach is deleted. */
+const FORMER_COACH_EMAIL = 'former-coach@deleted.invalid';
+
+function selectStaff(database: Database) {
+  const status = sql<StaffMember['status']>`case
+    when deactivated_at is not null then 'deactivated'
+    when email_confirmed_at is null then 'invited'
+    else 'active' end`;
+  return database
+    .selectFrom('userProfiles')
+    .select(['id', 'role', 'fullName', 'email', 'mobile', status.as('status')])
+    .where('role', '<>', 'parent')
+    .where('email', '<>', FORMER_COACH_EMAIL)
+    .$narrowType<{ role: StaffMember['role'] }>();
+}
+
+export function listStaff(database: Database) {
+  return selectStaff(database).orderBy('fullName').orderBy('id').execute();
+}
+
+export function findStaffMember(database: Database, userId: string) {
+  return selectStaff(database).where('id', '=', userId).executeTakeFirst();
+}
+
+/** Serialises changes of staff until the transaction ends. Take it before any row lock. */
+export async function lockStaffChanges(database: Database): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('staff_changes'))`.execute(database);
+}
+
+export async function hasOtherActiveAdministrator(database: Database, userId: string) {
+  const administrator = await database
+    .selectFrom('userProfiles')
+    .select('id')
+    .where('role', '=', 'admin')
+    .where('id', '<>', userId)
+    .where('emailConfirmedAt', 'is not', null)
+    .where('deactivatedAt', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  return administrator !== undefined;
+}
+
+export async function hasChildren(database: Database, userId: string): Promise<boolean> {
+  const child = await database
+    .selectFrom('children')
+    .select('id')
+    .where('parentId', '=', userId)
+    .limit(1)
+    .executeTakeFirst();
+  return child !== undefined;
+}
+
+/** Classes and teams need a coach, so the rows that still name `userId` get "Former coach". */
+export async function transferToFormerCoach(database: Database, userId: string, now: Date) {
+  const tables = ['classes', 'camps', 'teams'] as const;
+  const { id: coachId } = await database
+    .insertInto('userProfiles')
+    .values({
+      email: FORMER_COACH_EMAIL,
+      role: 'coach',
+      fullName: 'Former coach',
+      deactivatedAt: now,
+      createdAt: now,
+    })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ role: 'coach' }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  for (const table of tables) {
+    await database.updateTable(table).set({ coachId }).where('coachId', '=', userId).execute();
+  }
+}
