@@ -62,9 +62,11 @@ create table classes (
   max_age integer not null check (max_age >= min_age),
   is_closed boolean not null default false,
   cancelled_at timestamptz,
-  archived_at timestamptz
+  archived_at timestamptz,
+  copied_from_class_id uuid references classes
 );
 create index on classes (term_id, weekday, start_time, id);
+create unique index on classes (term_id, copied_from_class_id) where copied_from_class_id is not null;
 create index on classes (coach_id, term_id);
 
 create table class_sessions (

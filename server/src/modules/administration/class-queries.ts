@@ -1,0 +1,106 @@
+import { sql, type Insertable, type Updateable } from 'kysely';
+import type { Database } from '../../database/connection.ts';
+import type { DB } from '../../database/tables.generated.ts';
+import type { ClassListQuery } from './class-schemas.ts';
+import { matchSearch, selectEnrolmentCounts } from './offering-queries.ts';
+
+function selectClasses(database: Database) {
+  return database
+    .selectFrom('classes')
+    .innerJoin('programs', 'programs.id', 'classes.programId')
+    .innerJoin('terms', 'terms.id', 'classes.termId')
+    .innerJoin('userProfiles as coaches', 'coaches.id', 'classes.coachId')
+    .leftJoin('levels', 'levels.id', 'classes.levelId')
+    .selectAll('classes')
+    .select(['programs.name as programName', 'discipline', 'levels.name as levelName'])
+    .select(['terms.name as termName', 'terms.endDate', 'coaches.fullName as coachName'])
+    .select(selectEnrolmentCounts('classes'));
+}
+
+export type ClassRow = NonNullable<Awaited<ReturnType<typeof findClass>>>;
+
+export function findClass(database: Database, classId: string) {
+  return selectClasses(database).where('classes.id', '=', classId).executeTakeFirst();
+}
+
+/** Up to `limit + 1` classes, in timetable order. */
+export function listClassRows(database: Database, filter: ClassListQuery, today: string) {
+  const { termId, discipline, search, isArchived, cursor, limit } = filter;
+  let query = selectClasses(database)
+    .where('classes.archivedAt', isArchived ? 'is not' : 'is', null)
+    .orderBy('classes.weekday')
+    .orderBy('classes.startTime')
+    .orderBy('classes.id')
+    .limit(limit + 1);
+  query = termId
+    ? query.where('classes.termId', '=', termId)
+    : query.where('terms.endDate', '>=', today);
+  if (discipline) query = query.where('discipline', '=', discipline);
+  if (search) {
+    const text = sql<string>`concat_ws(' ', classes.name, programs.name, levels.name, coaches.full_name)`;
+    query = query.where(matchSearch(text, search));
+  }
+  if (cursor) {
+    query = query.where(sql<boolean>`(classes.weekday, classes.start_time, classes.id)
+      > (select weekday, start_time, id from classes where id = ${cursor})`);
+  }
+  return query.execute();
+}
+
+export function insertClass(database: Database, values: Insertable<DB['classes']>) {
+  return database.insertInto('classes').values(values).returning('id').executeTakeFirstOrThrow();
+}
+
+export async function updateClassRow(
+  database: Database,
+  classId: string,
+  values: Updateable<DB['classes']>,
+) {
+  await database.updateTable('classes').set(values).where('id', '=', classId).execute();
+}
+
+/** A class that refers to the record, has not ended, and is neither cancelled nor archived. */
+export function findCurrentClass(
+  database: Database,
+  column: 'programId' | 'levelId' | 'termId',
+  id: string,
+  today: string,
+) {
+  return database
+    .selectFrom('classes')
+    .innerJoin('terms', 'terms.id', 'classes.termId')
+    .select('classes.name')
+    .where(`classes.${column}`, '=', id)
+    .where('terms.endDate', '>=', today)
+    .where('classes.cancelledAt', 'is', null)
+    .where('classes.archivedAt', 'is', null)
+    .executeTakeFirst();
+}
+
+/** A class of the term that has no session and is neither cancelled nor archived. */
+export function findClassWithoutSessions(database: Database, termId: string) {
+  return database
+    .selectFrom('classes')
+    .select('name')
+    .where('termId', '=', termId)
+    .where('cancelledAt', 'is', null)
+    .where('archivedAt', 'is', null)
+    .where((eb) =>
+      eb.not(eb.exists(eb.selectFrom('classSessions').whereRef('classId', '=', 'classes.id'))),
+    )
+    .executeTakeFirst();
+}
+
+export async function listClassIdsWithDraftInvoices(database: Database, termId: string) {
+  const rows = await database
+    .selectFrom('classes')
+    .innerJoin('enrolments', 'enrolments.classId', 'classes.id')
+    .innerJoin('invoices', 'invoices.enrolmentId', 'enrolments.id')
+    .select('classes.id')
+    .distinct()
+    .where('termId', '=', termId)
+    .where('invoices.status', '=', 'draft')
+    .orderBy('classes.id')
+    .execute();
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,119 @@
+import moment from 'moment-timezone';
+import { z } from 'zod';
+import {
+  centsSchema,
+  dateSchema,
+  disciplineSchema,
+  idSchema,
+  timeSchema,
+} from '../../http/schemas.ts';
+import { administrationProblems } from './problems.ts';
+import {
+  ageSchema,
+  capacitySchema,
+  nameSchema,
+  offeringActionsSchema,
+  offeringEnrolmentsSchema,
+  offeringListQuerySchema,
+  offeringStateSchema,
+} from './schemas.ts';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+export const classInputSchema = z
+  .object({
+    name: nameSchema,
+    programId: idSchema,
+    levelId: idSchema.nullable().default(null),
+    termId: idSchema,
+    coachId: idSchema,
+    weekday: z.int().min(1).max(7),
+    startTime: timeSchema,
+    durationMin: z.int().min(5).max(480),
+    capacity: capacitySchema,
+    // A year of sessions at this limit stays within the limit of one amount.
+    pricePerSessionCents: centsSchema.max(180_000),
+    minAge: ageSchema,
+    maxAge: ageSchema,
+  })
+  .refine(
+    (input) => input.minAge <= input.maxAge,
+    administrationProblems.createIssue('min_age_above_max_age', 'minAge is above maxAge', 'minAge'),
+  )
+  .refine(
+    (input) => moment.duration(input.startTime).asMinutes() + input.durationMin < MINUTES_PER_DAY,
+    administrationProblems.createIssue(
+      'class_ends_after_midnight',
+      'startTime plus durationMin must be before midnight',
+      'durationMin',
+    ),
+  )
+  .meta({ id: 'ClassInput' });
+
+export const classListQuerySchema = offeringListQuerySchema.extend({
+  termId: idSchema.optional().meta({ description: 'Without it, every term that has not ended' }),
+  discipline: disciplineSchema.optional(),
+});
+
+export const adminClassSchema = offeringStateSchema
+  .extend({
+    id: idSchema,
+    name: z.string(),
+    programId: idSchema,
+    programName: z.string(),
+    discipline: disciplineSchema,
+    levelId: idSchema.nullable(),
+    levelName: z.string().nullable(),
+    termId: idSchema,
+    termName: z.string(),
+    coachId: idSchema,
+    coachName: z.string(),
+    weekday: z.int(),
+    startTime: z.string(),
+    durationMin: z.int(),
+    pricePerSessionCents: z.int(),
+    minAge: z.int(),
+    maxAge: z.int(),
+  })
+  .meta({ id: 'AdminClass' });
+
+const adminSessionSchema = z
+  .object({
+    id: idSchema,
+    sessionDate: dateSchema,
+    substituteCoachId: idSchema.nullable(),
+    substituteCoachName: z.string().nullable(),
+    isCancelled: z.boolean(),
+    isPast: z.boolean(),
+    canCancel: z.boolean(),
+    canSubstitute: z.boolean(),
+  })
+  .meta({ id: 'AdminSession' });
+
+export const adminClassDetailSchema = z
+  .object({
+    ...adminClassSchema.shape,
+    ...offeringEnrolmentsSchema.shape,
+    actions: offeringActionsSchema,
+    sessions: z.array(adminSessionSchema),
+  })
+  .meta({ id: 'AdminClassDetail' });
+
+export const sessionPreviewQuerySchema = z.object({
+  termId: idSchema,
+  weekday: z.coerce.number().int().min(1).max(7),
+  classId: idSchema.optional().meta({ description: 'The class that is being edited' }),
+});
+
+export const sessionPreviewSchema = z
+  .object({
+    sessionCount: z.int(),
+    dates: z.array(z.object({ date: dateSchema, isSkipped: z.boolean() })),
+  })
+  .meta({ id: 'SessionPreview' });
+
+export const substituteInputSchema = z.object({ coachId: idSchema.nullable() });
+
+export type ClassInput = z.output<typeof classInputSchema>;
+export type ClassListQuery = z.output<typeof classListQuerySchema>;
+export type SessionPreviewQuery = z.output<typeof sessionPreviewQuerySchema>;

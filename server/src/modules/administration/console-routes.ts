@@ -1,0 +1,14 @@
+import { ADMIN_ROLES, defineRoute } from '../../http/route.ts';
+import { getConsoleSummary } from './get-console-summary.ts';
+import { consoleSummarySchema } from './schemas.ts';
+
+export const consoleRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/admin/console',
+    summary: "Get this term's totals and the set-up steps that are missing",
+    roles: ADMIN_ROLES,
+    response: consoleSummarySchema,
+    handle: getConsoleSummary,
+  }),
+];

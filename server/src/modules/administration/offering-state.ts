@@ -1,0 +1,44 @@
+import type { z } from 'zod';
+import { getAvailability } from '../catalogue/availability.ts';
+import type { offeringActionsSchema, offeringStateSchema } from './schemas.ts';
+
+type OfferingStatus = z.infer<typeof offeringStateSchema>['status'];
+type OfferingActions = z.infer<typeof offeringActionsSchema>;
+
+/** A class or a camp. The `endDate` of a class is that of its term. */
+export interface OfferingState {
+  endDate: string;
+  capacity: number;
+  heldCount: number;
+  waitlistCount: number;
+  isClosed: boolean;
+  cancelledAt: Date | null;
+  archivedAt: Date | null;
+}
+
+export function getOfferingStatus(offering: OfferingState, today: string): OfferingStatus {
+  if (offering.archivedAt) return 'archived';
+  if (offering.cancelledAt) return 'cancelled';
+  if (offering.endDate < today) return 'finished';
+  return getAvailability(offering, offering.isClosed).status;
+}
+
+export function hasLiveEnrolments(offering: OfferingState): boolean {
+  return offering.heldCount + offering.waitlistCount > 0;
+}
+
+export function listOfferingActions(offering: OfferingState, today: string): OfferingActions {
+  const archiveActions: OfferingActions = hasLiveEnrolments(offering) ? [] : ['archive'];
+  switch (getOfferingStatus(offering, today)) {
+    case 'archived':
+      return offering.cancelledAt ? ['restore'] : ['edit', 'restore'];
+    case 'cancelled':
+      return archiveActions;
+    case 'finished':
+      return ['edit', ...archiveActions];
+    case 'closed':
+      return ['edit', 'reopen', 'cancel', ...archiveActions];
+    default:
+      return ['edit', 'close', 'cancel', ...archiveActions];
+  }
+}
