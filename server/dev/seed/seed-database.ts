@@ -1,7 +1,9 @@
 import type { Context } from '../../src/context.ts';
+import { seedNews } from './news/seed-news.ts';
 import { seedSchool } from './school/seed-school.ts';
 
 /** Fills an empty database with a school whose dates are relative to `context.today`. */
 export async function seedDatabase(context: Context): Promise<void> {
   await seedSchool(context);
+  await seedNews(context);
 }

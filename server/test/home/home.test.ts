@@ -3,6 +3,7 @@ import { createCamp, createClass, createTerm } from '../factories/catalogue.ts';
 import { createEnrolment } from '../factories/enrolments.ts';
 import { createEvent, createNotification, createPost } from '../factories/news.ts';
 import { createChild, createFamily, createParent } from '../factories/users.ts';
+import { createSchoolMatch, createTeamMember } from '../factories/water-polo.ts';
 import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
@@ -137,6 +138,14 @@ test('awaiting a mandate needs no action', async () => {
   const { parent } = await createPendingFamily('awaiting_mandate');
 
   expect((await getHome(parent)).actions).toEqual([]);
+});
+
+test("a team member's next match is listed apart from the events", async () => {
+  const { parent, child } = await createFamily(server);
+  const { team, match } = await createSchoolMatch(server);
+  await createTeamMember(server, team, child);
+
+  expect(await getHome(parent)).toMatchObject({ nextMatches: [{ matchId: match.id }], events: [] });
 });
 
 test('the next three events include term dates', async () => {

@@ -1,10 +1,16 @@
 import type { z } from 'zod';
 import type { UserContext } from '../../context.ts';
 import { listCalendarEntries } from '../events/calendar-queries.ts';
+import { listNextMatches } from '../match-day/list-next-matches.ts';
 import { listFeaturedPosts } from '../news/read-posts.ts';
 import { countUnreadNotifications } from '../notifications/inbox-queries.ts';
 import { getSettings } from '../settings/queries.ts';
-import { listChildNames, listLiveEnrolments, listNextClasses, type LiveEnrolment } from './queries.ts';
+import {
+  listChildNames,
+  listLiveEnrolments,
+  listNextClasses,
+  type LiveEnrolment,
+} from './queries.ts';
 import type { homeSchema } from './schemas.ts';
 
 type Home = z.input<typeof homeSchema>;
@@ -40,24 +46,21 @@ async function findVenue({ database }: UserContext): Promise<Home['venue']> {
 
 export async function getHome(context: UserContext): Promise<Home> {
   const { database, user } = context;
-  const [childNames, enrolments, nextClasses, events, news, unreadCount, venue] = await Promise.all([
-    listChildNames(database, user.id),
-    listLiveEnrolments(database, user.id),
-    listNextClasses(context),
-    listCalendarEntries(context, { period: 'upcoming', limit: EVENT_COUNT, includesMatches: false }),
-    listFeaturedPosts(context),
-    countUnreadNotifications(database, user.id),
-    findVenue(context),
-  ]);
+  const enrolments = await listLiveEnrolments(database, user.id);
   return {
-    childNames,
+    childNames: await listChildNames(database, user.id),
     hasEnrolments: enrolments.length > 0,
     actions: listActions(enrolments),
-    nextClasses,
+    nextMatches: await listNextMatches(context),
+    nextClasses: await listNextClasses(context),
     waitlistEntries: listWaitlistEntries(enrolments),
-    events,
-    news,
-    unreadCount,
-    venue,
+    events: await listCalendarEntries(context, {
+      period: 'upcoming',
+      limit: EVENT_COUNT,
+      includesMatches: false,
+    }),
+    news: await listFeaturedPosts(context),
+    unreadCount: await countUnreadNotifications(database, user.id),
+    venue: await findVenue(context),
   };
 }

@@ -1,6 +1,13 @@
 import { z } from 'zod';
-import { dateSchema, disciplineSchema, idSchema, instantSchema, timeSchema } from '../../http/schemas.ts';
+import {
+  dateSchema,
+  disciplineSchema,
+  idSchema,
+  instantSchema,
+  timeSchema,
+} from '../../http/schemas.ts';
 import { calendarEntrySchema } from '../events/schemas.ts';
+import { nextMatchSchema } from '../match-day/match-schemas.ts';
 import { postSchema } from '../news/schemas.ts';
 
 const enrolmentSummarySchema = z.object({
@@ -43,11 +50,14 @@ export const homeSchema = z
     childNames: z.array(z.string()),
     hasEnrolments: z.boolean().meta({ description: 'Counts pending and waitlisted enrolments' }),
     actions: z.array(actionSchema),
+    nextMatches: z.array(nextMatchSchema),
     nextClasses: z.array(nextClassSchema),
     waitlistEntries: z.array(waitlistEntrySchema),
     events: z.array(calendarEntrySchema),
     news: z.array(postSchema),
     unreadCount: z.int(),
-    venue: venueSchema.nullable().meta({ description: "Null until the school's settings are saved" }),
+    venue: venueSchema
+      .nullable()
+      .meta({ description: "Null until the school's settings are saved" }),
   })
   .meta({ id: 'Home' });
