@@ -1,0 +1,47 @@
+import type { PropsWithChildren } from 'react';
+import { Pressable, ScrollView } from 'react-native';
+import { colors, tones, type Tone } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+export function Chip({ label, isSelected, onPress, icon, tone = 'brand' }: ChipProps) {
+  const color = isSelected ? 'white' : 'body';
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      className="min-h-touch flex-row items-center gap-1.5 rounded-chip px-3.5 active:opacity-70"
+      style={{ backgroundColor: isSelected ? tones[tone].gradient[0] : colors.subtle }}
+      onPress={() => onPress()}
+    >
+      {icon && <Icon name={icon} size={20} color={color} />}
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** A row of chips or filters that scrolls to the edges of the screen. */
+export function ChipRow({ children }: PropsWithChildren) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-gutter shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-gutter"
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,49 @@
+import { Children, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '../theme/tokens';
+import type { IconName } from './Icon';
+import { IconSquare } from './IconSquare';
+import { Pill } from './Pill';
+import { SummaryCard } from './SummaryCard';
+import { Text } from './Text';
+
+interface TileProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  badge?: string;
+  onPress(): void;
+}
+
+export function Tile({ tone, icon, title, subtitle, badge, onPress }: TileProps) {
+  return (
+    <SummaryCard tone={tone} watermark={icon} onPress={onPress} className="grow gap-3.5 p-3.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-1">
+        <IconSquare icon={icon} tone="glass" />
+        {badge ? <Pill label={badge} tone="panel" /> : null}
+      </View>
+      <View>
+        <Text variant="figure" color="white" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="white" numberOfLines={3}>
+          {subtitle}
+        </Text>
+      </View>
+    </SummaryCard>
+  );
+}
+
+/** Two columns. An odd last tile takes the whole row. */
+export function TileGrid({ children }: PropsWithChildren) {
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {Children.toArray(children).map((tile, index) => (
+        <View key={index} className="grow basis-2/5">
+          {tile}
+        </View>
+      ))}
+    </View>
+  );
+}

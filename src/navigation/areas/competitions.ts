@@ -1,0 +1,5 @@
+import type { Area } from '../types';
+
+export type CompetitionsParams = object;
+
+export const competitionsArea: Area = {};

@@ -1,0 +1,5 @@
+import type { Area } from '../types';
+
+export type EnrolmentParams = object;
+
+export const enrolmentArea: Area = {};

@@ -1,0 +1,5 @@
+import type { Area } from '../types';
+
+export type NewsParams = object;
+
+export const newsArea: Area = {};

@@ -1,0 +1,5 @@
+import type { Area } from '../types';
+
+export type ReportsParams = object;
+
+export const reportsArea: Area = {};
