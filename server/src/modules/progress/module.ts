@@ -1,3 +1,4 @@
 import type { Module } from '../../module.ts';
+import { progressRoutes } from './routes.ts';
 
-export const progressModule: Module = {};
+export const progressModule: Module = { routes: progressRoutes };
