@@ -16,8 +16,8 @@ notifyManager.setNotifyFunction((notify) => void act(notify));
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout,
-  clearInterval,
+  clearTimeout: (timer) => clearTimeout(Number(timer)),
+  clearInterval: (timer) => clearInterval(Number(timer)),
 });
 
 // react-native-toast-notifications imports React Native's deprecated SafeAreaView.
