@@ -2,9 +2,14 @@
 
 create type enrolment_status as enum ('pending_payment', 'active', 'waitlisted', 'cancelled', 'completed');
 create type pending_reason as enum ('awaiting_mandate', 'waitlist_offer', 'payment_failed', 'awaiting_card');
+create type cancellation_reason as enum (
+  'by_parent', 'by_admin', 'moved', 'offer_declined', 'offer_expired', 'card_hold_expired',
+  'non_payment', 'offering_cancelled', 'offering_ended'
+);
 
 -- The child is on the roster from start_date, inclusive, to end_date, exclusive. start_date is null
 -- for a waitlist entry, an unaccepted offer and a card hold; end_date is null unless the child left.
+-- The waitlist_pos values of one class or camp run from 1 with no gap.
 create table enrolments (
   id uuid primary key default gen_random_uuid(),
   child_id uuid not null references children on delete cascade,
@@ -14,6 +19,7 @@ create table enrolments (
   pending_reason pending_reason,
   pending_until timestamptz,
   waitlist_pos integer,
+  cancellation_reason cancellation_reason,
   start_date date,
   end_date date,
   created_at timestamptz not null,

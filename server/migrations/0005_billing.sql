@@ -24,6 +24,8 @@ create type payment_failure_reason as enum (
 );
 
 -- The descriptive and seller columns are copies, so that later edits leave a receipt unchanged.
+-- refunded_cents counts pending and sent refunds. deferred_refund_cents is owed to the family on an
+-- invoice that is not collected, and becomes a refund if it is.
 create table invoices (
   id uuid primary key default gen_random_uuid(),
   number integer generated always as identity (start with 1001) unique,
@@ -34,6 +36,7 @@ create table invoices (
   amount_cents integer not null check (amount_cents >= 0),
   gst_cents integer not null check (gst_cents >= 0),
   refunded_cents integer not null default 0 check (refunded_cents between 0 and amount_cents),
+  deferred_refund_cents integer not null default 0 check (deferred_refund_cents >= 0),
   due_date date not null,
   title text not null,
   child_name text,
@@ -47,8 +50,10 @@ create table invoices (
   provider_payment_id text,
   failure_reason payment_failure_reason,
   first_failed_at timestamptz,
+  reminder_count integer not null default 0,
   paid_at timestamptz,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  check (refunded_cents + deferred_refund_cents <= amount_cents)
 );
 create index on invoices (parent_id, number);
 create index on invoices (enrolment_id);
@@ -56,16 +61,38 @@ create index on invoices (status, due_date);
 
 create type payment_attempt_status as enum ('open', 'paid', 'failed');
 
+-- next_check_at is when to compare the attempt with the gateway; null once that is not needed.
 create table payment_attempts (
   id uuid primary key default gen_random_uuid(),
   invoice_id uuid not null references invoices,
   attempt_number integer not null,
+  payment_method payment_method not null default 'direct_debit',
   mandate_id uuid references mandates,
   status payment_attempt_status not null,
   provider_payment_id text unique,
   failure_reason payment_failure_reason,
   created_at timestamptz not null,
   settled_at timestamptz,
+  next_check_at timestamptz,
   unique (invoice_id, attempt_number)
 );
 create unique index on payment_attempts (invoice_id) where status = 'open';
+create index on payment_attempts (next_check_at) where next_check_at is not null;
+
+create type refund_status as enum ('pending', 'sent', 'cancelled');
+
+create table refunds (
+  id uuid primary key default gen_random_uuid(),
+  invoice_id uuid not null references invoices,
+  amount_cents integer not null check (amount_cents > 0),
+  status refund_status not null,
+  provider_refund_id text,
+  created_at timestamptz not null
+);
+create index on refunds (invoice_id);
+create index on refunds (created_at) where status = 'pending';
+
+create table webhook_events (
+  id text primary key,
+  received_at timestamptz not null
+);

@@ -1,0 +1,63 @@
+import type { Context } from '../../context.ts';
+import type { MandateStatus } from '../../database/tables.generated.ts';
+import type { ProviderMandate } from '../../gateways/payment-gateway.ts';
+import {
+  findMandate,
+  insertMandate,
+  isUsableStatus,
+  listMandates,
+  lockParent,
+  updateMandateStatus,
+  type Mandate,
+} from './mandate-queries.ts';
+import { revokeMandate } from './revoke-mandate.ts';
+
+/** A mandate only moves forward in this list, so the order of its events does not matter. */
+const STATUS_ORDER: MandateStatus[] = ['pending', 'active', 'failed', 'revoked'];
+
+/** Returns the changed mandate, or null if it is already at or past `status`. */
+export async function advanceMandate(context: Context, mandate: Mandate, status: MandateStatus) {
+  if (STATUS_ORDER.indexOf(status) <= STATUS_ORDER.indexOf(mandate.status)) return null;
+  return updateMandateStatus(context, mandate.id, status);
+}
+
+async function addMandate(context: Context, provided: ProviderMandate, status: MandateStatus) {
+  const { database, now } = context;
+  const { submittedAt, ...columns } = provided;
+  const values = { ...columns, createdAt: submittedAt, updatedAt: now };
+  const mandates = await listMandates(database, provided.parentId);
+
+  if (mandates.some((mandate) => mandate.createdAt > submittedAt)) {
+    const superseded = await insertMandate(database, { ...values, status: 'revoked' });
+    await revokeMandate(context, superseded.id);
+    return null;
+  }
+  const replaced = mandates.find((mandate) => isUsableStatus(mandate.status));
+  if (replaced && isUsableStatus(status)) await revokeMandate(context, replaced.id);
+  return insertMandate(database, { ...values, status });
+}
+
+/** For a form that was submitted while its parent's account was being deleted. */
+async function revokeOrphanedMandate(context: Context, provided: ProviderMandate) {
+  const { id } = await insertMandate(context.database, {
+    providerCustomerId: provided.providerCustomerId,
+    providerMethodId: provided.providerMethodId,
+    status: 'revoked',
+    createdAt: provided.submittedAt,
+    updatedAt: context.now,
+  });
+  await revokeMandate(context, id);
+  return null;
+}
+
+/** Returns the mandate if the gateway's report changed what its parent can be debited under. */
+export async function recordMandateStatus(
+  context: Context,
+  provided: ProviderMandate,
+  status: MandateStatus,
+): Promise<Mandate | null> {
+  const parent = await lockParent(context.database, provided.parentId);
+  const known = await findMandate(context.database, 'providerMethodId', provided.providerMethodId);
+  if (known) return advanceMandate(context, known, status);
+  return parent ? addMandate(context, provided, status) : revokeOrphanedMandate(context, provided);
+}

@@ -1,0 +1,57 @@
+import { runInTransaction, type Context } from '../../context.ts';
+import { enqueueJobs, type Scan, type Task } from '../../jobs/task.ts';
+import { addMilliseconds, MINUTE_MS } from '../../time/clock.ts';
+import { lockInvoice, updateInvoice } from './invoice-queries.ts';
+import { notifyRefundSent } from './payment-notifications.ts';
+import { findRefund, listPendingRefunds, markRefundSent } from './refund-queries.ts';
+
+const RESEND_DELAY_MS = 5 * MINUTE_MS;
+
+async function recordRefundSent(
+  context: Context,
+  sent: { invoiceId: string; refundId: string; providerRefundId: string },
+): Promise<void> {
+  const { database } = context;
+  const invoice = await lockInvoice(database, sent.invoiceId);
+  const refund = await findRefund(database, sent.refundId);
+  if (!invoice || !refund || refund.status === 'sent') return;
+
+  await markRefundSent(database, sent.refundId, sent.providerRefundId);
+  await notifyRefundSent(context, invoice, refund.amountCents);
+  if (refund.status !== 'cancelled') return;
+
+  // The debit was returned during the gateway call, so the family now owes this refund.
+  await updateInvoice(database, invoice.id, {
+    status: invoice.status === 'void' ? 'failed' : invoice.status,
+    refundedCents: invoice.refundedCents + refund.amountCents,
+    deferredRefundCents: invoice.deferredRefundCents - refund.amountCents,
+  });
+}
+
+/** `resendRefundsScan` does the retrying. The refund ID is the idempotency key. */
+export const sendRefundTask: Task<{ refundId: string }> = {
+  name: 'send_refund',
+  maxAttempts: 1,
+  async run(context, { refundId }) {
+    if (!context.paymentGateway) return;
+    const refund = await findRefund(context.database, refundId);
+    if (refund?.status !== 'pending' || !refund.providerPaymentId) return;
+
+    const { providerRefundId } = await context.paymentGateway.refundPayment(
+      refund.providerPaymentId,
+      { idempotencyKey: refundId, amountCents: refund.amountCents },
+    );
+    await runInTransaction(context, (context) =>
+      recordRefundSent(context, { invoiceId: refund.invoiceId, refundId, providerRefundId }),
+    );
+  },
+};
+
+export const resendRefundsScan: Scan = {
+  name: 'resend_refunds',
+  async run({ database, now, paymentGateway }) {
+    if (!paymentGateway) return;
+    const refunds = await listPendingRefunds(database, addMilliseconds(now, -RESEND_DELAY_MS));
+    await enqueueJobs(database, sendRefundTask, refunds);
+  },
+};

@@ -1,0 +1,96 @@
+import { runInTransaction, type Context } from '../../context.ts';
+import type { GatewayFailureReason } from '../../gateways/payment-gateway.ts';
+import { findAttempt, updateAttempt, type PaymentAttempt } from '../billing/attempt-queries.ts';
+import { getNextCheckAt } from '../billing/attempt-schedule.ts';
+import { updateInvoice, type Invoice } from '../billing/invoice-queries.ts';
+import { settleInvoice } from '../billing/invoice-transitions.ts';
+import { findMandate } from '../billing/mandate-queries.ts';
+import { notifyPaymentReceived } from '../billing/payment-notifications.ts';
+import { advanceMandate } from '../billing/record-mandate-status.ts';
+import { evaluateEligibility } from './eligibility.ts';
+import { findCandidate, insertEnrolment, type Enrolment } from './enrolment-queries.ts';
+import { createActiveState } from './enrolment-states.ts';
+import { activateEnrolment, recordInvoiceFailure } from './invoice-effects.ts';
+import { lockInvoiceWithEnrolment } from './locks.ts';
+import { applyMandateToEnrolments } from './mandate-effects.ts';
+import { getOffering } from './offering-queries.ts';
+
+export type PaymentOutcome =
+  | { status: 'paid'; providerPaymentId: string }
+  | { status: 'failed'; providerPaymentId?: string; failureReason: GatewayFailureReason };
+
+interface LockedRecords {
+  invoice: Invoice;
+  enrolment: Enrolment | undefined;
+}
+
+const MANDATE_FAILURE_REASONS: GatewayFailureReason[] = [
+  'account_closed',
+  'no_such_account',
+  'debit_not_authorised',
+];
+
+/**
+ * A card payment after its hold expired books the child again if capacity is free. Otherwise the
+ * invoice keeps the deferred refund that voiding gave it.
+ */
+async function rebookExpiredHold(context: Context, { invoice, enrolment }: LockedRecords) {
+  if (enrolment?.cancellationReason !== 'card_hold_expired') return invoice;
+  const { database, today, now } = context;
+  const { parentId, childId, campId } = enrolment;
+  const child = await findCandidate(database, parentId, childId);
+  const offering = await getOffering(database, enrolment);
+  if (!child || evaluateEligibility(offering, child, today).action !== 'enrol') return invoice;
+
+  const values = { ...createActiveState(today), childId, campId, createdAt: now };
+  const { id: enrolmentId } = await insertEnrolment(database, values);
+  return updateInvoice(database, invoice.id, { enrolmentId, deferredRefundCents: 0 });
+}
+
+async function recordPayment(context: Context, records: LockedRecords, providerPaymentId: string) {
+  const invoice = await rebookExpiredHold(context, records);
+  const paidInvoice = await settleInvoice(context, invoice, providerPaymentId);
+  await activateEnrolment(context, records.enrolment);
+  if (paidInvoice.status === 'paid') await notifyPaymentReceived(context, paidInvoice);
+}
+
+async function recordFailure(
+  context: Context,
+  records: LockedRecords,
+  attempt: PaymentAttempt,
+  failureReason: GatewayFailureReason,
+) {
+  // The checkout page has shown a declined card, and the hold allows another try.
+  if (attempt.paymentMethod === 'card' && attempt.status === 'open') return;
+  await recordInvoiceFailure(context, records, failureReason);
+
+  if (!attempt.mandateId || !MANDATE_FAILURE_REASONS.includes(failureReason)) return;
+  const mandate = await findMandate(context.database, 'id', attempt.mandateId);
+  const failedMandate = mandate && (await advanceMandate(context, mandate, 'failed'));
+  if (failedMandate) await applyMandateToEnrolments(context, failedMandate);
+}
+
+/**
+ * Applies a webhook, a declined charge or a reconciliation to an attempt. `failed` is final, so it
+ * overrides `paid` in either order; and because a new attempt opens only after a failed one, an
+ * old attempt never changes the invoice.
+ */
+export async function applyPaymentOutcome(
+  context: Context,
+  attemptId: string,
+  outcome: PaymentOutcome,
+): Promise<void> {
+  await runInTransaction(context, async (context) => {
+    const { database, now } = context;
+    const invoiceId = (await findAttempt(database, attemptId))?.invoiceId;
+    if (!invoiceId) return;
+    const records = await lockInvoiceWithEnrolment(context, invoiceId);
+    const attempt = await findAttempt(database, attemptId);
+    if (!attempt || attempt.status === 'failed' || attempt.status === outcome.status) return;
+
+    const nextCheckAt = getNextCheckAt({ ...attempt, status: outcome.status, settledAt: now }, now);
+    await updateAttempt(database, attempt, { ...outcome, settledAt: now, nextCheckAt });
+    if (outcome.status === 'paid') await recordPayment(context, records, outcome.providerPaymentId);
+    else await recordFailure(context, records, attempt, outcome.failureReason);
+  });
+}

@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection.ts';
+import { LIVE_STATUSES } from './enrolment-queries.ts';
+
+export function listOverdueEnrolments(database: Database, now: Date) {
+  return database
+    .selectFrom('enrolments')
+    .select('id')
+    .where('pendingUntil', '<=', now)
+    .where('status', '=', 'pending_payment')
+    .orderBy('pendingUntil')
+    .execute();
+}
+
+/** The failed invoices that hold up an enrolment and that failed first before `failedBefore`. */
+export function listUnpaidInvoices(database: Database, failedBefore: Date) {
+  return database
+    .selectFrom('invoices')
+    .innerJoin('enrolments', 'enrolments.id', 'invoices.enrolmentId')
+    .select(['invoices.id', 'firstFailedAt', 'reminderCount'])
+    .where('invoices.status', '=', 'failed')
+    .where('pendingReason', '=', 'payment_failed')
+    .where('firstFailedAt', '<=', failedBefore)
+    .execute();
+}
+
+function updateEndedEnrolments(database: Database, today: string) {
+  const endedClasses = database
+    .selectFrom('classes')
+    .innerJoin('terms', 'terms.id', 'classes.termId')
+    .select('classes.id')
+    .where('terms.endDate', '<', today);
+  const endedCamps = database.selectFrom('camps').select('id').where('camps.endDate', '<', today);
+  return database
+    .updateTable('enrolments')
+    .set({ pendingReason: null, pendingUntil: null, waitlistPos: null })
+    .where(
+      'status',
+      'in',
+      LIVE_STATUSES.map((status) => sql.lit(status)),
+    )
+    .where((eb) => eb('classId', 'in', endedClasses).or('campId', 'in', endedCamps));
+}
+
+/** Completes the enrolments of ended terms and camps; a child who never started is cancelled. */
+export async function closeEndedEnrolments(database: Database, today: string): Promise<void> {
+  await updateEndedEnrolments(database, today)
+    .set({ status: 'completed' })
+    .where('startDate', 'is not', null)
+    .execute();
+  await updateEndedEnrolments(database, today)
+    .set({ status: 'cancelled', cancellationReason: 'offering_ended' })
+    .where('startDate', 'is', null)
+    .execute();
+}
