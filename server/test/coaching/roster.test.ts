@@ -137,7 +137,7 @@ test('a child who has attended another class of the discipline is not a newcomer
   await server
     .request(coach)
     .post(`/sessions/${classRow.sessions[0].id}/attendance`)
-    .send({ marks: [{ childId: child.id, present: true, markedAt: server.clock.getNow() }] });
+    .send({ childId: child.id, present: true, markedAt: server.clock.getNow() });
   const secondClass = await createClass(server, {
     programId: program.id,
     coachId: coach.id,

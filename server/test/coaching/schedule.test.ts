@@ -45,7 +45,7 @@ test('a session counts its marks and reported absences', async () => {
   await server
     .request(coach)
     .post(`/sessions/${session.id}/attendance`)
-    .send({ marks: [{ childId: child.id, present: false, markedAt: now }] });
+    .send({ childId: child.id, present: false, markedAt: now });
 
   const { items } = await getSchedule(coach);
 

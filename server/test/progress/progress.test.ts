@@ -91,8 +91,8 @@ test('the attendance rate is present divided by marked', async () => {
     await server
       .request(coach)
       .post(`/sessions/${classRow.sessions[index].id}/attendance`)
-      .send({ marks: [{ childId: child.id, present, markedAt: server.clock.getNow() }] })
-      .expect(200);
+      .send({ childId: child.id, present, markedAt: server.clock.getNow() })
+      .expect(204);
   }
 
   expect((await listProgress(parent, child))[0].attendancePercent).toBe(67);

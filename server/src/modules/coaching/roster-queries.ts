@@ -104,12 +104,12 @@ export function listSessionChildren(database: Database, session: Session) {
     .execute();
 }
 
-/** The lock keeps the children from being deleted before their marks are stored. */
-export async function lockSessionChildIds(database: Database, { classId, sessionDate }: Session) {
-  const children = await selectRosterChildren(database, 'classId', classId, sessionDate)
+/** The lock keeps the child from being deleted before their mark is stored. */
+export function lockSessionChild(database: Database, session: Session, childId: string) {
+  return selectRosterChildren(database, 'classId', session.classId, session.sessionDate)
+    .where('children.id', '=', childId)
     .forKeyShare('children')
-    .execute();
-  return children.map(({ id }) => id);
+    .executeTakeFirst();
 }
 
 /**
@@ -118,13 +118,12 @@ export async function lockSessionChildIds(database: Database, { classId, session
  */
 export async function upsertAttendance(
   database: Database,
-  rows: Insertable<Attendance>[],
+  row: Insertable<Attendance>,
   latestCredibleInstant: Date,
 ): Promise<void> {
-  if (rows.length === 0) return;
   await database
     .insertInto('attendance')
-    .values(rows)
+    .values(row)
     .onConflict((conflict) =>
       conflict
         .columns(['classId', 'sessionDate', 'childId'])

@@ -10,8 +10,7 @@ import { recordAttendance } from './record-attendance.ts';
 import {
   assessmentFormSchema,
   assessmentInputSchema,
-  attendanceResultSchema,
-  attendanceUploadSchema,
+  attendanceMarkSchema,
   campRosterSchema,
   safetyDetailsSchema,
   scheduleQuerySchema,
@@ -40,11 +39,11 @@ export const coachingRoutes = [
   defineRoute({
     method: 'post',
     path: '/sessions/{sessionId}/attendance',
-    summary: 'Upload attendance marks; a resend changes nothing',
+    summary: 'Mark one child present or absent, or clear the mark; a resend changes nothing',
     roles: STAFF_ROLES,
-    body: attendanceUploadSchema,
-    response: attendanceResultSchema,
-    handle: (context, { params, body }) => recordAttendance(context, params.sessionId, body.marks),
+    body: attendanceMarkSchema,
+    response: noContentSchema,
+    handle: (context, { params, body }) => recordAttendance(context, params.sessionId, body),
   }),
   defineRoute({
     method: 'get',

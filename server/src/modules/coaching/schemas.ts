@@ -104,7 +104,7 @@ export const campRosterSchema = z
   .object({ ...campShape, children: z.array(rosterChildSchema) })
   .meta({ id: 'CampRoster' });
 
-const attendanceMarkSchema = z
+export const attendanceMarkSchema = z
   .object({
     childId: idSchema,
     present: z.boolean().nullable().meta({ description: 'Null clears the mark' }),
@@ -119,16 +119,6 @@ const attendanceMarkSchema = z
   .meta({ id: 'AttendanceMark' });
 
 export type AttendanceMark = z.infer<typeof attendanceMarkSchema>;
-
-export const attendanceUploadSchema = z.object({
-  marks: z.array(attendanceMarkSchema).min(1).max(200),
-});
-
-export const attendanceResultSchema = z.object({
-  rejectedChildIds: z
-    .array(idSchema)
-    .meta({ description: 'Not on the roster on that date; the other marks are stored' }),
-});
 
 export const safetyDetailsSchema = z
   .object({

@@ -24,7 +24,9 @@ export const coachingCases: AccessCases = {
     ownership: {
       ...coachRecords,
       createBody: ({ childId }) => ({
-        marks: [{ childId, present: true, markedAt: '2027-02-02T08:00:00+11:00' }],
+        childId,
+        present: true,
+        markedAt: '2027-02-02T08:00:00+11:00',
       }),
     },
   },
