@@ -30,6 +30,8 @@ export const waterPoloCases: AccessCases = {
   'GET /admin/competitions/{competitionId}/team-options': { callers: ADMINS },
   'POST /admin/competitions/{competitionId}/teams': { callers: ADMINS },
   'POST /admin/competitions/{competitionId}/matches': { callers: ADMINS },
+  'POST /admin/competitions/{competitionId}/draw': { callers: ADMINS },
+  'POST /admin/competitions/{competitionId}/draw/preview': { callers: ADMINS },
   'PUT /admin/teams/{teamId}': { callers: ADMINS },
   'DELETE /admin/teams/{teamId}': { callers: ADMINS },
   'POST /admin/teams/{teamId}/adjustments': { callers: ADMINS },
