@@ -1,4 +1,6 @@
 import type { Schema } from '../services/api/types';
+import { formatMoney } from './money';
+import { formatCount } from './text';
 
 export const INVOICE_STATUS_PILLS = {
   draft: { label: 'Scheduled', tone: 'brand' },
@@ -54,4 +56,11 @@ export function getInvoiceActivity(
   invoice: Pick<Schema<'InvoiceSummary'>, 'isCamp' | 'discipline'>,
 ) {
   return invoice.isCamp ? 'camp' : invoice.discipline;
+}
+
+/** Such as "7 sessions × $25.00" or "3 days of camp". */
+export function describeInvoiceQuantity(invoice: Schema<'InvoiceDetail'>): string {
+  const dateCount = invoice.chargedDates.length;
+  if (invoice.isCamp) return `${formatCount(dateCount, 'day')} of camp`;
+  return `${formatCount(dateCount, 'session')} × ${formatMoney(invoice.unitPriceCents)}`;
 }

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { formatDate } from '../../domain/dates';
+import { describeInvoiceQuantity, getInvoiceActivity } from '../../domain/invoices';
+import { formatMoney } from '../../domain/money';
+import { joinDetails } from '../../domain/text';
+import type { Schema } from '../../services/api/types';
+import { activityIcons } from '../../theme/tokens';
+import { Card, Divider } from '../Card';
+import { Pill } from '../Pill';
+import { Row } from '../Row';
+import { Text } from '../Text';
+
+/** What an invoice is for: the class or camp, its charged dates and the total. */
+export function InvoiceCharges({ invoice }: { invoice: Schema<'InvoiceDetail'> }) {
+  const activity = getInvoiceActivity(invoice);
+  return (
+    <Card className="px-3.5 py-0.5">
+      <Row
+        icon={activityIcons[activity]}
+        tone={activity}
+        title={invoice.title}
+        subtitle={joinDetails(invoice.childName, invoice.periodName)}
+      />
+      <View className="flex-row flex-wrap gap-1.5 pb-3">
+        {invoice.chargedDates.map((date) => (
+          <Pill key={date} tone={activity} label={formatDate(date)} />
+        ))}
+      </View>
+      <Divider />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 py-3">
+        <View>
+          <Text color="ink">{describeInvoiceQuantity(invoice)}</Text>
+          <Text variant="caption">
+            {invoice.gstCents > 0 ? `Includes ${formatMoney(invoice.gstCents)} GST` : 'GST-free'}
+          </Text>
+        </View>
+        <Text variant="stackTitle">{formatMoney(invoice.amountCents)}</Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { InvoiceCharges } from '../../../components/cards/InvoiceCharges';
+import { PaymentHistory } from '../../../components/cards/PaymentHistory';
+import { QueryScreen } from '../../../components/layout/QueryScreen';
+import { useToast } from '../../../components/Toast';
+import { useDevice } from '../../../contexts/DeviceContext';
+import { formatMoney } from '../../../domain/money';
+import type { ScreenProps } from '../../../navigation/types';
+import { useInvoiceQuery } from '../../../services/api/invoices';
+import type { Schema } from '../../../services/api/types';
+import { FailedPaymentCard } from './FailedPaymentCard';
+import { InvoiceStatusCard } from './InvoiceStatusCard';
+import { createReceiptHtml } from './receiptHtml';
+
+function ShareReceiptButton({ invoice }: { invoice: Schema<'InvoiceDetail'> }) {
+  const { files } = useDevice();
+  const toast = useToast();
+  const shareReceipt = () =>
+    files
+      .sharePdf(createReceiptHtml(invoice), `Receipt-${invoice.number}.pdf`)
+      .catch(() => toast.showError("We couldn't make the receipt. Please try again."));
+  return <Button label="Share receipt" icon="share-variant" onPress={() => void shareReceipt()} />;
+}
+
+export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>) {
+  const query = useInvoiceQuery(route.params.invoiceId);
+  return (
+    <QueryScreen
+      eyebrow="Payments"
+      title={query.data ? `Invoice ${query.data.number}` : 'Invoice'}
+      query={query}
+      renderFooter={(invoice) => invoice.hasReceipt && <ShareReceiptButton invoice={invoice} />}
+    >
+      {(invoice) => (
+        <>
+          {invoice.status === 'failed' ? (
+            <FailedPaymentCard invoice={invoice} />
+          ) : (
+            <InvoiceStatusCard invoice={invoice} />
+          )}
+          {invoice.deferredRefundCents > 0 && invoice.status !== 'void' && (
+            <Banner
+              icon="cash-refund"
+              message={`We'll refund ${formatMoney(invoice.deferredRefundCents)} as soon as this payment clears.`}
+            />
+          )}
+          <InvoiceCharges invoice={invoice} />
+          <PaymentHistory invoice={invoice} />
+        </>
+      )}
+    </QueryScreen>
+  );
+}
