@@ -3,6 +3,7 @@ import { colors, fonts, tones, type ColorName, type Tone } from '../theme/tokens
 
 const VARIANTS = {
   score: { size: 48, lineHeight: 54, weight: 'black', color: 'ink', letterSpacing: -1.5 },
+  display: { size: 38, lineHeight: 46, weight: 'black', color: 'ink', letterSpacing: -1.3 },
   title: { size: 30, lineHeight: 36, weight: 'black', color: 'ink', letterSpacing: -1 },
   stackTitle: { size: 24, lineHeight: 29, weight: 'black', color: 'ink', letterSpacing: -0.8 },
   section: { size: 20, lineHeight: 25, weight: 'black', color: 'ink', letterSpacing: -0.5 },

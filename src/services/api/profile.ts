@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api } from './client';
 
 export const profileQueryOptions = queryOptions({
@@ -17,4 +17,11 @@ export function useProfile() {
   const { data: profile } = useQuery(profileQueryOptions);
   if (!profile) throw new Error('useProfile was called before the profile query had data');
   return profile;
+}
+
+/** Returns an `onSuccess` that keeps a mutation pending until the profile reflects it. */
+export function useProfileRefetch() {
+  const queryClient = useQueryClient();
+  const { queryKey } = profileQueryOptions;
+  return () => queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
 }

@@ -1,4 +1,6 @@
 import { ALL_ACCOUNTS, ALL_ROLES, defineRoute } from '../../http/route.ts';
+import { noContentSchema } from '../../http/schemas.ts';
+import { deleteAccount } from './delete-account.ts';
 import { getEmergencyContact, getProfile } from './get-profile.ts';
 import {
   emergencyContactSchema,
@@ -25,6 +27,14 @@ export const accountRoutes = [
     body: profileInputSchema,
     response: profileSchema,
     handle: (context, { body }) => updateProfile(context, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/me',
+    summary: "Delete the signed-in user's account and erase their family",
+    roles: ALL_ACCOUNTS,
+    response: noContentSchema,
+    handle: deleteAccount,
   }),
   defineRoute({
     method: 'get',

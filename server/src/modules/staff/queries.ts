@@ -54,10 +54,8 @@ export async function hasChildren(database: Database, userId: string): Promise<b
   return child !== undefined;
 }
 
-/** Classes and teams need a coach, so the rows that still name `userId` get "Former coach". */
-export async function transferToFormerCoach(database: Database, userId: string, now: Date) {
-  const tables = ['classes', 'camps', 'teams'] as const;
-  const { id: coachId } = await database
+async function upsertFormerCoach(database: Database, now: Date): Promise<string> {
+  const { id } = await database
     .insertInto('userProfiles')
     .values({
       email: FORMER_COACH_EMAIL,
@@ -69,7 +67,20 @@ export async function transferToFormerCoach(database: Database, userId: string, 
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ role: 'coach' }))
     .returning('id')
     .executeTakeFirstOrThrow();
-  for (const table of tables) {
+  return id;
+}
+
+/** Classes and teams need a coach, so the rows that still name `userId` get "Former coach". */
+export async function transferToFormerCoach(database: Database, userId: string, now: Date) {
+  for (const table of ['classes', 'camps', 'teams'] as const) {
+    const coachedRow = await database
+      .selectFrom(table)
+      .select('id')
+      .where('coachId', '=', userId)
+      .limit(1)
+      .executeTakeFirst();
+    if (!coachedRow) continue;
+    const coachId = await upsertFormerCoach(database, now);
     await database.updateTable(table).set({ coachId }).where('coachId', '=', userId).execute();
   }
 }

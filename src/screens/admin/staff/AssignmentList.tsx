@@ -1,0 +1,40 @@
+import { RowGroup } from '../../../components/Card';
+import { Row, type RowProps } from '../../../components/Row';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { joinDetails } from '../../../domain/text';
+import type { Schema } from '../../../services/api/types';
+
+type Assignment = Schema<'StaffAssignment'>;
+
+const TYPES: Record<Assignment['type'], Pick<RowProps, 'icon' | 'tone'> & { label: string }> = {
+  class: { label: 'Class', icon: 'calendar-clock', tone: 'brand' },
+  camp: { label: 'Camp', icon: 'tent', tone: 'camp' },
+  team: { label: 'Team', icon: 'water-polo', tone: 'water_polo' },
+  substitution: { label: 'Substitute', icon: 'account-switch-outline', tone: 'neutral' },
+};
+
+export function AssignmentList({ assignments }: { assignments: Assignment[] }) {
+  return (
+    <>
+      <SectionHeader title="Coaching" />
+      <RowGroup>
+        {assignments.length === 0 && (
+          <Row
+            icon="calendar-blank-outline"
+            title="Nothing at the moment"
+            subtitle="Choose them as the coach of a class, camp or team."
+          />
+        )}
+        {assignments.map(({ type, id, name, periodName }) => (
+          <Row
+            key={`${id} ${periodName}`}
+            icon={TYPES[type].icon}
+            tone={TYPES[type].tone}
+            title={name}
+            subtitle={joinDetails(TYPES[type].label, periodName)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gradient } from '../../../components/Gradient';
+import { Text } from '../../../components/Text';
+import { TiltedIcon } from '../../../components/TiltedIcon';
+import { Waves } from '../../../components/Waves';
+import { tones } from '../../../theme/tokens';
+
+export function SignInHero() {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <View style={{ paddingTop: insets.top, backgroundColor: tones.brand.gradient[0] }}>
+      {isFocused && <StatusBar style="light" />}
+      <Gradient tone="brand" />
+      <Waves height={84} color="white" opacity={0.35} />
+      <View className="flex-row items-center gap-4 px-6 pb-20 pt-3 regular:flex-col regular:items-start regular:pb-28 regular:pt-7">
+        <TiltedIcon />
+        <View className="shrink">
+          <Text variant="display" color="white" numberOfLines={1} adjustsFontSizeToFit>
+            Tumbleturn
+          </Text>
+          <Text color="white">Swimming, diving and water polo</Text>
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { api } from './client';
+import { useProfileRefetch } from './profile';
+import { UNCACHED } from './queryClient';
+import type { Schema } from './types';
+
+/** A child with the medical notes, as the starting values of the form. */
+export function useChildDetailsQuery(childId: string) {
+  return useQuery({
+    queryKey: ['childDetails', childId],
+    async queryFn() {
+      const [child, { medicalNotes }] = await Promise.all([
+        api.get('/children/{childId}', { params: { childId } }),
+        api.get('/children/{childId}/medical-notes', { params: { childId } }),
+      ]);
+      return { ...child, medicalNotes };
+    },
+    ...UNCACHED,
+  });
+}
+
+export function useAddChild() {
+  return useMutation({
+    mutationFn: (body: Schema<'ChildInput'>) => api.post('/children', { body }),
+    onSuccess: useProfileRefetch(),
+  });
+}
+
+export function useUpdateChild(childId: string) {
+  return useMutation({
+    mutationFn: (body: Schema<'ChildInput'>) =>
+      api.put('/children/{childId}', { params: { childId }, body }),
+  });
+}
+
+export function useDeleteChild(childId: string) {
+  return useMutation({
+    mutationFn: () => api.delete('/children/{childId}', { params: { childId } }),
+  });
+}
