@@ -1,0 +1,78 @@
+import { Pressable, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { formatCap } from '../../../domain/matchLabels';
+import { findPlayer, MATCH_SIDES } from '../../../domain/matchState';
+import { describeCap, listCapNumbers, type CapKey, type ScoringLog } from '../../../domain/scoringLog';
+import { formatCount, joinDetails } from '../../../domain/text';
+import { CapBadge } from '../../common/match/CapBadge';
+
+interface CapGridProps {
+  log: ScoringLog;
+  selectedCap: CapKey | null;
+  isCompact: boolean;
+  onSelect(cap: CapKey): void;
+}
+
+function FoulDots({ count }: { count: number }) {
+  return (
+    <View className="flex-row gap-0.5">
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} className="h-2 w-2 rounded-full border border-warning bg-accent" />
+      ))}
+    </View>
+  );
+}
+
+function CapButton({ log, cap, selectedCap, isCompact, onSelect }: CapGridProps & { cap: CapKey }) {
+  const { fullName, isGoalkeeper } = describeCap(log, cap);
+  const { personalFoulCount = 0, isOutOfMatch = false } = findPlayer(log.state, cap) ?? {};
+  const isSelected = selectedCap?.side === cap.side && selectedCap.capNumber === cap.capNumber;
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinDetails(
+        formatCap(cap),
+        fullName,
+        personalFoulCount > 0 && formatCount(personalFoulCount, 'foul'),
+        isOutOfMatch && 'out of the match',
+        isSelected && 'selected',
+      )}
+      className="w-1/3 active:opacity-60"
+      onPress={() => onSelect(cap)}
+    >
+      <View
+        className={`rounded-card border-2 regular:p-px ${isSelected ? 'border-accent' : 'border-transparent'}`}
+      >
+        <CapBadge
+          {...cap}
+          isGoalkeeper={isGoalkeeper}
+          isOut={isOutOfMatch}
+          className={isCompact ? 'h-touch' : 'h-control'}
+        >
+          {isOutOfMatch ? (
+            <Text variant="pill" className="-mt-1" allowFontScaling={false}>
+              Out
+            </Text>
+          ) : (
+            <FoulDots count={personalFoulCount} />
+          )}
+        </CapBadge>
+      </View>
+    </Pressable>
+  );
+}
+
+/** Three columns a side. The last cell is the bench, for timeouts, cards and unseen scorers. */
+export function CapGrid(props: CapGridProps) {
+  return (
+    <View className="-mx-1 flex-row gap-1.5">
+      {MATCH_SIDES.map((side) => (
+        <View key={side} className="flex-1 flex-row flex-wrap content-start">
+          {[...listCapNumbers(props.log, side), null].map((capNumber) => (
+            <CapButton key={capNumber ?? 'bench'} {...props} cap={{ side, capNumber }} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

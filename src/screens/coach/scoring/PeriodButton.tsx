@@ -1,0 +1,56 @@
+import { Button } from '../../../components/Button';
+import { requestConfirmation } from '../../../components/confirm';
+import { formatPeriod, formatScore, formatShortPeriod } from '../../../domain/matchLabels';
+import { getTeamName, type ScoringLog } from '../../../domain/scoringLog';
+import type { Scorer } from './useScorer';
+
+interface PeriodButtonProps {
+  log: ScoringLog;
+  scorer: Scorer;
+  onFinalised(): void;
+}
+
+/** Ends the period, starts the shoot-out or finalises the match, whichever is next. */
+export function PeriodButton({ log, scorer, onFinalised }: PeriodButtonProps) {
+  const { currentPeriod, rules, state } = log;
+  const { score, shootoutScore } = state;
+  const isUndecided =
+    rules.isShootoutRequired && score.home === score.away && shootoutScore.home === shootoutScore.away;
+  const scoreText = `${getTeamName(log, 'home')} ${formatScore(score)} ${getTeamName(log, 'away')}`;
+
+  async function startNextPeriod() {
+    const isConfirmed = await requestConfirmation({
+      icon: 'whistle',
+      title: `End the ${formatPeriod(currentPeriod, rules.periodCount).toLowerCase()}?`,
+      message: scoreText,
+      confirmLabel: `Start the ${formatPeriod(currentPeriod + 1, rules.periodCount).toLowerCase()}`,
+      cancelLabel: 'Not yet',
+    });
+    if (isConfirmed) scorer.setPeriod(currentPeriod + 1);
+  }
+
+  async function finaliseMatch() {
+    const isConfirmed = await requestConfirmation({
+      icon: 'flag-checkered',
+      title: 'Finalise the result?',
+      message: `${scoreText}\nFamilies are told and the ladder updates. A later change needs a reason.`,
+      confirmLabel: 'Finalise',
+      cancelLabel: 'Not yet',
+    });
+    if (!isConfirmed) return;
+    scorer.finaliseMatch();
+    onFinalised();
+  }
+
+  const hasNextPeriod =
+    currentPeriod < rules.periodCount || (currentPeriod === rules.periodCount && isUndecided);
+  return (
+    <Button
+      label={hasNextPeriod ? `End ${formatShortPeriod(currentPeriod, rules.periodCount)}` : 'Full time'}
+      variant="secondary"
+      size="small"
+      isDisabled={!hasNextPeriod && isUndecided}
+      onPress={() => void (hasNextPeriod ? startNextPeriod() : finaliseMatch())}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { CAP_COLOUR_NAMES } from '../../../domain/matchLabels';
+import type { MatchSide } from '../../../domain/matchState';
+import { getTeamName, type ScoringLog } from '../../../domain/scoringLog';
+
+interface ScorelineProps extends PropsWithChildren {
+  log: ScoringLog;
+  /** Leaves out the cap colours and shrinks the score, for a short screen. */
+  isCompact?: boolean;
+}
+
+function TeamScore({ log, side, isCompact }: ScorelineProps & { side: MatchSide }) {
+  const teamName = getTeamName(log, side);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${teamName} ${log.score[side]}`}
+      className="flex-1 items-center"
+    >
+      <Text variant={isCompact ? 'title' : 'score'} color="white">
+        {log.score[side]}
+      </Text>
+      <Text
+        variant={isCompact ? 'label' : 'rowTitle'}
+        color="white"
+        numberOfLines={isCompact ? 1 : 2}
+        className="text-center"
+      >
+        {teamName}
+      </Text>
+      {!isCompact && (
+        <Text variant="caption" color="white">
+          {CAP_COLOUR_NAMES[side]} caps
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Both teams' scores on a SummaryCard, with `children` between them. */
+export function Scoreline({ children, ...props }: ScorelineProps) {
+  return (
+    <View className="flex-row gap-1">
+      <TeamScore {...props} side="home" />
+      <View className="items-center justify-center">{children}</View>
+      <TeamScore {...props} side="away" />
+    </View>
+  );
+}

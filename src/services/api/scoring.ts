@@ -1,0 +1,69 @@
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { buildScoringLog, type ScoringChange } from '../../domain/scoringLog';
+import { useOutgoingQueue, useQueuedChanges } from '../offline/useOutgoingQueue';
+import { api, createRequest, type ApiRequest } from './client';
+import type { RequestBody, Schema } from './types';
+
+/** Keeps a spectator at most 10 s behind the scorer, with time for both requests. */
+const LIVE_REFETCH_INTERVAL_MS = 5000;
+
+function getScoringQueryOptions(matchId: string) {
+  return queryOptions({
+    queryKey: ['scoring', matchId],
+    queryFn: () => api.get('/matches/{matchId}/scoring', { params: { matchId } }),
+  });
+}
+
+/** The query, with `data` replaced by the log that includes this phone's queued changes. */
+export function useScoringQuery(matchId: string, { isPolling }: { isPolling: boolean }) {
+  const options = getScoringQueryOptions(matchId);
+  const { data, error, dataUpdatedAt, isFetching, isStale, refetch } = useQuery({
+    ...options,
+    refetchInterval: ({ state }) =>
+      isPolling && state.data?.match.status === 'live' && LIVE_REFETCH_INTERVAL_MS,
+  });
+  const { bodies, unsentBodies } = useQueuedChanges<ScoringChange>(options.queryKey, dataUpdatedAt);
+  const log = useMemo(() => data && buildScoringLog(data, bodies), [data, bodies]);
+  const unsentCount = unsentBodies.length;
+  return { data: log, error, dataUpdatedAt, isFetching, isStale, refetch, unsentCount };
+}
+
+/** Caches what scoring needs, so that it can start later without a connection. */
+export function useScoringPrefetch(matchId: string, isEnabled: boolean): void {
+  useQuery({ ...getScoringQueryOptions(matchId), enabled: isEnabled, notifyOnChangeProps: [] });
+}
+
+/** The writes that work offline. Each rejects only if the phone cannot store it. */
+export function useScoringQueue(matchId: string, label: string) {
+  const queue = useOutgoingQueue();
+  const params = { matchId };
+  const enqueue = (request: ApiRequest) =>
+    queue.enqueue({ request, queryKey: getScoringQueryOptions(matchId).queryKey, label });
+  return {
+    enqueueUpload: (body: RequestBody<'put', '/matches/{matchId}/events'>) =>
+      enqueue(createRequest('put', '/matches/{matchId}/events', { params, body })),
+    enqueueFinalisation: (body: RequestBody<'post', '/matches/{matchId}/finalise'>) =>
+      enqueue(createRequest('post', '/matches/{matchId}/finalise', { params, body })),
+  };
+}
+
+export function useTakeOverScoring(matchId: string) {
+  return useMutation({
+    mutationFn: (deviceId: string) =>
+      api.put('/matches/{matchId}/scorer', { params: { matchId }, body: { deviceId } }),
+  });
+}
+
+export function useCancelScoring(matchId: string) {
+  return useMutation({
+    mutationFn: () => api.delete('/matches/{matchId}/scorer', { params: { matchId } }),
+  });
+}
+
+export function useEnterResult(matchId: string) {
+  return useMutation({
+    mutationFn: (body: Schema<'MatchResultInput'>) =>
+      api.put('/matches/{matchId}/result', { params: { matchId }, body }),
+  });
+}
