@@ -19,6 +19,7 @@ import {
   offeringEnrolmentsSchema,
   offeringListQuerySchema,
   offeringStateSchema,
+  runWhenValid,
 } from './schemas.ts';
 
 const MAX_CAMP_DAY_COUNT = 60;
@@ -39,26 +40,30 @@ export const campInputSchema = z
     details: createTextSchema(4000, 0).default(''),
     whatToBring: z.array(nameSchema).max(30).default([]),
   })
-  .refine(
-    (camp) => camp.endDate >= camp.startDate,
-    httpProblems.createIssue('end_before_start', 'endDate is before startDate', 'endDate'),
-  )
-  .refine(
-    (camp) => camp.endDate < addDays(camp.startDate, MAX_CAMP_DAY_COUNT),
-    administrationProblems.createIssue(
+  .refine((camp) => camp.endDate >= camp.startDate, {
+    ...httpProblems.createIssue('end_before_start', 'endDate is before startDate', 'endDate'),
+    ...runWhenValid('startDate', 'endDate'),
+  })
+  .refine((camp) => camp.endDate < addDays(camp.startDate, MAX_CAMP_DAY_COUNT), {
+    ...administrationProblems.createIssue(
       'date_range_too_long',
       `a camp has at most ${MAX_CAMP_DAY_COUNT} days`,
       'endDate',
     ),
-  )
-  .refine(
-    (camp) => camp.endTime > camp.startTime,
-    httpProblems.createIssue('end_before_start', 'endTime is not after startTime', 'endTime'),
-  )
-  .refine(
-    (camp) => camp.minAge === null || camp.maxAge === null || camp.minAge <= camp.maxAge,
-    administrationProblems.createIssue('min_age_above_max_age', 'minAge is above maxAge', 'minAge'),
-  )
+    ...runWhenValid('startDate', 'endDate'),
+  })
+  .refine((camp) => camp.endTime > camp.startTime, {
+    ...httpProblems.createIssue('end_before_start', 'endTime is not after startTime', 'endTime'),
+    ...runWhenValid('startTime', 'endTime'),
+  })
+  .refine((camp) => camp.minAge === null || camp.maxAge === null || camp.minAge <= camp.maxAge, {
+    ...administrationProblems.createIssue(
+      'min_age_above_max_age',
+      'minAge is above maxAge',
+      'minAge',
+    ),
+    ...runWhenValid('minAge', 'maxAge'),
+  })
   .meta({ id: 'CampInput' });
 
 export const adminCampSchema = offeringStateSchema

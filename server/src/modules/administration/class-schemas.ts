@@ -16,6 +16,7 @@ import {
   offeringEnrolmentsSchema,
   offeringListQuerySchema,
   offeringStateSchema,
+  runWhenValid,
 } from './schemas.ts';
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -36,17 +37,24 @@ export const classInputSchema = z
     minAge: ageSchema,
     maxAge: ageSchema,
   })
-  .refine(
-    (input) => input.minAge <= input.maxAge,
-    administrationProblems.createIssue('min_age_above_max_age', 'minAge is above maxAge', 'minAge'),
-  )
+  .refine((input) => input.minAge <= input.maxAge, {
+    ...administrationProblems.createIssue(
+      'min_age_above_max_age',
+      'minAge is above maxAge',
+      'minAge',
+    ),
+    ...runWhenValid('minAge', 'maxAge'),
+  })
   .refine(
     (input) => moment.duration(input.startTime).asMinutes() + input.durationMin < MINUTES_PER_DAY,
-    administrationProblems.createIssue(
-      'class_ends_after_midnight',
-      'startTime plus durationMin must be before midnight',
-      'durationMin',
-    ),
+    {
+      ...administrationProblems.createIssue(
+        'class_ends_after_midnight',
+        'startTime plus durationMin must be before midnight',
+        'durationMin',
+      ),
+      ...runWhenValid('startTime', 'durationMin'),
+    },
   )
   .meta({ id: 'ClassInput' });
 

@@ -1,10 +1,13 @@
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { enrolmentOffering } from '../enrolments/offering-queries.ts';
 
 export type OfferingId = { classId: string } | { campId: string };
 
 const HELD_STATUSES = ['active', 'pending_payment'] as const;
 const LIVE_STATUSES = [...HELD_STATUSES, 'waitlisted'] as const;
+
+const childName = sql<string>`first_name || ' ' || last_name`.as('childName');
 
 /** The `heldCount` and `waitlistCount` selections of a query on `table`. */
 export function selectEnrolmentCounts(table: 'classes' | 'camps') {
@@ -40,7 +43,7 @@ export function listOfferingEnrolmentRows(database: Database, offering: Offering
     .innerJoin('userProfiles', 'userProfiles.id', 'children.parentId')
     .select(['enrolments.id', 'status', 'pendingReason', 'pendingUntil', 'enrolments.createdAt'])
     .select(['parentId', 'fullName as parentName', 'dob'])
-    .select(sql<string>`first_name || ' ' || last_name`.as('childName'))
+    .select(childName)
     .where('status', '!=', 'cancelled')
     .orderBy('waitlistPos')
     .orderBy('childName')
@@ -76,52 +79,17 @@ export function listClassFamilies(database: Database, classIds: string[]) {
     .execute();
 }
 
-/** Joins each enrolment that holds capacity to the same child's other such enrolments. */
-function selectOtherEnrolments(database: Database, offering: OfferingId) {
-  return selectEnrolments(database, offering)
-    .innerJoin('enrolments as others', 'others.childId', 'enrolments.childId')
-    .select(['parentId', sql<string>`first_name || ' ' || last_name`.as('childName')])
-    .whereRef('others.id', '!=', 'enrolments.id')
-    .where('enrolments.status', 'in', HELD_STATUSES)
-    .where('others.status', 'in', HELD_STATUSES)
-    .orderBy('childName');
-}
-
-/** The children of a class who have another class at the same time on a date from `today`. */
-export function listClassOverlaps(database: Database, classId: string, today: string) {
-  return selectOtherEnrolments(database, { classId })
-    .innerJoin('classes', 'classes.id', 'enrolments.classId')
-    .innerJoin('classes as otherClasses', 'otherClasses.id', 'others.classId')
-    .select('otherClasses.name as otherName')
-    .where(
-      sql<boolean>`(classes.start_time, make_interval(mins => classes.duration_min))
-        overlaps (other_classes.start_time, make_interval(mins => other_classes.duration_min))`,
-    )
-    .where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('classSessions as sessions')
-          .innerJoin('classSessions as otherSessions', (join) =>
-            join
-              .onRef('otherSessions.sessionDate', '=', 'sessions.sessionDate')
-              .onRef('otherSessions.classId', '=', 'otherClasses.id'),
-          )
-          .where('sessions.classId', '=', classId)
-          .where('sessions.sessionDate', '>=', today),
-      ),
-    )
-    .execute();
-}
-
-/** The children of a camp who have another camp on one of its dates. */
-export function listCampOverlaps(database: Database, campId: string) {
-  return selectOtherEnrolments(database, { campId })
-    .innerJoin('camps', 'camps.id', 'enrolments.campId')
-    .innerJoin('camps as otherCamps', 'otherCamps.id', 'others.campId')
-    .select('otherCamps.title as otherName')
-    .whereRef('otherCamps.startDate', '<=', 'camps.endDate')
-    .whereRef('otherCamps.endDate', '>=', 'camps.startDate')
-    .whereRef('otherCamps.startTime', '<', 'camps.endTime')
-    .whereRef('otherCamps.endTime', '>', 'camps.startTime')
+/** Everything in which the children of the class or camp hold capacity, including itself. */
+export function listHeldOfferings(database: Database, offering: OfferingId) {
+  const childIds = selectEnrolments(database, offering)
+    .select('childId')
+    .where('status', 'in', HELD_STATUSES);
+  return database
+    .selectFrom('enrolments')
+    .innerJoin('children', 'children.id', 'enrolments.childId')
+    .select(['parentId', childName, enrolmentOffering])
+    .where('childId', 'in', childIds)
+    .where('status', 'in', HELD_STATUSES)
+    .orderBy('childName')
     .execute();
 }

@@ -12,6 +12,13 @@ export const nameSchema = createTextSchema(120);
 export const capacitySchema = z.int().min(1).max(60);
 export const ageSchema = z.int().min(0).max(19);
 
+/** An option of zod's `refine`: a comparison runs once `fields` are valid, whatever the others are. */
+export function runWhenValid(...fields: string[]) {
+  const isAboutOtherField = ({ path = [] }: z.core.$ZodRawIssue) =>
+    path.length > 0 && !fields.includes(String(path[0]));
+  return { when: ({ issues }: z.core.ParsePayload) => issues.every(isAboutOtherField) };
+}
+
 export const savedRecordSchema = z.object({ id: idSchema });
 export const archivedInputSchema = z.object({ isArchived: z.boolean() });
 export const closedInputSchema = z.object({ isClosed: z.boolean() });

@@ -1,6 +1,14 @@
 import { ADMIN_ROLES, defineRoute } from '../../http/route.ts';
-import { sessionPreviewQuerySchema, sessionPreviewSchema } from './class-schemas.ts';
+import { noContentSchema } from '../../http/schemas.ts';
+import { assignSubstitute } from './assign-substitute.ts';
+import { cancelSession } from './cancel-session.ts';
+import {
+  sessionPreviewQuerySchema,
+  sessionPreviewSchema,
+  substituteInputSchema,
+} from './class-schemas.ts';
 import { previewSessions } from './plan-sessions.ts';
+import { cancellationInputSchema } from './schemas.ts';
 
 export const sessionRoutes = [
   defineRoute({
@@ -11,5 +19,24 @@ export const sessionRoutes = [
     query: sessionPreviewQuerySchema,
     response: sessionPreviewSchema,
     handle: (context, { query }) => previewSessions(context, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/admin/sessions/{sessionId}/cancel',
+    summary: 'Cancel one session',
+    roles: ADMIN_ROLES,
+    body: cancellationInputSchema,
+    response: noContentSchema,
+    handle: (context, { params, body }) => cancelSession(context, params.sessionId, body.reason),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/admin/sessions/{sessionId}/substitute',
+    summary: "Assign or remove a session's substitute coach",
+    roles: ADMIN_ROLES,
+    body: substituteInputSchema,
+    response: noContentSchema,
+    handle: (context, { params, body }) =>
+      assignSubstitute(context, params.sessionId, body.coachId),
   }),
 ];

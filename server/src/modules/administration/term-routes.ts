@@ -11,7 +11,9 @@ import {
   classCopyInputSchema,
   classCopyResultSchema,
   termInputSchema,
+  termUpdateSchema,
 } from './term-schemas.ts';
+import { updateTerm } from './update-term.ts';
 
 export const termRoutes = [
   defineRoute({
@@ -30,6 +32,15 @@ export const termRoutes = [
     body: termInputSchema,
     response: savedRecordSchema,
     handle: (context, { body }) => createTerm(context, body),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/admin/terms/{termId}',
+    summary: "Edit a term and update its classes' sessions",
+    roles: ADMIN_ROLES,
+    body: termInputSchema,
+    response: termUpdateSchema,
+    handle: (context, { params, body }) => updateTerm(context, params.termId, body),
   }),
   defineRoute({
     method: 'put',

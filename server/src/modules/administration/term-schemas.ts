@@ -3,7 +3,7 @@ import { httpProblems } from '../../http/problem.ts';
 import { dateSchema, idSchema, inputDateSchema } from '../../http/schemas.ts';
 import { addDays } from '../../time/dates.ts';
 import { administrationProblems } from './problems.ts';
-import { nameSchema } from './schemas.ts';
+import { nameSchema, runWhenValid } from './schemas.ts';
 
 const MAX_TERM_DAY_COUNT = 366;
 
@@ -16,23 +16,26 @@ export const termInputSchema = z
   })
   .refine((term) => term.endDate >= term.startDate, {
     ...httpProblems.createIssue('end_before_start', 'endDate is before startDate', 'endDate'),
-    abort: true,
+    ...runWhenValid('startDate', 'endDate'),
   })
-  .refine(
-    (term) => term.endDate < addDays(term.startDate, MAX_TERM_DAY_COUNT),
-    administrationProblems.createIssue(
+  .refine((term) => term.endDate < addDays(term.startDate, MAX_TERM_DAY_COUNT), {
+    ...administrationProblems.createIssue(
       'date_range_too_long',
       `a term has at most ${MAX_TERM_DAY_COUNT} days`,
       'endDate',
     ),
-  )
+    ...runWhenValid('startDate', 'endDate'),
+  })
   .refine(
     (term) => term.closureDates.every((date) => date >= term.startDate && date <= term.endDate),
-    administrationProblems.createIssue(
-      'closure_outside_term',
-      'every closure date must be between startDate and endDate',
-      'closureDates',
-    ),
+    {
+      ...administrationProblems.createIssue(
+        'closure_outside_term',
+        'every closure date must be between startDate and endDate',
+        'closureDates',
+      ),
+      ...runWhenValid('startDate', 'endDate', 'closureDates'),
+    },
   )
   .meta({ id: 'TermInput' });
 

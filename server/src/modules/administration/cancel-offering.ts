@@ -1,0 +1,50 @@
+import { runInTransaction, type UserContext } from '../../context.ts';
+import { recordAuditEntry } from '../audit/record-audit-entry.ts';
+import { cancelOfferingEnrolments } from '../enrolments/cancel-offering-enrolments.ts';
+import { updateCampRow } from './camp-queries.ts';
+import { updateClassRow } from './class-queries.ts';
+import { lockCamp, lockClass, requireNotCancelled } from './offering-guards.ts';
+import type { OfferingState } from './offering-state.ts';
+import { administrationProblems } from './problems.ts';
+import { cancelSessionsFrom } from './session-queries.ts';
+
+function requireCancellable(offering: OfferingState, today: string): void {
+  requireNotCancelled(offering);
+  if (offering.endDate >= today) return;
+  const detail = `class or camp ended on ${offering.endDate}`;
+  throw administrationProblems.create('offering_already_ended', detail);
+}
+
+export function cancelClass(context: UserContext, classId: string, reason: string) {
+  return runInTransaction(context, async (context) => {
+    const { database, now, today } = context;
+    const classRow = await lockClass(context, classId);
+    requireCancellable(classRow, today);
+
+    await updateClassRow(database, classId, { cancelledAt: now });
+    await cancelOfferingEnrolments(context, { classId });
+    await cancelSessionsFrom(database, classId, today, now);
+    await recordAuditEntry(context, {
+      action: 'cancel_class',
+      subjectId: classId,
+      summary: `Cancelled ${classRow.name}, ${classRow.termName}`,
+      reason,
+    });
+  });
+}
+
+export function cancelCamp(context: UserContext, campId: string, reason: string) {
+  return runInTransaction(context, async (context) => {
+    const camp = await lockCamp(context, campId);
+    requireCancellable(camp, context.today);
+
+    await updateCampRow(context.database, campId, { cancelledAt: context.now });
+    await cancelOfferingEnrolments(context, { campId });
+    await recordAuditEntry(context, {
+      action: 'cancel_camp',
+      subjectId: campId,
+      summary: `Cancelled ${camp.title}`,
+      reason,
+    });
+  });
+}

@@ -1,0 +1,71 @@
+import { runInTransaction, type Context } from '../../context.ts';
+import { requireFound } from '../../http/problem.ts';
+import { repriceClassInvoices } from '../enrolments/reprice-class-invoices.ts';
+import { findClassWithoutSessions, listClassIdsWithDraftInvoices } from './class-queries.ts';
+import { requireUnusedTermName } from './create-term.ts';
+import { notifyTermDateChanges } from './change-notifications.ts';
+import { administrationProblems } from './problems.ts';
+import { deleteUnmarkedSessions, insertSessions, type SessionKey } from './session-queries.ts';
+import { listSessionDates, type TermCalendar } from './term-calendar.ts';
+import { lockTerm, lockTermClasses, replaceClosureDates, updateTermRow } from './term-queries.ts';
+import type { TermInput } from './term-schemas.ts';
+
+/** The sessions that `calendar` gives the classes and `otherCalendar` does not. */
+function listExtraSessions(
+  classes: { id: string; weekday: number }[],
+  calendar: TermCalendar,
+  otherCalendar: TermCalendar,
+): SessionKey[] {
+  const weekdays = new Set(classes.map((classRow) => classRow.weekday));
+  return [...weekdays].flatMap((weekday) => {
+    const otherDates = listSessionDates(otherCalendar, weekday);
+    const dates = listSessionDates(calendar, weekday).filter((date) => !otherDates.includes(date));
+    return classes
+      .filter((classRow) => classRow.weekday === weekday)
+      .flatMap(({ id }) => dates.map((sessionDate) => ({ classId: id, sessionDate })));
+  });
+}
+
+async function requireSessionInEveryClass({ database }: Context, termId: string) {
+  const emptyClass = await findClassWithoutSessions(database, termId);
+  if (!emptyClass) return;
+  const detail = 'the dates leave a class of the term with no session';
+  throw administrationProblems.createForField('endDate', 'class_without_sessions', detail, {
+    className: emptyClass.name,
+  });
+}
+
+/** Applies only the difference between the calendars, so other sessions keep their state. */
+export function updateTerm(context: Context, termId: string, input: TermInput) {
+  return runInTransaction(context, async (context) => {
+    const { database } = context;
+    const { closureDates, ...columns } = input;
+    const savedTerm = requireFound(await lockTerm(database, termId), 'term');
+    if (input.name !== savedTerm.name) await requireUnusedTermName(database, input.name, termId);
+    const classes = await lockTermClasses(database, termId);
+
+    await updateTermRow(database, termId, columns);
+    await replaceClosureDates(database, termId, closureDates);
+    const addedSessions = await insertSessions(
+      database,
+      listExtraSessions(classes, input, savedTerm),
+    );
+    const { removedSessions, keptCount } = await deleteUnmarkedSessions(
+      database,
+      listExtraSessions(classes, savedTerm, input),
+    );
+    await requireSessionInEveryClass(context, termId);
+
+    for (const classId of await listClassIdsWithDraftInvoices(database, termId)) {
+      await repriceClassInvoices(context, classId);
+    }
+    const lostSessions = removedSessions.filter((session) => !session.cancelledAt);
+    await notifyTermDateChanges(context, addedSessions, lostSessions);
+    return {
+      id: termId,
+      addedSessionCount: addedSessions.length,
+      removedSessionCount: removedSessions.length,
+      keptSessionCount: keptCount,
+    };
+  });
+}
