@@ -1,0 +1,118 @@
+import type { IconName } from '../../../components/Icon';
+import { Pill } from '../../../components/Pill';
+import { StatisticPanel, type Statistic } from '../../../components/StatisticPanel';
+import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
+import { Text } from '../../../components/Text';
+import { formatDate, formatDateTime, formatTime } from '../../../domain/dates';
+import { CAP_COLOUR_NAMES, getCapColour } from '../../../domain/matchDay';
+import type { Schema } from '../../../services/api/types';
+import type { Tone } from '../../../theme/tokens';
+
+type Match = Schema<'MatchDetail'>;
+
+function listStatistics({ arrivesAt, startsAt, ownSide, children }: Match): Statistic[] {
+  const capColour =
+    ownSide && (children.length === 1 ? children[0]?.capColour : getCapColour(ownSide));
+  return [
+    ...(arrivesAt ? [{ label: 'Arrive', value: formatTime(arrivesAt) }] : []),
+    { label: 'Start', value: formatTime(startsAt) },
+    ...(capColour ? [{ label: 'Caps', value: CAP_COLOUR_NAMES[capColour] }] : []),
+  ];
+}
+
+function ScheduleSummary({ match }: { match: Match }) {
+  return (
+    <SummaryCard tone="water_polo" watermark="water-polo">
+      <SummaryHeader
+        icon="water-polo"
+        title={formatDate(match.startsAt, 'long')}
+        subtitle={match.venue?.name ?? 'Venue to be confirmed'}
+        trailing={
+          match.ownSide && <Pill tone="accent" label={match.ownSide === 'home' ? 'Home' : 'Away'} />
+        }
+      />
+      <StatisticPanel statistics={listStatistics(match)} />
+    </SummaryCard>
+  );
+}
+
+function ForfeitSummary({ match }: { match: Match }) {
+  const teams = [
+    { team: match.homeTeam, goals: match.homeGoals },
+    { team: match.awayTeam, goals: match.awayGoals },
+  ];
+  const forfeitingTeam = teams.find(({ team }) => team?.id === match.forfeitTeamId)?.team;
+  return (
+    <SummaryCard tone="neutral" watermark="flag-outline">
+      <SummaryHeader
+        icon="flag-outline"
+        title={`${forfeitingTeam?.name} forfeited`}
+        subtitle={formatDate(match.startsAt, 'long')}
+      />
+      <StatisticPanel
+        statistics={teams.map(({ team, goals }) => ({
+          label: team?.name ?? '',
+          value: goals ?? 0,
+        }))}
+      />
+    </SummaryCard>
+  );
+}
+
+interface NoPlaySummaryProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  message: string;
+}
+
+function NoPlaySummary({ tone, icon, title, subtitle, message }: NoPlaySummaryProps) {
+  return (
+    <SummaryCard tone={tone} watermark={icon}>
+      <SummaryHeader icon={icon} title={title} subtitle={subtitle} />
+      <Text color="white">{message}</Text>
+    </SummaryCard>
+  );
+}
+
+/** The card that leads a match without a score to follow. */
+export function MatchSummary({ match }: { match: Match }) {
+  const formerTime = `Was ${formatDateTime(match.startsAt)}`;
+  switch (match.status) {
+    case 'forfeit':
+      return <ForfeitSummary match={match} />;
+    case 'postponed':
+      return (
+        <NoPlaySummary
+          tone="warning"
+          icon="calendar-clock"
+          title="Postponed"
+          subtitle={formerTime}
+          message="We'll let you know when there's a new date."
+        />
+      );
+    case 'cancelled':
+      return (
+        <NoPlaySummary
+          tone="danger"
+          icon="calendar-remove"
+          title="Cancelled"
+          subtitle={formerTime}
+          message="This match won't be played."
+        />
+      );
+    case 'bye':
+      return (
+        <NoPlaySummary
+          tone="neutral"
+          icon="sleep"
+          title="No match this round"
+          subtitle={formatDate(match.startsAt, 'long')}
+          message={`${match.homeTeam.squadName ?? match.homeTeam.name} has the bye.`}
+        />
+      );
+    default:
+      return <ScheduleSummary match={match} />;
+  }
+}
