@@ -111,14 +111,14 @@ describe('teams', () => {
   async function postSchoolTeam(squadOverrides) {
     const competition = await createCompetition(server);
     const squad = {
-      name: '15A Girls',
+      squadName: '15A Girls',
       coachId: (await createCoach(server)).id,
       classIds: [(await createClass(server)).id],
       ...squadOverrides,
     };
     const response = await request
       .post(`/admin/competitions/${competition.id}/teams`)
-      .send({ name: 'Wattle Bay', squad });
+      .send({ name: 'Wattle Bay', isSchoolTeam: true, ...squad });
     return { competition, squad, response };
   }
 
@@ -133,7 +133,7 @@ describe('teams', () => {
   test('a parent cannot be the coach', async () => {
     const { response } = await postSchoolTeam({ coachId: (await createParent(server)).id });
 
-    expect(response.body.errors).toMatchObject([{ field: 'squad.coachId' }]);
+    expect(response.body.errors).toMatchObject([{ field: 'coachId' }]);
   });
 
   test('a swimming class cannot be a training class', async () => {
@@ -142,7 +142,7 @@ describe('teams', () => {
 
     const { response } = await postSchoolTeam({ classIds: [swimmingClass.id] });
 
-    expect(response.body.errors).toMatchObject([{ field: 'squad.classIds' }]);
+    expect(response.body.errors).toMatchObject([{ field: 'classIds' }]);
   });
 
   test('the options are staff and water polo classes', async () => {
@@ -165,7 +165,7 @@ describe('teams', () => {
 
     const { body } = await request
       .post(`/admin/competitions/${competition.id}/teams`)
-      .send({ name: 'KINGSFORD', squad: null });
+      .send({ name: 'KINGSFORD', isSchoolTeam: false });
 
     expect(body.errors).toMatchObject([{ field: 'name', code: 'team_name_taken' }]);
   });
@@ -176,7 +176,7 @@ describe('teams', () => {
 
     const { body } = await request
       .put(`/admin/teams/${team.id}`)
-      .send({ name: team.name, squad: null });
+      .send({ name: team.name, isSchoolTeam: false });
 
     expect(body.code).toBe('team_has_members');
   });
@@ -202,8 +202,8 @@ describe('teams', () => {
 describe('points adjustments', () => {
   const adjustPoints = (team, points) =>
     request
-      .post(`/admin/teams/${team.id}/adjustments`)
-      .send({ points, reason: 'Ineligible player' });
+      .post(`/admin/competitions/${team.competitionId}/adjustments`)
+      .send({ teamId: team.id, points, reason: 'Ineligible player' });
 
   test('one changes the standings and shows its reason', async () => {
     const { competition, opponent } = await createSchoolMatch(server);

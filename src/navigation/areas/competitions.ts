@@ -1,3 +1,12 @@
+import { CompetitionEditorScreen } from '../../screens/admin/competitions/CompetitionEditorScreen';
+import { CompetitionScreen } from '../../screens/admin/competitions/CompetitionScreen';
+import { CompetitionsScreen } from '../../screens/admin/competitions/CompetitionsScreen';
+import { MatchEditorScreen } from '../../screens/admin/competitions/MatchEditorScreen';
+import { TeamEditorScreen } from '../../screens/admin/competitions/TeamEditorScreen';
+import { VenuesScreen } from '../../screens/admin/competitions/VenuesScreen';
+import { DrawImportScreen } from '../../screens/admin/drawImport/DrawImportScreen';
+import { TeamsScreen } from '../../screens/coach/teams/TeamsScreen';
+import { TeamScreen } from '../../screens/common/team/TeamScreen';
 import type { Area } from '../types';
 
 export type CompetitionsParams = {
@@ -13,4 +22,16 @@ export type CompetitionsParams = {
   Venues: undefined;
 };
 
-export const competitionsArea: Area = {};
+export const competitionsArea: Area = {
+ tabs: { Teams: TeamsScreen },
+ everyone: { Team: TeamScreen },
+ admin: {
+Competitions: CompetitionsScreen,
+Competition: CompetitionScreen,
+CompetitionEditor: CompetitionEditorScreen,
+TeamEditor: TeamEditorScreen,
+MatchEditor: MatchEditorScreen,
+DrawImport: DrawImportScreen,
+Venues: VenuesScreen,
+},
+};

@@ -81,10 +81,10 @@ export function useDeleteTeamMutation() {
   });
 }
 
-export function useAdjustPointsMutation(teamId: string) {
+export function useAdjustPointsMutation(competitionId: string) {
   return useMutation({
     mutationFn: (body: Schema<'PointsAdjustmentInput'>) =>
-      api.post('/admin/teams/{teamId}/adjustments', { params: { teamId }, body }),
+ api.post('/admin/competitions/{competitionId}/adjustments', { params: { competitionId }, body }),
   });
 }
 

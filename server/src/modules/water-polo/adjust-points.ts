@@ -1,5 +1,5 @@
 import { runInTransaction, type UserContext } from '../../context.ts';
-import { requireFound } from '../../http/problem.ts';
+import { httpProblems } from '../../http/problem.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { insertAdjustment } from './standings-queries.ts';
 import { lockTeam } from './team-queries.ts';
@@ -11,13 +11,16 @@ function describeAdjustment(teamName: string, points: number): string {
 }
 
 /** An adjustment is never edited or deleted; an opposite one reverses it. */
-export function adjustPoints(context: UserContext, teamId: string, input: AdjustmentInput) {
+export function adjustPoints(context: UserContext, competitionId: string, input: AdjustmentInput) {
   return runInTransaction(context, async (context) => {
-    const team = requireFound(await lockTeam(context.database, teamId), 'team');
-    await insertAdjustment(context.database, { ...input, teamId, createdAt: context.now });
+    const team = await lockTeam(context.database, input.teamId);
+    if (team?.competitionId !== competitionId) {
+      throw httpProblems.createForField('teamId', 'invalid', 'teamId is not in the competition');
+    }
+    await insertAdjustment(context.database, { ...input, createdAt: context.now });
     await recordAuditEntry(context, {
       action: 'adjust_points',
-      subjectId: teamId,
+      subjectId: team.id,
       summary: describeAdjustment(team.name, input.points),
       reason: input.reason,
     });

@@ -14,20 +14,21 @@ import {
 } from './team-queries.ts';
 import type { TeamInput } from './team-schemas.ts';
 
-async function assertSquadValid(database: Database, { squad }: TeamInput): Promise<void> {
-  if (!squad) return;
+async function assertSquadValid(database: Database, input: TeamInput): Promise<void> {
+  if (!input.isSchoolTeam) return;
   const coaches = await listCoaches(database);
-  if (!coaches.some((coach) => coach.id === squad.coachId)) {
-    throw httpProblems.createForField('squad.coachId', 'invalid', 'coachId is not active staff');
+  if (!coaches.some((coach) => coach.id === input.coachId)) {
+    throw httpProblems.createForField('coachId', 'invalid', 'coachId is not active staff');
   }
-  if ((await countWaterPoloClasses(database, squad.classIds)) !== squad.classIds.length) {
+  if ((await countWaterPoloClasses(database, input.classIds)) !== input.classIds.length) {
     const detail = 'classIds must be distinct water polo classes';
-    throw httpProblems.createForField('squad.classIds', 'invalid', detail);
+    throw httpProblems.createForField('classIds', 'invalid', detail);
   }
 }
 
-function toColumns({ name, squad }: TeamInput) {
-  return { name, squadName: squad?.name ?? null, coachId: squad?.coachId ?? null };
+function toColumns(input: TeamInput) {
+  if (!input.isSchoolTeam) return { name: input.name, squadName: null, coachId: null };
+  return { name: input.name, squadName: input.squadName, coachId: input.coachId };
 }
 
 function rethrowDuplicateName(error: unknown): never {
@@ -42,7 +43,7 @@ export function createTeam(context: Context, competitionId: string, input: TeamI
     await assertSquadValid(database, input);
     const columns = { ...toColumns(input), competitionId };
     const team = await insertTeam(database, columns).catch(rethrowDuplicateName);
-    await replaceTeamClasses(database, team.id, input.squad?.classIds ?? []);
+    await replaceTeamClasses(database, team.id, input.isSchoolTeam ? input.classIds : []);
     return team;
   });
 }
@@ -50,11 +51,11 @@ export function createTeam(context: Context, competitionId: string, input: TeamI
 export function updateTeam(context: Context, teamId: string, input: TeamInput): Promise<void> {
   return runInTransaction(context, async ({ database }) => {
     const team = requireFound(await lockTeam(database, teamId), 'team');
-    if (!input.squad && team.memberCount > 0) {
-      throw waterPoloProblems.create('team_has_members', 'a team with members needs a squad');
+    if (!input.isSchoolTeam && team.memberCount > 0) {
+      throw waterPoloProblems.create('team_has_members', 'isSchoolTeam must stay true while the team has members');
     }
     await assertSquadValid(database, input);
     await updateTeamRow(database, teamId, toColumns(input)).catch(rethrowDuplicateName);
-    await replaceTeamClasses(database, teamId, input.squad?.classIds ?? []);
+    await replaceTeamClasses(database, teamId, input.isSchoolTeam ? input.classIds : []);
   });
 }

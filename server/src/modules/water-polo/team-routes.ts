@@ -93,11 +93,11 @@ export const teamRoutes = [
   }),
   defineRoute({
     method: 'post',
-    path: '/admin/teams/{teamId}/adjustments',
+    path: '/admin/competitions/{competitionId}/adjustments',
     summary: "Add to or deduct from a team's points",
     roles: ADMIN_ROLES,
     body: adjustmentInputSchema,
     response: noContentSchema,
-    handle: (context, { params, body }) => adjustPoints(context, params.teamId, body),
+    handle: (context, { params, body }) => adjustPoints(context, params.competitionId, body),
   }),
 ];

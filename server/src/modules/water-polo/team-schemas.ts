@@ -47,17 +47,16 @@ export const teamDetailSchema = z
   .meta({ id: 'TeamDetail' });
 
 export const teamInputSchema = z
-  .object({
-    name: createTextSchema(MAX_TEAM_NAME_LENGTH),
-    /** Null for another school's team. */
-    squad: z
-      .object({
-        name: createTextSchema(40),
-        coachId: idSchema,
-        classIds: z.array(idSchema).min(1).max(40),
-      })
-      .nullable(),
-  })
+  .discriminatedUnion('isSchoolTeam', [
+    z.object({ isSchoolTeam: z.literal(false), name: createTextSchema(MAX_TEAM_NAME_LENGTH) }),
+    z.object({
+      isSchoolTeam: z.literal(true),
+      name: createTextSchema(MAX_TEAM_NAME_LENGTH),
+      squadName: createTextSchema(40),
+      coachId: idSchema,
+      classIds: z.array(idSchema).min(1).max(40),
+    }),
+  ])
   .meta({ id: 'TeamInput' });
 
 export type TeamInput = z.infer<typeof teamInputSchema>;
@@ -79,6 +78,7 @@ export const teamOptionsSchema = z
 
 export const adjustmentInputSchema = z
   .object({
+    teamId: idSchema,
     points: z
       .int()
       .min(-99)

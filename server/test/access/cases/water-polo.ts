@@ -34,7 +34,7 @@ export const waterPoloCases: AccessCases = {
   'POST /admin/competitions/{competitionId}/draw/preview': { callers: ADMINS },
   'PUT /admin/teams/{teamId}': { callers: ADMINS },
   'DELETE /admin/teams/{teamId}': { callers: ADMINS },
-  'POST /admin/teams/{teamId}/adjustments': { callers: ADMINS },
+  'POST /admin/competitions/{competitionId}/adjustments': { callers: ADMINS },
   'PUT /admin/matches/{matchId}': { callers: ADMINS },
   'DELETE /admin/matches/{matchId}': { callers: ADMINS },
   'GET /admin/venues': { callers: ADMINS },

@@ -12,6 +12,6 @@ export const competitionsMessages = {
   match_outside_season: "Choose a date within the competition's season.",
   time_after_match_start: 'Players need to arrive before the start.',
   bus_after_arrival: 'The bus needs to leave before the team arrives.',
-  adjustment_is_zero: 'Enter at least 1 point.',
+  adjustment_is_zero: 'Enter the points to add or take away, not 0.',
   draw_has_errors: "Some rows can't be read any more. Choose the file again to see which.",
 } satisfies Messages;

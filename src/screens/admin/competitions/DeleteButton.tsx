@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { requestConfirmation } from '../../../components/confirm';
+import { OnlineButton } from '../../../components/OnlineButton';
+import { useToast } from '../../../components/Toast';
+
+interface DeleteButtonProps {
+  /** Such as "team". */
+  recordName: string;
+  consequence: string;
+  form: { markSaved(): void };
+  deleteRecord(): Promise<unknown>;
+}
+
+/** Asks, deletes the record that `form` edits, and leaves the editor. */
+export function DeleteButton({ recordName, consequence, form, deleteRecord }: DeleteButtonProps) {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function confirmAndDelete() {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete this ${recordName}?`,
+      message: consequence,
+      confirmLabel: 'Delete',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    setIsDeleting(true);
+    try {
+      await deleteRecord();
+      form.markSaved();
+      navigation.goBack();
+    } catch (error) {
+      toast.showError(error);
+      setIsDeleting(false);
+    }
+  }
+
+  return (
+    <OnlineButton label={`Delete ${recordName}`} variant="danger" isLoading={isDeleting} onPress={() => void confirmAndDelete()} />
+  );
+}

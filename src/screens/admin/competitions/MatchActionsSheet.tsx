@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { RowGroup } from '../../../components/Card';
+import { Row } from '../../../components/Row';
+import { Sheet } from '../../../components/Sheet';
+import type { Schema } from '../../../services/api/types';
+
+interface MatchActionsSheetProps {
+  match: Schema<'MatchSummary'>;
+  onClose(): void;
+}
+
+export function MatchActionsSheet({ match, onClose }: MatchActionsSheetProps) {
+  const navigation = useNavigation();
+  const { id: matchId, competitionId, homeTeam, awayTeam, status } = match;
+  const hasResult = status === 'final' || status === 'forfeit';
+  const isSchoolMatch = awayTeam !== null && Boolean(homeTeam.squadName ?? awayTeam.squadName);
+
+  const closeBefore = (navigate: () => void) => () => {
+    onClose();
+    navigate();
+  };
+
+  return (
+    <Sheet title={awayTeam ? `${homeTeam.name} v ${awayTeam.name}` : `Bye for ${homeTeam.name}`} onClose={onClose}>
+      <RowGroup>
+        {(hasResult || status === 'scheduled') && (
+          <Row
+            icon="scoreboard-outline"
+            tone="success"
+            title={hasResult ? 'Correct result' : 'Enter result'}
+            subtitle="The score, or a forfeit"
+            onPress={closeBefore(() => navigation.navigate('ResultEntry', { matchId }))}
+          />
+        )}
+        {isSchoolMatch && (
+          <Row
+            icon="water-polo"
+            tone="water_polo"
+            title="Open match"
+            subtitle="Replies, team sheet and scoring"
+            onPress={closeBefore(() => navigation.navigate('MatchDetail', { matchId }))}
+          />
+        )}
+        <Row
+          icon="pencil-outline"
+          title="Edit"
+          subtitle={hasResult || status === 'live' ? 'Round, time or venue' : 'Change, postpone, cancel or delete'}
+          onPress={closeBefore(() => navigation.navigate('MatchEditor', { competitionId, matchId }))}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}

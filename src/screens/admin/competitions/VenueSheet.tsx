@@ -1,0 +1,42 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { RowGroup } from '../../../components/Card';
+import { FormSheet } from '../../../components/fields/FormSheet';
+import { SwitchRow } from '../../../components/fields/SwitchRow';
+import { TextField } from '../../../components/fields/TextField';
+import { useForm } from '../../../components/fields/useForm';
+import { useToast } from '../../../components/Toast';
+import type { Schema } from '../../../services/api/types';
+import { useSaveVenueMutation } from '../../../services/api/venues';
+
+interface VenueSheetProps {
+  venue?: Schema<'CompetitionVenue'>;
+  onClose(): void;
+}
+
+export function VenueSheet({ venue, onClose }: VenueSheetProps) {
+  const toast = useToast();
+  const mutation = useSaveVenueMutation(venue?.id);
+  const addressRef = useRef<TextInput>(null);
+  const { name = '', address = '', isArchived = false } = venue ?? {};
+  const form = useForm<Schema<'CompetitionVenueInput'>>({
+    initialValues: { name, address, isArchived },
+    submit: mutation.mutateAsync,
+    onSuccess() {
+      toast.showSuccess('Venue saved');
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet title={venue ? 'Edit venue' : 'New venue'} form={form} submitLabel="Save venue" onClose={onClose}>
+      <TextField label="Name" kind="name" returnKeyType="next" onSubmitEditing={() => addressRef.current?.focus()} {...form.getFieldProps('name')} />
+      <TextField ref={addressRef} label="Address" kind="name" {...form.getFieldProps('address')} />
+      {venue && (
+        <RowGroup>
+          <SwitchRow title="Archived" subtitle="Not offered for new matches." {...form.getFieldProps('isArchived')} />
+        </RowGroup>
+      )}
+    </FormSheet>
+  );
+}
