@@ -1,10 +1,3 @@
-export const STAGE_NAMES = { regular: 'Regular season', semi_final: 'Semi-final', final: 'Final' } as const;
-
-/** "Round 5", "Semi-final" or "Final". */
-export function formatRound({ round, stage }: { round: number; stage: keyof typeof STAGE_NAMES }) {
-  return stage === 'regular' ? `Round ${round}` : STAGE_NAMES[stage];
-}
-
 /** Such as "+8", "−3" or "0". */
 export function formatSigned(value: number): string {
   if (value === 0) return '0';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatTime } from '../../domain/dates';
-import { formatRound, getTeamScore } from '../../domain/matches';
+import { formatRound } from '../../domain/matchDay';
+import { getTeamScore } from '../../domain/matches';
 import { joinDetails } from '../../domain/text';
 import type { Schema } from '../../services/api/types';
 import { DateBadge } from '../DateBadge';
@@ -33,7 +34,13 @@ function describeMatch({ match, teamId }: TeamMatchRowProps): string {
 export function TeamMatchRow({ match, teamId }: TeamMatchRowProps) {
   const navigation = useNavigation();
   if (!match.awayTeam) {
-    return <Row leading={<DateBadge value={match.startsAt} />} title="Bye" subtitle={`${formatRound(match)} · No match`} />;
+    return (
+      <Row
+        leading={<DateBadge value={match.startsAt} />}
+        title="Bye"
+        subtitle={`${formatRound(match)} · No match`}
+      />
+    );
   }
 
   const opponent = match.homeTeam.id === teamId ? match.awayTeam : match.homeTeam;

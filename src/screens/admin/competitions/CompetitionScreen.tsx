@@ -17,6 +17,7 @@ import { DrawSection } from './DrawSection';
 import { TeamsSection } from './TeamsSection';
 
 type Competition = Schema<'CompetitionDetail'>;
+type Section = (typeof SECTIONS)[number]['value'];
 
 const SECTIONS = [
   { value: 'draw', label: 'Draw' },
@@ -26,14 +27,20 @@ const SECTIONS = [
 
 function CompetitionSummaryCard({ competition }: { competition: Competition }) {
   const { startDate, endDate, maxAge, periodCount, periodDurationMin, isArchived } = competition;
-  const matches = competition.matches.filter(({ status }) => status !== 'bye' && status !== 'cancelled');
+  const matches = competition.matches.filter(
+    ({ status }) => status !== 'bye' && status !== 'cancelled',
+  );
   const playedMatches = matches.filter(({ status }) => status === 'final' || status === 'forfeit');
   return (
     <SummaryCard tone={isArchived ? 'neutral' : 'water_polo'} watermark="trophy-outline">
       <SummaryHeader
         icon="calendar-range"
         title={formatDateRange(startDate, endDate)}
-        subtitle={joinDetails(`${maxAge} and under`, `${periodCount} × ${periodDurationMin} min`, isArchived && 'Archived')}
+        subtitle={joinDetails(
+          `${maxAge} and under`,
+          `${periodCount} × ${periodDurationMin} min`,
+          isArchived && 'Archived',
+        )}
       />
       <StatisticPanel
         statistics={[
@@ -50,14 +57,27 @@ function CompetitionStandings({ competition }: { competition: Competition }) {
   const { teams, standings } = competition;
   const [isAdjusting, setIsAdjusting] = useState(false);
   if (teams.length === 0) {
-    return <EmptyState icon="podium" title="No ladder yet" message="It starts once the competition has teams." />;
+    return (
+      <EmptyState
+        icon="podium"
+        title="No ladder yet"
+        message="It starts once the competition has teams."
+      />
+    );
   }
   const schoolTeamIds = teams.filter((team) => team.squadName !== null).map((team) => team.id);
   return (
     <>
       <StandingsSection standings={standings} highlightedTeamIds={schoolTeamIds} />
-      <OnlineButton label="Adjust points" icon="plus-minus-variant" variant="secondary" onPress={() => setIsAdjusting(true)} />
-      {isAdjusting && <AdjustmentSheet competition={competition} onClose={() => setIsAdjusting(false)} />}
+      <OnlineButton
+        label="Adjust points"
+        icon="plus-minus-variant"
+        variant="secondary"
+        onPress={() => setIsAdjusting(true)}
+      />
+      {isAdjusting && (
+        <AdjustmentSheet competition={competition} onClose={() => setIsAdjusting(false)} />
+      )}
     </>
   );
 }
@@ -65,7 +85,7 @@ function CompetitionStandings({ competition }: { competition: Competition }) {
 export function CompetitionScreen({ navigation, route }: ScreenProps<'Competition'>) {
   const { competitionId } = route.params;
   const query = useCompetitionQuery(competitionId);
-  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('draw');
+  const [section, setSection] = useState<Section>('draw');
 
   return (
     <QueryScreen
@@ -83,7 +103,7 @@ export function CompetitionScreen({ navigation, route }: ScreenProps<'Competitio
       {(competition) => (
         <>
           <CompetitionSummaryCard competition={competition} />
-          <SegmentedControl options={SECTIONS} value={section} onChange={setSection} />
+          <SegmentedControl<Section> options={SECTIONS} value={section} onChange={setSection} />
           {section === 'draw' && <DrawSection competition={competition} />}
           {section === 'teams' && <TeamsSection competition={competition} />}
           {section === 'standings' && <CompetitionStandings competition={competition} />}

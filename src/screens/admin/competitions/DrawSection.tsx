@@ -8,7 +8,7 @@ import { FilterSelect } from '../../../components/fields/Select';
 import { IconButton } from '../../../components/IconButton';
 import { OnlineButton } from '../../../components/OnlineButton';
 import { formatDate } from '../../../domain/dates';
-import { formatRound } from '../../../domain/matches';
+import { formatRound } from '../../../domain/matchDay';
 import type { Schema } from '../../../services/api/types';
 import { DrawMatchRow } from './DrawMatchRow';
 import { MatchActionsSheet } from './MatchActionsSheet';
@@ -18,7 +18,8 @@ type Match = Schema<'MatchSummary'>;
 
 /** The first round with a match still to finish, or else the last one. */
 function findCurrentRoundName(matches: Match[]): string | undefined {
-  const match = matches.find(({ status }) => status === 'scheduled' || status === 'live') ?? matches.at(-1);
+  const match =
+    matches.find(({ status }) => status === 'scheduled' || status === 'live') ?? matches.at(-1);
   return match && formatRound(match);
 }
 
@@ -41,9 +42,19 @@ function RoundPicker({ matches, roundName, onChange }: RoundPickerProps) {
   const [previous, next] = [options[index - 1], options[index + 1]];
   return (
     <View className="flex-row items-center justify-between">
-      <IconButton icon="chevron-left" label="Previous round" isDisabled={!previous} onPress={() => previous && onChange(previous.value)} />
+      <IconButton
+        icon="chevron-left"
+        label="Previous round"
+        isDisabled={!previous}
+        onPress={() => previous && onChange(previous.value)}
+      />
       <FilterSelect label="Round" options={options} value={roundName} onChange={onChange} />
-      <IconButton icon="chevron-right" label="Next round" isDisabled={!next} onPress={() => next && onChange(next.value)} />
+      <IconButton
+        icon="chevron-right"
+        label="Next round"
+        isDisabled={!next}
+        onPress={() => next && onChange(next.value)}
+      />
     </View>
   );
 }
@@ -64,11 +75,21 @@ function EmptyDraw({ competition }: { competition: Competition }) {
     >
       {hasSchoolTeam ? (
         <>
-          <OnlineButton label="Import draw" onPress={() => navigation.navigate('DrawImport', params)} />
-          <Button label="Add match" variant="secondary" onPress={() => navigation.navigate('MatchEditor', params)} />
+          <OnlineButton
+            label="Import draw"
+            onPress={() => navigation.navigate('DrawImport', params)}
+          />
+          <Button
+            label="Add match"
+            variant="secondary"
+            onPress={() => navigation.navigate('MatchEditor', params)}
+          />
         </>
       ) : (
-        <OnlineButton label="Add our team" onPress={() => navigation.navigate('TeamEditor', params)} />
+        <OnlineButton
+          label="Add our team"
+          onPress={() => navigation.navigate('TeamEditor', params)}
+        />
       )}
     </EmptyState>
   );
@@ -104,11 +125,19 @@ export function DrawSection({ competition }: { competition: Competition }) {
           label="Add match"
           variant="secondary"
           className="flex-1"
-          onPress={() => navigation.navigate('MatchEditor', { competitionId, round: roundMatches[0]?.round })}
+          onPress={() =>
+            navigation.navigate('MatchEditor', { competitionId, round: roundMatches[0]?.round })
+          }
         />
-        <Button label="Import draw" className="flex-1" onPress={() => navigation.navigate('DrawImport', { competitionId })} />
+        <Button
+          label="Import draw"
+          className="flex-1"
+          onPress={() => navigation.navigate('DrawImport', { competitionId })}
+        />
       </View>
-      {selectedMatch && <MatchActionsSheet match={selectedMatch} onClose={() => setSelectedMatch(null)} />}
+      {selectedMatch && (
+        <MatchActionsSheet match={selectedMatch} onClose={() => setSelectedMatch(null)} />
+      )}
     </>
   );
 }

@@ -4,7 +4,6 @@ import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
 import type { Form } from '../../../components/fields/useForm';
 import { addMinutes } from '../../../domain/dates';
-import { STAGE_NAMES } from '../../../domain/matches';
 import type { Schema } from '../../../services/api/types';
 
 const SUGGESTED_ARRIVAL_LEAD_MIN = 30;
@@ -17,7 +16,11 @@ const STATUS_OPTIONS = [
   { value: 'bye', label: 'Bye', description: 'One team has no match this round' },
 ] as const;
 
-const STAGE_OPTIONS = (['regular', 'semi_final', 'final'] as const).map((value) => ({ value, label: STAGE_NAMES[value] }));
+const STAGE_OPTIONS = [
+  { value: 'regular', label: 'Regular season' },
+  { value: 'semi_final', label: 'Semi-final' },
+  { value: 'final', label: 'Final' },
+] as const;
 
 interface MatchFieldsProps {
   form: Form<Schema<'MatchInput'>>;
@@ -26,28 +29,52 @@ interface MatchFieldsProps {
 
 /** The fields that a result fixes. */
 export function PairingFields({ form, competition }: MatchFieldsProps) {
-  const teamOptions = competition.teams.map(({ id, name, squadName }) => ({ value: id, label: name, description: squadName ?? undefined }));
+  const teamOptions = competition.teams.map(({ id, name, squadName }) => ({
+    value: id,
+    label: name,
+    description: squadName ?? undefined,
+  }));
   const teamProps = { options: teamOptions, emptyMessage: 'Add teams to the competition first.' };
   const isBye = form.values.status === 'bye';
   return (
     <>
-      <SelectField<Schema<'MatchStatus'>> label="Status" options={STATUS_OPTIONS} {...form.getFieldProps('status')} />
-      <SelectField label={isBye ? 'Team' : 'Home team (white caps)'} {...teamProps} {...form.getFieldProps('homeTeamId')} />
-      {!isBye && <SelectField label="Away team (blue caps)" {...teamProps} {...form.getFieldProps('awayTeamId')} />}
+      <SelectField<Schema<'MatchStatus'>>
+        label="Status"
+        options={STATUS_OPTIONS}
+        {...form.getFieldProps('status')}
+      />
+      <SelectField
+        label={isBye ? 'Team' : 'Home team (white caps)'}
+        {...teamProps}
+        {...form.getFieldProps('homeTeamId')}
+      />
+      {!isBye && (
+        <SelectField
+          label="Away team (blue caps)"
+          {...teamProps}
+          {...form.getFieldProps('awayTeamId')}
+        />
+      )}
       <SelectField label="Stage" options={STAGE_OPTIONS} {...form.getFieldProps('stage')} />
     </>
   );
 }
 
-export function ScheduleFields({ form, competition, venues }: MatchFieldsProps & { venues: Schema<'CompetitionVenue'>[] }) {
+export function ScheduleFields({
+  form,
+  competition,
+  venues,
+}: MatchFieldsProps & { venues: Schema<'CompetitionVenue'>[] }) {
   const { values, getFieldProps, setValue } = form;
   const venueOptions = venues
     .filter((venue) => !venue.isArchived || venue.id === values.venueId)
     .map(({ id, name, address }) => ({ value: id, label: name, description: address }));
   const isSchoolMatch = competition.teams.some(
-    ({ id, squadName }) => squadName !== null && [values.homeTeamId, values.awayTeamId].includes(id),
+    ({ id, squadName }) =>
+      squadName !== null && [values.homeTeamId, values.awayTeamId].includes(id),
   );
-  const suggestTime = (leadMin: number) => (values.startTime ? addMinutes(values.startTime, -leadMin) : undefined);
+  const suggestTime = (leadMin: number) =>
+    values.startTime ? addMinutes(values.startTime, -leadMin) : undefined;
 
   return (
     <>
@@ -56,16 +83,35 @@ export function ScheduleFields({ form, competition, venues }: MatchFieldsProps &
       {values.status !== 'bye' && (
         <>
           <TimeField label="Start" {...getFieldProps('startTime')} />
-          <SelectField<string | null> label="Venue" options={[{ value: null, label: 'To be confirmed' }, ...venueOptions]} {...getFieldProps('venueId')} />
+          <SelectField<string | null>
+            label="Venue"
+            options={[{ value: null, label: 'To be confirmed' }, ...venueOptions]}
+            {...getFieldProps('venueId')}
+          />
         </>
       )}
-      {values.status !== 'bye' && (isSchoolMatch || values.arrivalTime !== null || values.busTime !== null) && (
-        <>
-          <TimeField label="Arrive by (optional)" initialValue={suggestTime(SUGGESTED_ARRIVAL_LEAD_MIN)} onClear={() => setValue('arrivalTime', null)} {...getFieldProps('arrivalTime')} />
-          <TimeField label="Bus leaves (optional)" initialValue={suggestTime(SUGGESTED_BUS_LEAD_MIN)} onClear={() => setValue('busTime', null)} {...getFieldProps('busTime')} />
-          <TextField label="Notes for families (optional)" multiline {...getFieldProps('notes')} />
-        </>
-      )}
+      {values.status !== 'bye' &&
+        (isSchoolMatch || values.arrivalTime !== null || values.busTime !== null) && (
+          <>
+            <TimeField
+              label="Arrive by (optional)"
+              initialValue={suggestTime(SUGGESTED_ARRIVAL_LEAD_MIN)}
+              onClear={() => setValue('arrivalTime', null)}
+              {...getFieldProps('arrivalTime')}
+            />
+            <TimeField
+              label="Bus leaves (optional)"
+              initialValue={suggestTime(SUGGESTED_BUS_LEAD_MIN)}
+              onClear={() => setValue('busTime', null)}
+              {...getFieldProps('busTime')}
+            />
+            <TextField
+              label="Notes for families (optional)"
+              multiline
+              {...getFieldProps('notes')}
+            />
+          </>
+        )}
     </>
   );
 }

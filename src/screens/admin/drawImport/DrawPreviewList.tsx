@@ -4,7 +4,7 @@ import { RowGroupItem } from '../../../components/Card';
 import { useContentPadding } from '../../../components/layout/ScreenFrame';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { formatRound } from '../../../domain/matches';
+import { formatRound } from '../../../domain/matchDay';
 import type { Schema } from '../../../services/api/types';
 import { describeDrawError } from './describeDrawError';
 import { DrawPreviewRow } from './DrawPreviewRow';
@@ -18,7 +18,10 @@ interface Entry {
 /** The errors if there are any; otherwise the matches by round. */
 function listEntries({ errors, matches }: Schema<'DrawPreview'>): Entry[] {
   if (errors.length === 0) {
-    return matches.map((match) => ({ sectionTitle: formatRound(match), content: <DrawPreviewRow match={match} /> }));
+    return matches.map((match) => ({
+      sectionTitle: formatRound(match),
+      content: <DrawPreviewRow match={match} />,
+    }));
   }
   return errors.map((error) => ({
     sectionTitle: 'In your spreadsheet',
@@ -33,7 +36,13 @@ function listEntries({ errors, matches }: Schema<'DrawPreview'>): Entry[] {
   }));
 }
 
-export function DrawPreviewList({ fileName, preview }: { fileName: string; preview: Schema<'DrawPreview'> }) {
+export function DrawPreviewList({
+  fileName,
+  preview,
+}: {
+  fileName: string;
+  preview: Schema<'DrawPreview'>;
+}) {
   const padding = useContentPadding(true);
   const entries = listEntries(preview);
   return (

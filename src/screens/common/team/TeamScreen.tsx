@@ -29,7 +29,8 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>) {
     <QueryScreen
       query={{
         ...query,
-        refetch: (options) => Promise.all([query.refetch(options), statisticsQuery.refetch(options)]),
+        refetch: (options) =>
+          Promise.all([query.refetch(options), statisticsQuery.refetch(options)]),
       }}
       eyebrow={query.data?.competitionName ?? 'Water polo'}
       title={query.data?.squadName ?? 'Team'}
@@ -47,7 +48,7 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>) {
       {(team) => (
         <>
           <TeamSummaryCard team={team} />
-          <SegmentedControl
+          <SegmentedControl<Section>
             value={section}
             onChange={setSection}
             options={[
@@ -57,7 +58,9 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>) {
             ]}
           />
           {section === 'matches' && <MatchesSection team={team} />}
-          {section === 'standings' && <StandingsSection standings={team.standings} highlightedTeamIds={[teamId]} />}
+          {section === 'standings' && (
+            <StandingsSection standings={team.standings} highlightedTeamIds={[teamId]} />
+          )}
           {section === 'statistics' && <StatisticsSection query={statisticsQuery} />}
         </>
       )}
