@@ -1,19 +1,14 @@
 import { formatDate } from './dates';
 import { joinDetails } from './text';
 
-export const CAP_COLOUR_NAMES = { white: 'White', blue: 'Blue', red: 'Red' } as const;
-
-export type CapColour = keyof typeof CAP_COLOUR_NAMES;
-
 interface Selection {
   capNumber: number;
   isGoalkeeper: boolean;
   isCaptain: boolean;
 }
 
-export function getCapColour(side: 'home' | 'away', isGoalkeeper = false): CapColour {
-  if (isGoalkeeper) return 'red';
-  return side === 'home' ? 'white' : 'blue';
+export function formatCapColour(colour: 'white' | 'blue' | 'red'): string {
+  return { white: 'White', blue: 'Blue', red: 'Red' }[colour];
 }
 
 /** Such as "Goalkeeper · Captain"; empty for any other field player. */

@@ -68,6 +68,15 @@ test('the live score counts neither deleted nor shoot-out goals', async () => {
   expect(nextMatch.liveScore).toEqual({ goalsFor: 2, goalsAgainst: 1 });
 });
 
+test('during a live match, the next one is listed until it has a reply', async () => {
+  const { parent, child, laterMatch } = await arrangeTwoMatches({ status: 'live' });
+  expect(await getNextMatches(server, parent)).toHaveLength(2);
+
+  await putAvailability(server, laterMatch, { parent, child }, { isAvailable: true }).expect(200);
+
+  expect(await getNextMatches(server, parent)).toHaveLength(1);
+});
+
 test('a match left live for a day gives way to the next one', async () => {
   const { parent, laterMatch } = await arrangeTwoMatches({ status: 'live' });
   server.clock.setVenueTime('2027-02-07', '09:00');

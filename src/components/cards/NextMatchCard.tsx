@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { formatRelativeDay, formatTime } from '../../domain/dates';
-import { CAP_COLOUR_NAMES, formatRound, formatStandDown } from '../../domain/matchDay';
+import { formatCapColour, formatRound, formatStandDown } from '../../domain/matchDay';
 import { joinDetails } from '../../domain/text';
 import { useReplyMutation } from '../../services/api/matchDay';
 import type { Schema } from '../../services/api/types';
@@ -19,7 +19,7 @@ type NextMatch = Schema<'NextMatch'>;
 
 function listStatistics(match: NextMatch): Statistic[] {
   const { liveScore, selection, arrivesAt } = match;
-  const colourName = CAP_COLOUR_NAMES[match.capColour];
+  const colourName = formatCapColour(match.capColour);
   const cap = selection
     ? { label: 'Cap', value: `${colourName} ${selection.capNumber}` }
     : { label: 'Caps', value: colourName };

@@ -9,7 +9,10 @@ import { listNextMatchPlayers } from './player-queries.ts';
 /** A match that its scorer never finalises stops hiding the next one after this long. */
 const LIVE_TIMEOUT_MS = DAY_MS;
 
-/** For each of the user's children in a team, the live or next match; earliest first. */
+/**
+ * For each of the user's children in a team, the live or next match; earliest first. During a live
+ * match, the next one is listed too while it awaits a reply.
+ */
 export async function listNextMatches(
   context: UserContext,
 ): Promise<z.input<typeof nextMatchSchema>[]> {
@@ -19,7 +22,7 @@ export async function listNextMatches(
     liveSince: addMilliseconds(now, -LIVE_TIMEOUT_MS),
     scheduledSince: addMilliseconds(now, -MATCH_DURATION_MS),
   });
-  return players
+  const matches = players
     .toSorted((left, right) => left.startsAt.getTime() - right.startsAt.getTime())
     .map(({ homeGoalCount, awayGoalCount, ...player }) => {
       const score =
@@ -32,4 +35,9 @@ export async function listNextMatches(
         liveScore: player.status === 'live' ? score : null,
       };
     });
+  const playingChildIds = matches.filter((match) => match.liveScore).map((match) => match.childId);
+  return matches.filter(
+    ({ childId, liveScore, canReply, availability }) =>
+      liveScore || !playingChildIds.includes(childId) || (canReply && !availability),
+  );
 }

@@ -99,7 +99,7 @@ function countGoals(side: 'home' | 'away') {
   )`;
 }
 
-/** For each child of `parentId`, the live match or else the earliest scheduled one. */
+/** For each child of `parentId`, the live match, if any, and the earliest scheduled one. */
 export function listNextMatchPlayers(
   database: Database,
   timeZone: string,
@@ -107,7 +107,7 @@ export function listNextMatchPlayers(
 ) {
   return selectPlayers(database, timeZone)
     .innerJoin('competitions', 'competitions.id', 'matches.competitionId')
-    .distinctOn('children.id')
+    .distinctOn(['children.id', 'matches.status'])
     .select(['matches.round', 'matches.stage', 'matches.arrivesAt'])
     .select([countGoals('home').as('homeGoalCount'), countGoals('away').as('awayGoalCount')])
     .where('parentId', '=', filter.parentId)
@@ -121,7 +121,7 @@ export function listNextMatchPlayers(
       ]),
     )
     .orderBy('children.id')
-    .orderBy(sql`matches.status = 'live'`, 'desc')
+    .orderBy('matches.status')
     .orderBy('matches.startsAt')
     .orderBy(
       sql`(entries.team_id = teams.id and team_sheets.published_at is not null) is true`,

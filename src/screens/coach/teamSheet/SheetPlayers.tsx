@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { Banner } from '../../../components/Banner';
-import { CapBadge } from '../../../components/CapBadge';
 import { RowGroup } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
-import { formatRoles, formatStandDown, getCapColour } from '../../../domain/matchDay';
+import { formatRoles, formatStandDown } from '../../../domain/matchDay';
 import { addEntry, removeEntry, type SheetEntry } from '../../../domain/teamSheet';
 import { getFullName, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import type { Tone } from '../../../theme/tokens';
+import { CapBadge } from '../../common/match/CapBadge';
 import { CapSheet } from './CapSheet';
 
 type Player = Schema<'TeamSheetPlayer'>;
@@ -80,12 +80,7 @@ export function SheetPlayers({ sheet, entries, onChange }: SheetPlayersProps) {
           {selections.map(({ player, entry }) => (
             <Row
               key={player.childId}
-              leading={
-                <CapBadge
-                  capNumber={entry.capNumber}
-                  colour={getCapColour(sheet.side, entry.isGoalkeeper)}
-                />
-              }
+              leading={<CapBadge side={sheet.side} {...entry} />}
               title={getFullName(player)}
               subtitle={<PlayerDetails player={player} entry={entry} />}
               onPress={sheet.isEditable ? () => setEditedPlayer(player) : undefined}

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Banner } from '../../../components/Banner';
-import { CapBadge } from '../../../components/CapBadge';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
-import { CAP_COLOUR_NAMES, formatRoles, formatStandDown } from '../../../domain/matchDay';
+import { formatCapColour, formatRoles, formatStandDown } from '../../../domain/matchDay';
 import { getFullName, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
+import { CapBadge } from '../match/CapBadge';
 import { ReplyControls } from './ReplyControls';
 
 type MatchChild = Schema<'MatchChild'>;
@@ -23,7 +23,7 @@ function describeChild(child: MatchChild): { title: string; subtitle: string } {
     return { title: `${firstName} can't play`, subtitle: 'The coach can see your reply' };
   }
   if (selection) {
-    const cap = `${CAP_COLOUR_NAMES[child.capColour]} cap ${selection.capNumber}`;
+    const cap = `${formatCapColour(child.capColour)} cap ${selection.capNumber}`;
     return {
       title: `${firstName} is selected`,
       subtitle: joinDetails(cap, formatRoles(selection)),
@@ -44,14 +44,13 @@ function describeChild(child: MatchChild): { title: string; subtitle: string } {
 /** One of the user's children in a scheduled match: the selection and the reply. */
 export function ChildCard({ match, child }: { match: Schema<'MatchDetail'>; child: MatchChild }) {
   const { selection } = child;
+  const side = child.teamId === match.homeTeam.id ? 'home' : 'away';
   return (
     <Card className="px-3.5 py-0.5">
       <Row
         leading={<Avatar name={getFullName(child)} />}
         {...describeChild(child)}
-        trailing={
-          selection && <CapBadge capNumber={selection.capNumber} colour={child.capColour} />
-        }
+        trailing={selection && <CapBadge side={side} {...selection} />}
       />
       {child.canReply && <ReplyControls match={match} child={child} />}
       {!child.canReply && !child.standDownEndDate && (

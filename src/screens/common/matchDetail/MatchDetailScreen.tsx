@@ -1,9 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
 import type { ScreenProps } from '../../../navigation/types';
 import { useMatchQuery } from '../../../services/api/matchDay';
+import { useScoringPrefetch } from '../../../services/api/scoring';
 import type { Schema } from '../../../services/api/types';
+import { LiveMatch } from '../match/LiveMatch';
 import { ChildCard } from './ChildCard';
 import { MatchFacts } from './MatchFacts';
 import { getMatchHeading } from './matchHeading';
@@ -12,6 +17,19 @@ import { SquadActions } from './SquadActions';
 import { SquadReplies } from './SquadReplies';
 
 function MatchContent({ match }: { match: Schema<'MatchDetail'> }) {
+  if (match.status === 'live' || match.status === 'final') {
+    return (
+      <>
+        <LiveMatch matchId={match.id}>
+          {match.squads.map((squad) => (
+            <SquadActions key={squad.teamId} match={match} squad={squad} />
+          ))}
+        </LiveMatch>
+        <MatchFacts match={match} />
+      </>
+    );
+  }
+
   const isScheduled = match.status === 'scheduled';
   return (
     <>
@@ -21,14 +39,36 @@ function MatchContent({ match }: { match: Schema<'MatchDetail'> }) {
           <ChildCard key={child.childId} match={match} child={child} />
         ))}
       {match.squads.map((squad) => (
-        <SquadActions key={squad.teamId} match={match} squad={squad} />
+        <Fragment key={squad.teamId}>
+          <SquadActions match={match} squad={squad} />
+          {isScheduled && <SquadReplies match={match} squad={squad} />}
+        </Fragment>
       ))}
-      {isScheduled &&
-        match.squads.map((squad) => (
-          <SquadReplies key={squad.teamId} match={match} squad={squad} />
-        ))}
       <MatchFacts match={match} />
     </>
+  );
+}
+
+function ResultButtons({ match }: { match: Schema<'MatchDetail'> }) {
+  const navigation = useNavigation();
+  const params = { matchId: match.id };
+  const hasResult = match.status === 'final' || match.status === 'forfeit';
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        label={hasResult ? 'Correct the result' : 'Enter result'}
+        variant="secondary"
+        className="flex-1"
+        onPress={() => navigation.navigate('ResultEntry', params)}
+      />
+      {match.actions.canScore && (
+        <Button
+          label={match.status === 'live' ? 'Open scoring' : 'Score match'}
+          className="flex-1"
+          onPress={() => navigation.navigate('Scoring', params)}
+        />
+      )}
+    </View>
   );
 }
 
@@ -36,11 +76,13 @@ export function MatchDetailScreen({ route, navigation }: ScreenProps<'MatchDetai
   const { matchId } = route.params;
   const query = useMatchQuery(matchId, { isPolling: useIsFocused() });
   const match = query.data;
+  useScoringPrefetch(matchId, match?.actions.canScore ?? false);
 
   return (
     <QueryScreen
       query={query}
       {...(match ? getMatchHeading(match) : { title: 'Match' })}
+      renderFooter={(match) => match.actions.canEnterResult && <ResultButtons match={match} />}
       actions={
         match?.actions.canEditMatch && (
           <IconButton

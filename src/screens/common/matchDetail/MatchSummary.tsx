@@ -4,19 +4,17 @@ import { StatisticPanel, type Statistic } from '../../../components/StatisticPan
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
 import { formatDate, formatDateTime, formatTime } from '../../../domain/dates';
-import { CAP_COLOUR_NAMES, getCapColour } from '../../../domain/matchDay';
+import { CAP_COLOUR_NAMES } from '../../../domain/matchLabels';
 import type { Schema } from '../../../services/api/types';
 import type { Tone } from '../../../theme/tokens';
 
 type Match = Schema<'MatchDetail'>;
 
-function listStatistics({ arrivesAt, startsAt, ownSide, children }: Match): Statistic[] {
-  const capColour =
-    ownSide && (children.length === 1 ? children[0]?.capColour : getCapColour(ownSide));
+function listStatistics({ arrivesAt, startsAt, ownSide }: Match): Statistic[] {
   return [
     ...(arrivesAt ? [{ label: 'Arrive', value: formatTime(arrivesAt) }] : []),
     { label: 'Start', value: formatTime(startsAt) },
-    ...(capColour ? [{ label: 'Caps', value: CAP_COLOUR_NAMES[capColour] }] : []),
+    ...(ownSide ? [{ label: 'Caps', value: CAP_COLOUR_NAMES[ownSide] }] : []),
   ];
 }
 

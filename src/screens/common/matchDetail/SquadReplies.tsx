@@ -61,7 +61,7 @@ export function SquadReplies({ match, squad }: SquadProps) {
   return (
     <>
       <SectionHeader
-        title={match.squads.length > 1 ? `${squad.squadName} replies` : 'Replies'}
+        title="Replies"
         link={{
           label: 'Players',
           onPress: () => navigation.navigate('TeamMembers', { teamId: squad.teamId }),
