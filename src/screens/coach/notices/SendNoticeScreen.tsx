@@ -1,0 +1,87 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { TextField } from '../../../components/fields/TextField';
+import { useForm } from '../../../components/fields/useForm';
+import { FormScreen } from '../../../components/layout/FormScreen';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
+import { useToast } from '../../../components/Toast';
+import { formatCount } from '../../../domain/text';
+import type { ScreenProps } from '../../../navigation/types';
+import { useAudienceQuery, useSendNoticeMutation } from '../../../services/api/notices';
+import { useProfile } from '../../../services/api/profile';
+import type { Schema } from '../../../services/api/types';
+import { GroupField } from './GroupField';
+
+const COACH_AUDIENCES = [
+  { value: 'class', label: 'Class' },
+  { value: 'team', label: 'Team' },
+] as const;
+
+const ADMIN_AUDIENCES = [{ value: 'everyone', label: 'Everyone' }, { value: 'program', label: 'Program' }, ...COACH_AUDIENCES] as const;
+
+const formatRecipients = (recipientCount: number) => formatCount(recipientCount, 'person', 'people');
+
+export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'>) {
+  const { classId, teamId } = route.params ?? {};
+  const fixedAudienceId = classId ?? teamId;
+  const audienceOptions = useProfile().role === 'admin' ? ADMIN_AUDIENCES : COACH_AUDIENCES;
+  const toast = useToast();
+  const bodyRef = useRef<TextInput>(null);
+  const sendNotice = useSendNoticeMutation();
+  const form = useForm<Schema<'NoticeInput'>, Schema<'AudienceSummary'>>({
+    initialValues: {
+      audienceType: fixedAudienceId ? (classId ? 'class' : 'team') : audienceOptions[0].value,
+      audienceId: fixedAudienceId ?? null,
+      title: '',
+      body: '',
+    },
+    submit: (values) => sendNotice.mutateAsync({ ...values, audienceId: values.audienceId ?? undefined }),
+    onSuccess({ recipientCount }) {
+      toast.showSuccess(`Sent to ${formatRecipients(recipientCount)}`);
+      navigation.goBack();
+    },
+  });
+  const audienceType = form.values.audienceType ?? 'class';
+  const audienceQuery = useAudienceQuery(audienceType, form.values.audienceId ?? undefined);
+  const audience = audienceQuery.data;
+
+  function changeAudienceType(type: Schema<'AudienceType'>) {
+    form.setValue('audienceType', type);
+    form.setValue('audienceId', null);
+  }
+
+  return (
+    <FormScreen
+      eyebrow="Notices"
+      title="Send a notice"
+      form={{ ...form, isDirty: Boolean(form.values.title || form.values.body) }}
+      submitLabel={audience ? `Send to ${formatRecipients(audience.recipientCount)}` : 'Send'}
+    >
+      <SummaryCard tone="brand" watermark="bullhorn">
+        <SummaryHeader
+          eyebrow={audience ? `To ${audience.name}` : 'To'}
+          title={audience ? formatRecipients(audience.recipientCount) : audienceQuery.isFetching ? 'Counting…' : 'Choose who'}
+          subtitle="It arrives in their inbox, with an alert on their phone."
+        />
+      </SummaryCard>
+      <ErrorBanner error={audienceQuery.error} />
+      {!fixedAudienceId && (
+        <>
+          <SegmentedControl options={audienceOptions} value={audienceType} onChange={changeAudienceType} />
+          {audienceType !== 'everyone' && <GroupField key={audienceType} type={audienceType} {...form.getFieldProps('audienceId')} />}
+        </>
+      )}
+      <TextField
+        label="Title"
+        placeholder="Training moves to the indoor pool"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => bodyRef.current?.focus()}
+        {...form.getFieldProps('title')}
+      />
+      <TextField ref={bodyRef} label="Message" multiline hint="We add your name at the end." {...form.getFieldProps('body')} />
+    </FormScreen>
+  );
+}

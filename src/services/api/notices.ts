@@ -1,0 +1,31 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { api } from './client';
+import { MEMORY_ONLY } from './queryClient';
+import type { Schema } from './types';
+
+export type NoticeGroupType = Exclude<Schema<'AudienceType'>, 'everyone'>;
+
+export function useNoticeGroupsQuery(type: NoticeGroupType, search = '') {
+  return useQuery({
+    ...MEMORY_ONLY,
+    queryKey: ['notices', 'groups', type, search],
+    queryFn: () => api.get('/notices/groups', { query: { type, search } }),
+  });
+}
+
+/** Idle until a program, class or team audience has its `audienceId`. */
+export function useAudienceQuery(audienceType: Schema<'AudienceType'>, audienceId: string | undefined) {
+  return useQuery({
+    ...MEMORY_ONLY,
+    queryKey: ['notices', 'audience', audienceType, audienceId],
+    queryFn: () => api.get('/notices/audience', { query: { audienceType, audienceId } }),
+    enabled: audienceType === 'everyone' || audienceId !== undefined,
+  });
+}
+
+export function useSendNoticeMutation() {
+  return useMutation({
+    mutationFn: (body: Schema<'NoticeInput'>) => api.post('/notices', { body }),
+    meta: { skipsInvalidation: true },
+  });
+}
