@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { Platform } from 'react-native';
 import RenderHtml, { type MixedStyleDeclaration } from 'react-native-render-html';
 import { useDevice } from '../contexts/DeviceContext';
@@ -50,30 +50,27 @@ const TAG_STYLES: Record<string, MixedStyleDeclaration> = {
   },
 };
 
-/** Renders the server's HTML of a news post. */
-export function RichText({ html }: { html: string }) {
+/** Renders the server's HTML of a news post. Memoised, because each render parses the HTML. */
+export const RichText = memo(function RichText({ html }: { html: string }) {
   const { links } = useDevice();
-  const { showError } = useToast();
-  const source = useMemo(() => ({ html }), [html]);
-  const renderersProps = useMemo(
-    () => ({
-      a: { onPress: (_event: unknown, url: string) => void links.openUrl(url).catch(() => showError("That link didn't open.")) },
-    }),
-    [links, showError],
-  );
+  const toast = useToast();
+
+  function openLink(_event: unknown, url: string) {
+    links.openUrl(url).catch(() => toast.showError("That link didn't open."));
+  }
 
   // React 19 ignores the library's defaultProps, so the last three props restate its defaults.
   return (
     <RenderHtml
-      source={source}
+      source={{ html }}
       contentWidth={CONTENT_WIDTH}
       baseStyle={BASE_STYLE}
       tagsStyles={TAG_STYLES}
       systemFonts={SYSTEM_FONTS}
-      renderersProps={renderersProps}
+      renderersProps={{ a: { onPress: openLink } }}
       enableUserAgentStyles
       enableCSSInlineProcessing
       emSize={16}
     />
   );
-}
+});

@@ -29,7 +29,7 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
       listHeader={
         <>
           {upcomingEntries.length > 0 && <WeekStripCard entries={upcomingEntries} />}
-          <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+          <SegmentedControl<CalendarPeriod> options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
         </>
       }
       query={calendarQuery}
