@@ -24,5 +24,12 @@ export function AddToCalendarButton({ event, variant, onDone }: AddToCalendarBut
     onDone?.();
   }
 
-  return <Button label="Add to calendar" icon="calendar-plus" variant={variant} onPress={() => void addEvent()} />;
+  return (
+    <Button
+      label="Add to calendar"
+      icon="calendar-plus"
+      variant={variant}
+      onPress={() => void addEvent()}
+    />
+  );
 }

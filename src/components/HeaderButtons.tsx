@@ -22,5 +22,11 @@ export function InboxButton() {
 
 export function EventsButton() {
   const navigation = useNavigation();
-  return <IconButton icon="calendar-month-outline" label="Events" onPress={() => navigation.navigate('Events')} />;
+  return (
+    <IconButton
+      icon="calendar-month-outline"
+      label="Events"
+      onPress={() => navigation.navigate('Events')}
+    />
+  );
 }

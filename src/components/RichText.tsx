@@ -13,7 +13,12 @@ const SYSTEM_FONTS = [...Object.values(fonts), ITALIC_FONT];
 /** The library scales only images by this width, and a post's HTML has none. */
 const CONTENT_WIDTH = 320;
 
-const BASE_STYLE: MixedStyleDeclaration = { fontFamily: fonts.medium, fontSize: 16, lineHeight: 25, color: colors.body };
+const BASE_STYLE: MixedStyleDeclaration = {
+  fontFamily: fonts.medium,
+  fontSize: 16,
+  lineHeight: 25,
+  color: colors.body,
+};
 
 // The font family carries the weight; a fontWeight would make Android fall back to its own font.
 const BOLD_STYLE = { fontFamily: fonts.bold, fontWeight: 'normal', color: colors.ink } as const;
@@ -35,7 +40,12 @@ const TAG_STYLES: Record<string, MixedStyleDeclaration> = {
   li: { marginBottom: 4, paddingLeft: 4 },
   strong: BOLD_STYLE,
   em: { fontFamily: ITALIC_FONT },
-  a: { ...BOLD_STYLE, color: colors.link, textDecorationLine: 'underline', textDecorationColor: colors.link },
+  a: {
+    ...BOLD_STYLE,
+    color: colors.link,
+    textDecorationLine: 'underline',
+    textDecorationColor: colors.link,
+  },
   hr: { backgroundColor: colors.line },
   blockquote: {
     ...BLOCK_STYLE,

@@ -1,11 +1,15 @@
 import { computeDistanceKm, formatDistance } from './distance';
 
 test('one degree of latitude is 111.2 km', () => {
-  expect(computeDistanceKm({ latitude: -33, longitude: 151 }, { latitude: -34, longitude: 151 })).toBeCloseTo(111.2, 1);
+  expect(
+    computeDistanceKm({ latitude: -33, longitude: 151 }, { latitude: -34, longitude: 151 }),
+  ).toBeCloseTo(111.2, 1);
 });
 
 test('one degree of longitude at 60 degrees south is half of that', () => {
-  expect(computeDistanceKm({ latitude: -60, longitude: 151 }, { latitude: -60, longitude: 152 })).toBeCloseTo(55.6, 1);
+  expect(
+    computeDistanceKm({ latitude: -60, longitude: 151 }, { latitude: -60, longitude: 152 }),
+  ).toBeCloseTo(55.6, 1);
 });
 
 test.each([

@@ -13,16 +13,24 @@ export interface EditorState {
 const LINE_PREFIX_PATTERN = /^(#{1,6}|[-*]|\d+\.) /;
 
 /** Removes the prefix if every selected line has it; otherwise sets it on each. */
-function toggleLinePrefix({ text, selection }: EditorState, getPrefix: (lineIndex: number) => string): EditorState {
+function toggleLinePrefix(
+  { text, selection }: EditorState,
+  getPrefix: (lineIndex: number) => string,
+): EditorState {
   const start = text.slice(0, selection.start).lastIndexOf('\n') + 1;
   const end = `${text}\n`.indexOf('\n', selection.end);
   const lines = text.slice(start, end).split('\n');
   const isApplied = lines.every((line, index) => line.startsWith(getPrefix(index)));
   const block = lines
-    .map((line, index) => (isApplied ? '' : getPrefix(index)) + line.replace(LINE_PREFIX_PATTERN, ''))
+    .map(
+      (line, index) => (isApplied ? '' : getPrefix(index)) + line.replace(LINE_PREFIX_PATTERN, ''),
+    )
     .join('\n');
   const cursor = start + block.length;
-  return { text: text.slice(0, start) + block + text.slice(end), selection: { start: cursor, end: cursor } };
+  return {
+    text: text.slice(0, start) + block + text.slice(end),
+    selection: { start: cursor, end: cursor },
+  };
 }
 
 /** Markdown ignores a marker beside a space, so spaces at the selection's edges stay outside. */
@@ -34,7 +42,10 @@ function splitAtSelection({ text, selection }: EditorState) {
 }
 
 function joinAroundSelection(before: string, inner: string, after: string): EditorState {
-  return { text: before + inner + after, selection: { start: before.length, end: before.length + inner.length } };
+  return {
+    text: before + inner + after,
+    selection: { start: before.length, end: before.length + inner.length },
+  };
 }
 
 function toggleBold(state: EditorState): EditorState {
@@ -48,7 +59,11 @@ function toggleBold(state: EditorState): EditorState {
 /** Selects the address, so that a pasted one replaces it. */
 function insertLink(state: EditorState): EditorState {
   const { before, inner, after } = splitAtSelection(state);
-  return joinAroundSelection(`${before}[${inner || 'link text'}](`, 'https://example.com', `)${after}`);
+  return joinAroundSelection(
+    `${before}[${inner || 'link text'}](`,
+    'https://example.com',
+    `)${after}`,
+  );
 }
 
 export function applyFormat(state: EditorState, format: MarkdownFormat): EditorState {

@@ -15,7 +15,11 @@ function TermDateSheet({ entry, onClose }: { entry: Entry; onClose(): void }) {
   const date = getDatePart(entry.startsAt);
   const event = { title: entry.title, startsAt: date, endsAt: date, isAllDay: true };
   return (
-    <Sheet title={entry.title} footer={<AddToCalendarButton event={event} onDone={onClose} />} onClose={onClose}>
+    <Sheet
+      title={entry.title}
+      footer={<AddToCalendarButton event={event} onDone={onClose} />}
+      onClose={onClose}
+    >
       <RowGroup>
         <Row
           leading={<DateBadge value={date} />}
@@ -48,7 +52,10 @@ export function CalendarEntryRow({ entry }: { entry: Entry }) {
         subtitle={
           isTermDate
             ? joinDetails(formatDate(startsAt, 'weekday'), 'Term date')
-            : joinDetails(`${formatDate(startsAt, 'shortWeekday')} ${formatTime(startsAt)}`, entry.place)
+            : joinDetails(
+                `${formatDate(startsAt, 'shortWeekday')} ${formatTime(startsAt)}`,
+                entry.place,
+              )
         }
         onPress={openEntry}
       />

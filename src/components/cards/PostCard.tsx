@@ -21,7 +21,10 @@ export function PostCard({ post, isCompact, hasPinnedPill, hasExcerpt }: PostCar
   const hasWideImage = !isCompact && (post.imageUrl !== null || hasPinnedPill);
 
   return (
-    <Card className="overflow-hidden" onPress={() => navigation.navigate('NewsDetail', { postId: post.id })}>
+    <Card
+      className="overflow-hidden"
+      onPress={() => navigation.navigate('NewsDetail', { postId: post.id })}
+    >
       {hasWideImage && <PostImage imageUrl={post.imageUrl} className="aspect-[2.2] w-full" />}
       <View className="flex-row items-center gap-3 p-3.5">
         {!hasWideImage && <PostImage imageUrl={post.imageUrl} className="h-16 w-16 rounded-chip" />}

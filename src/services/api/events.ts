@@ -33,14 +33,20 @@ export function useEventQuery(eventId: string) {
 }
 
 export function useEditableEventQuery(eventId: string) {
-  return useQuery({ ...UNCACHED, queryKey: ['events', eventId, 'editable'], queryFn: () => fetchEvent(eventId) });
+  return useQuery({
+    ...UNCACHED,
+    queryKey: ['events', eventId, 'editable'],
+    queryFn: () => fetchEvent(eventId),
+  });
 }
 
 /** Publishes a new event when `eventId` is undefined. */
 export function useSaveEventMutation(eventId: string | undefined) {
   return useMutation({
     mutationFn: (body: Schema<'SchoolEventInput'>) =>
-      eventId ? api.put('/admin/events/{eventId}', { params: { eventId }, body }) : api.post('/admin/events', { body }),
+      eventId
+        ? api.put('/admin/events/{eventId}', { params: { eventId }, body })
+        : api.post('/admin/events', { body }),
   });
 }
 

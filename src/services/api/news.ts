@@ -1,4 +1,11 @@
-import { infiniteQueryOptions, useInfiniteQuery, useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 import type { PickedFile } from '../device/Device';
 import { api, getServerUrl } from './client';
 import { homeQueryOptions } from './home';
@@ -18,7 +25,9 @@ export function getImageUri(imageUrl: string): string {
 /** The News list and Home hold whole posts, so a listed post opens at once and offline. */
 function findListedPost(queryClient: QueryClient, postId: string) {
   const list = queryClient.getQueryState(postsQueryOptions.queryKey);
-  const listedPost = list?.data?.pages.flatMap((page) => page.items).find(({ id }) => id === postId);
+  const listedPost = list?.data?.pages
+    .flatMap((page) => page.items)
+    .find(({ id }) => id === postId);
   if (listedPost) return { post: listedPost, updatedAt: list?.dataUpdatedAt };
   const home = queryClient.getQueryState(homeQueryOptions.queryKey);
   return { post: home?.data?.news.find(({ id }) => id === postId), updatedAt: home?.dataUpdatedAt };
@@ -64,7 +73,9 @@ export function useMarkPostReadMutation() {
 export function useSavePostMutation(postId: string | undefined) {
   return useMutation({
     mutationFn: (body: Schema<'NewsPostInput'>) =>
-      postId ? api.put('/admin/news/{postId}', { params: { postId }, body }) : api.post('/admin/news', { body }),
+      postId
+        ? api.put('/admin/news/{postId}', { params: { postId }, body })
+        : api.post('/admin/news', { body }),
   });
 }
 
@@ -76,7 +87,8 @@ export function useDeletePostMutation() {
 
 export function useUploadImageMutation() {
   return useMutation({
-    mutationFn: (file: PickedFile) => api.post('/admin/news/images', { body: file.createFormData() }),
+    mutationFn: (file: PickedFile) =>
+      api.post('/admin/news/images', { body: file.createFormData() }),
     meta: { skipsInvalidation: true },
   });
 }

@@ -14,7 +14,10 @@ export function useNoticeGroupsQuery(type: NoticeGroupType, search = '') {
 }
 
 /** Idle until a program, class or team audience has its `audienceId`. */
-export function useAudienceQuery(audienceType: Schema<'AudienceType'>, audienceId: string | undefined) {
+export function useAudienceQuery(
+  audienceType: Schema<'AudienceType'>,
+  audienceId: string | undefined,
+) {
   return useQuery({
     ...MEMORY_ONLY,
     queryKey: ['notices', 'audience', audienceType, audienceId],

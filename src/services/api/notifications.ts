@@ -34,7 +34,8 @@ export function useMarkInboxReadMutation() {
 export function usePushToggleMutation(category: Schema<'NotificationCategory'>) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (isEnabled: boolean) => api.put('/me/notify-prefs', { body: { [category]: isEnabled } }),
+    mutationFn: (isEnabled: boolean) =>
+      api.put('/me/notify-prefs', { body: { [category]: isEnabled } }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: profileQueryOptions.queryKey }),
     scope: { id: `push-toggle:${category}` },
     meta: { skipsInvalidation: true },

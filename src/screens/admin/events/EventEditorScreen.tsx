@@ -12,7 +12,11 @@ import { OnlineButton } from '../../../components/OnlineButton';
 import { useToast } from '../../../components/Toast';
 import { getDatePart, getTimePart } from '../../../domain/dates';
 import type { ScreenProps } from '../../../navigation/types';
-import { useDeleteEventMutation, useEditableEventQuery, useSaveEventMutation } from '../../../services/api/events';
+import {
+  useDeleteEventMutation,
+  useEditableEventQuery,
+  useSaveEventMutation,
+} from '../../../services/api/events';
 import { useNoticeGroupsQuery } from '../../../services/api/notices';
 import type { Schema } from '../../../services/api/types';
 
@@ -75,7 +79,12 @@ function EventForm({ event }: { event?: SchoolEvent }) {
   }
 
   return (
-    <FormScreen eyebrow="Events" title={event ? 'Edit event' : 'New event'} form={form} submitLabel={event ? 'Save changes' : 'Publish'}>
+    <FormScreen
+      eyebrow="Events"
+      title={event ? 'Edit event' : 'New event'}
+      form={form}
+      submitLabel={event ? 'Save changes' : 'Publish'}
+    >
       <TextField
         label="Title"
         placeholder="House swimming carnival"
@@ -84,25 +93,58 @@ function EventForm({ event }: { event?: SchoolEvent }) {
         onSubmitEditing={() => placeRef.current?.focus()}
         {...form.getFieldProps('title')}
       />
-      <TextField ref={placeRef} label="Where" icon="map-marker-outline" placeholder="Main pool" {...form.getFieldProps('place')} />
+      <TextField
+        ref={placeRef}
+        label="Where"
+        icon="map-marker-outline"
+        placeholder="Main pool"
+        {...form.getFieldProps('place')}
+      />
       <View className="gap-gap regular:flex-row">
-        <DateField label="Start date" className="regular:flex-[6]" {...form.getFieldProps('startDate')} onChange={changeStartDate} />
-        <TimeField label="Start time" className="regular:flex-[5]" {...form.getFieldProps('startTime')} />
+        <DateField
+          label="Start date"
+          className="regular:flex-[6]"
+          {...form.getFieldProps('startDate')}
+          onChange={changeStartDate}
+        />
+        <TimeField
+          label="Start time"
+          className="regular:flex-[5]"
+          {...form.getFieldProps('startTime')}
+        />
       </View>
       <View className="gap-gap regular:flex-row">
-        <DateField label="End date" className="regular:flex-[6]" initialValue={startDate ?? undefined} {...form.getFieldProps('endDate')} />
-        <TimeField label="End time" className="regular:flex-[5]" initialValue={startTime ?? undefined} {...form.getFieldProps('endTime')} />
+        <DateField
+          label="End date"
+          className="regular:flex-[6]"
+          initialValue={startDate ?? undefined}
+          {...form.getFieldProps('endDate')}
+        />
+        <TimeField
+          label="End time"
+          className="regular:flex-[5]"
+          initialValue={startTime ?? undefined}
+          {...form.getFieldProps('endTime')}
+        />
       </View>
       <SelectField<string | null>
         label="Who it's for"
         hint="They're alerted when it's published, if the time or place changes, and the day before. Everyone can see it in Events."
         placeholder={event?.programName ?? undefined}
-        options={[{ value: null, label: 'All families' }, ...programs.map(({ id, name }) => ({ value: id, label: name }))]}
+        options={[
+          { value: null, label: 'All families' },
+          ...programs.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
         {...form.getFieldProps('programId')}
       />
       <TextField label="Details (optional)" multiline {...form.getFieldProps('description')} />
       {event && (
-        <OnlineButton label="Delete event" variant="danger" isLoading={deleteEvent.isPending} onPress={() => void confirmDeletion(event.id)} />
+        <OnlineButton
+          label="Delete event"
+          variant="danger"
+          isLoading={deleteEvent.isPending}
+          onPress={() => void confirmDeletion(event.id)}
+        />
       )}
     </FormScreen>
   );

@@ -37,7 +37,9 @@ export function ImageField({ imageUrl, upload, error, onChange }: ImageFieldProp
 
   return (
     <Field label="Photo (optional)" errorMessage={failureMessage ?? getInputErrorMessage(error)}>
-      {imageUrl ? <PostImage imageUrl={imageUrl} className="mb-1 aspect-video w-full rounded-card" /> : null}
+      {imageUrl ? (
+        <PostImage imageUrl={imageUrl} className="mb-1 aspect-video w-full rounded-card" />
+      ) : null}
       <View className="flex-row gap-2.5">
         <Button
           label={imageUrl ? 'Change' : 'Add a photo'}
@@ -47,7 +49,14 @@ export function ImageField({ imageUrl, upload, error, onChange }: ImageFieldProp
           isLoading={upload.isPending}
           onPress={() => void chooseImage()}
         />
-        {imageUrl ? <Button label="Remove" variant="subtle" className="flex-1" onPress={() => onChange(null)} /> : null}
+        {imageUrl ? (
+          <Button
+            label="Remove"
+            variant="subtle"
+            className="flex-1"
+            onPress={() => onChange(null)}
+          />
+        ) : null}
       </View>
     </Field>
   );

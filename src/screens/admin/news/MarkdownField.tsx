@@ -18,7 +18,12 @@ const FORMAT_BUTTONS: { format: MarkdownFormat; label: string; icon: IconName }[
 /** The input scrolls inside this height, so the buttons stay above a long text. */
 const INPUT_STYLE = { height: 176 };
 
-export function MarkdownField({ label, value, onChange, error }: FieldProps<string> & { label: string }) {
+export function MarkdownField({
+  label,
+  value,
+  onChange,
+  error,
+}: FieldProps<string> & { label: string }) {
   const text = value ?? '';
   const inputRef = useRef<TextInput>(null);
   const selectionRef = useRef<TextSelection>({ start: text.length, end: text.length });

@@ -5,7 +5,12 @@ import { renderScreen } from '../../../../test/renderScreen';
 import { NewsEditorScreen } from './NewsEditorScreen';
 
 function renderEditor(pickedFileSize = 1000) {
-  const file = { name: 'photo.jpg', uri: 'file:///photo.jpg', size: pickedFileSize, createFormData: () => new FormData() };
+  const file = {
+    name: 'photo.jpg',
+    uri: 'file:///photo.jpg',
+    size: pickedFileSize,
+    createFormData: () => new FormData(),
+  };
   return renderScreen(NewsEditorScreen as ComponentType, {
     profile: { role: 'admin' },
     responses: {

@@ -13,7 +13,12 @@ import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { useOpenTab } from '../../../navigation/tabs';
 import type { ScreenProps } from '../../../navigation/types';
-import { useDeletePostMutation, useEditablePostQuery, useSavePostMutation, useUploadImageMutation } from '../../../services/api/news';
+import {
+  useDeletePostMutation,
+  useEditablePostQuery,
+  useSavePostMutation,
+  useUploadImageMutation,
+} from '../../../services/api/news';
 import type { Schema } from '../../../services/api/types';
 import { AttachedEventField } from './AttachedEventField';
 import { ImageField } from './ImageField';
@@ -66,7 +71,9 @@ function PostForm({ post }: { post?: Schema<'EditableNewsPost'> }) {
     <FormScreen
       eyebrow="News"
       title={post ? 'Edit post' : 'New post'}
-      actions={<IconButton icon="eye-outline" label="Preview" onPress={() => setIsPreviewOpen(true)} />}
+      actions={
+        <IconButton icon="eye-outline" label="Preview" onPress={() => setIsPreviewOpen(true)} />
+      }
       form={{ ...form, isSubmitting: form.isSubmitting || upload.isPending }}
       submitLabel={post ? 'Save changes' : 'Publish'}
     >
@@ -83,16 +90,32 @@ function PostForm({ post }: { post?: Schema<'EditableNewsPost'> }) {
       />
       <AttachedEventField savedEvent={post?.event} {...form.getFieldProps('eventId')} />
       <RowGroup>
-        <SwitchRow icon="pin-outline" tone="warning" title="Pin to Home" subtitle="Keeps it above newer posts" {...form.getFieldProps('pinned')} />
+        <SwitchRow
+          icon="pin-outline"
+          tone="warning"
+          title="Pin to Home"
+          subtitle="Keeps it above newer posts"
+          {...form.getFieldProps('pinned')}
+        />
       </RowGroup>
       <Text variant="caption" className="text-center">
         {post ? "Saving changes won't notify anyone again." : 'Publishing notifies everyone.'}
       </Text>
       {post && (
-        <OnlineButton label="Delete post" variant="danger" isLoading={deletePost.isPending} onPress={() => void confirmDeletion(post.id)} />
+        <OnlineButton
+          label="Delete post"
+          variant="danger"
+          isLoading={deletePost.isPending}
+          onPress={() => void confirmDeletion(post.id)}
+        />
       )}
       {isPreviewOpen && (
-        <PreviewSheet title={form.values.title ?? ''} body={form.values.body ?? ''} imageUrl={imageUrl} onClose={() => setIsPreviewOpen(false)} />
+        <PreviewSheet
+          title={form.values.title ?? ''}
+          body={form.values.body ?? ''}
+          imageUrl={imageUrl}
+          onClose={() => setIsPreviewOpen(false)}
+        />
       )}
     </FormScreen>
   );

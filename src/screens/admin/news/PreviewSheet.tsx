@@ -17,7 +17,9 @@ export function PreviewSheet({ title, body, imageUrl, onClose }: PreviewSheetPro
   const bodyHtml = previewQuery.data?.bodyHtml;
   return (
     <Sheet title="Preview" onClose={onClose}>
-      {imageUrl ? <PostImage imageUrl={imageUrl} className="aspect-video w-full rounded-summary" /> : null}
+      {imageUrl ? (
+        <PostImage imageUrl={imageUrl} className="aspect-video w-full rounded-summary" />
+      ) : null}
       <Text variant="stackTitle">{title.trim() || 'Untitled'}</Text>
       {bodyHtml === undefined && <QueryPlaceholder query={previewQuery} hasSummary={false} />}
       {bodyHtml === '' && <Text>Write your story to see it here.</Text>}

@@ -30,7 +30,11 @@ function GroupSheet({ type, selectedId, onSelect, onClose }: GroupSheetProps) {
     <Sheet title={LABELS[type]} onClose={onClose}>
       {type === 'class' && <SearchField label="Search by name or day" onSearch={setSearch} />}
       {!groups && <QueryPlaceholder query={groupsQuery} hasSummary={false} />}
-      {groups?.items.length === 0 && <Text>{search ? 'Nothing matches that search.' : `There's no current ${type} to send to.`}</Text>}
+      {groups?.items.length === 0 && (
+        <Text>
+          {search ? 'Nothing matches that search.' : `There's no current ${type} to send to.`}
+        </Text>
+      )}
       <View>
         {groups?.items.map((group) => (
           <CheckRow
@@ -49,7 +53,12 @@ function GroupSheet({ type, selectedId, onSelect, onClose }: GroupSheetProps) {
 }
 
 /** A choice among the programs, classes or teams that the user may send a notice to. */
-export function GroupField({ type, value, onChange, error }: FieldProps<string> & { type: NoticeGroupType }) {
+export function GroupField({
+  type,
+  value,
+  onChange,
+  error,
+}: FieldProps<string> & { type: NoticeGroupType }) {
   const [isOpen, setIsOpen] = useState(false);
   const [group, setGroup] = useState<Group>();
   return (

@@ -19,9 +19,14 @@ const COACH_AUDIENCES = [
   { value: 'team', label: 'Team' },
 ] as const;
 
-const ADMIN_AUDIENCES = [{ value: 'everyone', label: 'Everyone' }, { value: 'program', label: 'Program' }, ...COACH_AUDIENCES] as const;
+const ADMIN_AUDIENCES = [
+  { value: 'everyone', label: 'Everyone' },
+  { value: 'program', label: 'Program' },
+  ...COACH_AUDIENCES,
+] as const;
 
-const formatRecipients = (recipientCount: number) => formatCount(recipientCount, 'person', 'people');
+const formatRecipients = (recipientCount: number) =>
+  formatCount(recipientCount, 'person', 'people');
 
 export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'>) {
   const { classId, teamId } = route.params ?? {};
@@ -37,7 +42,8 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
       title: '',
       body: '',
     },
-    submit: (values) => sendNotice.mutateAsync({ ...values, audienceId: values.audienceId ?? undefined }),
+    submit: (values) =>
+      sendNotice.mutateAsync({ ...values, audienceId: values.audienceId ?? undefined }),
     onSuccess({ recipientCount }) {
       toast.showSuccess(`Sent to ${formatRecipients(recipientCount)}`);
       navigation.goBack();
@@ -62,15 +68,31 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
       <SummaryCard tone="brand" watermark="bullhorn">
         <SummaryHeader
           eyebrow={audience ? `To ${audience.name}` : 'To'}
-          title={audience ? formatRecipients(audience.recipientCount) : audienceQuery.isFetching ? 'Counting…' : 'Choose who'}
+          title={
+            audience
+              ? formatRecipients(audience.recipientCount)
+              : audienceQuery.isFetching
+                ? 'Counting…'
+                : 'Choose who'
+          }
           subtitle="It arrives in their inbox, with an alert on their phone."
         />
       </SummaryCard>
       <ErrorBanner error={audienceQuery.error} />
       {!fixedAudienceId && (
         <>
-          <SegmentedControl options={audienceOptions} value={audienceType} onChange={changeAudienceType} />
-          {audienceType !== 'everyone' && <GroupField key={audienceType} type={audienceType} {...form.getFieldProps('audienceId')} />}
+          <SegmentedControl
+            options={audienceOptions}
+            value={audienceType}
+            onChange={changeAudienceType}
+          />
+          {audienceType !== 'everyone' && (
+            <GroupField
+              key={audienceType}
+              type={audienceType}
+              {...form.getFieldProps('audienceId')}
+            />
+          )}
         </>
       )}
       <TextField
@@ -81,7 +103,13 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
         onSubmitEditing={() => bodyRef.current?.focus()}
         {...form.getFieldProps('title')}
       />
-      <TextField ref={bodyRef} label="Message" multiline hint="We add your name at the end." {...form.getFieldProps('body')} />
+      <TextField
+        ref={bodyRef}
+        label="Message"
+        multiline
+        hint="We add your name at the end."
+        {...form.getFieldProps('body')}
+      />
     </FormScreen>
   );
 }

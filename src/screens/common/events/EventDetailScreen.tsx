@@ -7,7 +7,13 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { StatisticPanel } from '../../../components/StatisticPanel';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
-import { countDaysBetween, formatDate, formatDateRange, formatTime, getDatePart } from '../../../domain/dates';
+import {
+  countDaysBetween,
+  formatDate,
+  formatDateRange,
+  formatTime,
+  getDatePart,
+} from '../../../domain/dates';
 import type { ScreenProps } from '../../../navigation/types';
 import { useEventQuery } from '../../../services/api/events';
 import { useProfile } from '../../../services/api/profile';
@@ -33,10 +39,17 @@ function EventSummary({ event }: { event: SchoolEvent }) {
     : { label: 'Dates', value: formatDateRange(startsAt, endsAt) };
 
   return (
-    <SummaryCard tone={discipline ?? 'brand'} watermark={discipline ? activityIcons[discipline] : 'calendar-star'}>
+    <SummaryCard
+      tone={discipline ?? 'brand'}
+      watermark={discipline ? activityIcons[discipline] : 'calendar-star'}
+    >
       <SummaryHeader eyebrow={describeTiming(event, now)} title={event.title} />
       <StatisticPanel
-        statistics={[dateStatistic, { label: 'Start', value: formatTime(startsAt) }, { label: 'Finish', value: formatTime(endsAt) }]}
+        statistics={[
+          dateStatistic,
+          { label: 'Start', value: formatTime(startsAt) },
+          { label: 'Finish', value: formatTime(endsAt) },
+        ]}
       />
     </SummaryCard>
   );
@@ -53,19 +66,35 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
       title="Event"
       actions={
         role === 'admin' && (
-          <IconButton icon="pencil-outline" label="Edit event" onPress={() => navigation.navigate('EventEditor', { eventId })} />
+          <IconButton
+            icon="pencil-outline"
+            label="Edit event"
+            onPress={() => navigation.navigate('EventEditor', { eventId })}
+          />
         )
       }
       renderFooter={({ title, startsAt, endsAt, place, description }) => (
-        <AddToCalendarButton event={{ title, startsAt, endsAt, location: place, notes: description }} />
+        <AddToCalendarButton
+          event={{ title, startsAt, endsAt, location: place, notes: description }}
+        />
       )}
     >
       {(event) => (
         <>
           <EventSummary event={event} />
           <RowGroup>
-            <Row icon="map-marker-outline" tone={event.discipline ?? 'brand'} title={event.place} subtitle="Where" />
-            <Row icon="account-group-outline" tone={event.discipline ?? 'brand'} title={event.programName ?? 'All families'} subtitle="Who it's for" />
+            <Row
+              icon="map-marker-outline"
+              tone={event.discipline ?? 'brand'}
+              title={event.place}
+              subtitle="Where"
+            />
+            <Row
+              icon="account-group-outline"
+              tone={event.discipline ?? 'brand'}
+              title={event.programName ?? 'All families'}
+              subtitle="Who it's for"
+            />
           </RowGroup>
           {event.description !== '' && (
             <>

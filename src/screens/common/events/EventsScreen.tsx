@@ -25,11 +25,17 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
     <ListScreen
       eyebrow={schoolName}
       title="Events"
-      actions={role === 'admin' && <IconButton icon="plus" label="New event" onPress={openEditor} />}
+      actions={
+        role === 'admin' && <IconButton icon="plus" label="New event" onPress={openEditor} />
+      }
       listHeader={
         <>
           {upcomingEntries.length > 0 && <WeekStripCard entries={upcomingEntries} />}
-          <SegmentedControl<CalendarPeriod> options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+          <SegmentedControl<CalendarPeriod>
+            options={PERIOD_OPTIONS}
+            value={period}
+            onChange={setPeriod}
+          />
         </>
       }
       query={calendarQuery}

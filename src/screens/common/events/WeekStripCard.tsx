@@ -12,20 +12,27 @@ const DAY_COUNT = 7;
 export function WeekStripCard({ entries }: { entries: Schema<'CalendarEntry'>[] }) {
   const today = useVenueClock().getToday();
   const dates = Array.from({ length: DAY_COUNT }, (_, index) => addDays(today, index));
-  const entryDates = entries.map((entry) => getDatePart(entry.startsAt)).filter((date) => dates.includes(date));
+  const entryDates = entries
+    .map((entry) => getDatePart(entry.startsAt))
+    .filter((date) => dates.includes(date));
 
   return (
     <SummaryCard tone="brand" watermark="calendar-month">
       <SummaryHeader
         eyebrow="The next seven days"
-        title={entryDates.length === 0 ? 'A quiet week' : `${formatCount(entryDates.length, 'thing')} on`}
+        title={
+          entryDates.length === 0 ? 'A quiet week' : `${formatCount(entryDates.length, 'thing')} on`
+        }
       />
       <View aria-hidden className="flex-row rounded-chip bg-panel p-1.5">
         {dates.map((date) => {
           const hasEntry = entryDates.includes(date);
           const color = hasEntry ? 'ink' : 'white';
           return (
-            <View key={date} className={`flex-1 items-center rounded-xl py-2 ${hasEntry ? 'bg-accent' : 'bg-transparent'}`}>
+            <View
+              key={date}
+              className={`flex-1 items-center rounded-xl py-2 ${hasEntry ? 'bg-accent' : 'bg-transparent'}`}
+            >
               <Text variant="pill" weight="medium" color={color} allowFontScaling={false}>
                 {formatDate(date, 'shortWeekday')}
               </Text>

@@ -32,13 +32,19 @@ export function NewsDetailScreen({ navigation, route }: ScreenProps<'NewsDetail'
       title="News"
       actions={
         role === 'admin' && (
-          <IconButton icon="pencil-outline" label="Edit post" onPress={() => navigation.navigate('NewsEditor', { postId })} />
+          <IconButton
+            icon="pencil-outline"
+            label="Edit post"
+            onPress={() => navigation.navigate('NewsEditor', { postId })}
+          />
         )
       }
     >
       {(post) => (
         <>
-          {post.imageUrl ? <PostImage imageUrl={post.imageUrl} className="aspect-video w-full rounded-summary" /> : null}
+          {post.imageUrl ? (
+            <PostImage imageUrl={post.imageUrl} className="aspect-video w-full rounded-summary" />
+          ) : null}
           <View className="gap-1 pt-1">
             <Text variant="eyebrow">{formatDate(post.publishedAt, 'withYear')}</Text>
             <Text role="heading" variant="stackTitle">

@@ -17,7 +17,11 @@ export function NewsScreen({ navigation }: ScreenProps<'News'>) {
       actions={
         <>
           {role !== 'parent' && (
-            <IconButton icon="bullhorn-outline" label="Send a notice" onPress={() => navigation.navigate('SendNotice')} />
+            <IconButton
+              icon="bullhorn-outline"
+              label="Send a notice"
+              onPress={() => navigation.navigate('SendNotice')}
+            />
           )}
           {role === 'admin' && <IconButton icon="plus" label="New post" onPress={openEditor} />}
         </>
@@ -31,7 +35,8 @@ export function NewsScreen({ navigation }: ScreenProps<'News'>) {
         icon: 'newspaper-variant-outline',
         title: 'No news yet',
         message: 'Results, trials and announcements from the pool will show here.',
-        action: role === 'admin' ? { label: 'Write the first post', onPress: openEditor } : undefined,
+        action:
+          role === 'admin' ? { label: 'Write the first post', onPress: openEditor } : undefined,
       }}
     />
   );

@@ -10,7 +10,8 @@ const POST: Schema<'NewsPost'> = {
   id: 'post-1',
   title: 'Squad trials',
   excerpt: 'Who can try out',
-  bodyHtml: '<h2>Who can try out</h2><p>Aged <strong>8 to 16</strong>. <a href="https://example.com/form">Sign up</a></p>',
+  bodyHtml:
+    '<h2>Who can try out</h2><p>Aged <strong>8 to 16</strong>. <a href="https://example.com/form">Sign up</a></p>',
   imageUrl: null,
   pinned: false,
   publishedAt: '2027-02-21T12:30:00+11:00',
@@ -30,7 +31,9 @@ async function renderPost(overrides: Partial<Schema<'NewsPost'>> = {}) {
 test('the list shows only unread titles in bold', async () => {
   const items = [POST, { ...POST, id: 'post-2', title: 'Carnival', isRead: false }];
 
-  await renderScreen(NewsScreen as ComponentType, { responses: { 'GET /news': { items, nextCursor: null } } });
+  await renderScreen(NewsScreen as ComponentType, {
+    responses: { 'GET /news': { items, nextCursor: null } },
+  });
 
   expect(await screen.findByText('Carnival')).toHaveStyle({ fontFamily: fonts.bold });
   expect(screen.getByText('Squad trials')).toHaveStyle({ fontFamily: fonts.medium });
@@ -39,9 +42,15 @@ test('the list shows only unread titles in bold', async () => {
 test('rich text keeps its heading, bold and link styles', async () => {
   await renderPost();
 
-  expect(screen.getByText('Who can try out')).toHaveStyle({ fontFamily: fonts.black, fontSize: 20 });
+  expect(screen.getByText('Who can try out')).toHaveStyle({
+    fontFamily: fonts.black,
+    fontSize: 20,
+  });
   expect(screen.getByText('8 to 16')).toHaveStyle({ fontFamily: fonts.bold, fontWeight: 'normal' });
-  expect(screen.getByText('Sign up')).toHaveStyle({ color: colors.link, textDecorationLine: 'underline' });
+  expect(screen.getByText('Sign up')).toHaveStyle({
+    color: colors.link,
+    textDecorationLine: 'underline',
+  });
 });
 
 test('a link opens through the device', async () => {
@@ -61,5 +70,7 @@ test('an escaped script element is shown as text', async () => {
 test('opening an unread post marks it read', async () => {
   const { requests } = await renderPost({ isRead: false });
 
-  await waitFor(() => expect(requests.map((request) => request.operation)).toContain('POST /news/post-1/read'));
+  await waitFor(() =>
+    expect(requests.map((request) => request.operation)).toContain('POST /news/post-1/read'),
+  );
 });

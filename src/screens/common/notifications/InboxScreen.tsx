@@ -3,7 +3,11 @@ import { listPageItems, ListScreen } from '../../../components/layout/ListScreen
 import { useToast } from '../../../components/Toast';
 import { countDaysBetween } from '../../../domain/dates';
 import type { ScreenProps } from '../../../navigation/types';
-import { useInboxQuery, useMarkInboxReadMutation, useUnreadCountQuery } from '../../../services/api/notifications';
+import {
+  useInboxQuery,
+  useMarkInboxReadMutation,
+  useUnreadCountQuery,
+} from '../../../services/api/notifications';
 import { useVenueClock } from '../../../services/api/useVenueClock';
 import { useIsOnline } from '../../../services/offline/connectivity';
 import { NotificationRow } from './NotificationRow';
@@ -36,7 +40,11 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
               onPress={() => markInboxRead.mutate(undefined, { onError: toast.showError })}
             />
           )}
-          <IconButton icon="tune-variant" label="Notification settings" onPress={() => navigation.navigate('NotificationSettings')} />
+          <IconButton
+            icon="tune-variant"
+            label="Notification settings"
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
         </>
       }
       query={inboxQuery}

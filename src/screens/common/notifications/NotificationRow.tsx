@@ -22,7 +22,12 @@ export function NotificationRow({ notification }: { notification: Schema<'InboxN
   }
 
   return (
-    <Pressable role="button" disabled={isRead && !subject} className="flex-row gap-3 py-3 active:opacity-60" onPress={openNotification}>
+    <Pressable
+      role="button"
+      disabled={isRead && !subject}
+      className="flex-row gap-3 py-3 active:opacity-60"
+      onPress={openNotification}
+    >
       <IconSquare icon={CATEGORIES[category].icon} tone={CATEGORIES[category].tone} />
       <View className="flex-1 gap-0.5">
         <Text variant="rowTitle" weight={isRead ? 'medium' : 'bold'}>

@@ -13,7 +13,13 @@ import { useIsOnline } from '../../../services/offline/connectivity';
 import { usePushPermission } from '../../../services/permissions/pushPermission';
 import { CATEGORIES, CATEGORY_IDS } from './categories';
 
-function PushToggle({ category, isEnabled }: { category: Schema<'NotificationCategory'>; isEnabled: boolean }) {
+function PushToggle({
+  category,
+  isEnabled,
+}: {
+  category: Schema<'NotificationCategory'>;
+  isEnabled: boolean;
+}) {
   const { name, description, icon, tone } = CATEGORIES[category];
   const toast = useToast();
   const isOnline = useIsOnline();
@@ -36,7 +42,12 @@ export function NotificationSettingsScreen() {
   const permission = usePushPermission();
 
   return (
-    <QueryScreen query={useProfileQuery()} eyebrow="Settings" title="Notifications" offlineNote="Reconnect to change these.">
+    <QueryScreen
+      query={useProfileQuery()}
+      eyebrow="Settings"
+      title="Notifications"
+      offlineNote="Reconnect to change these."
+    >
       {({ notifyPrefs }) => (
         <>
           {permission === 'denied' && (
@@ -44,7 +55,13 @@ export function NotificationSettingsScreen() {
               tone="warning"
               icon="bell-off-outline"
               title="Notifications are off on this phone"
-              action={<LinkButton label="Open settings" color="warning" onPress={() => void links.openSettings()} />}
+              action={
+                <LinkButton
+                  label="Open settings"
+                  color="warning"
+                  onPress={() => void links.openSettings()}
+                />
+              }
             />
           )}
           <SectionHeader title="Alert me about" />

@@ -14,7 +14,10 @@ export function PushListener() {
   const openSubject = useOpenSubject();
   const { mutate: markRead } = useMarkNotificationReadMutation();
 
-  useEffect(() => push.subscribeToArrivals(() => void queryClient.invalidateQueries()), [push, queryClient]);
+  useEffect(
+    () => push.subscribeToArrivals(() => void queryClient.invalidateQueries()),
+    [push, queryClient],
+  );
 
   useEffect(
     () =>

@@ -3,7 +3,10 @@ import { useEffect } from 'react';
 import { useDevice } from '../../../contexts/DeviceContext';
 import { registerDevice } from '../../../services/api/notifications';
 import { useIsOnline } from '../../../services/offline/connectivity';
-import { usePushPermission, usePushPermissionRequest } from '../../../services/permissions/pushPermission';
+import {
+  usePushPermission,
+  usePushPermissionRequest,
+} from '../../../services/permissions/pushPermission';
 import { CATEGORIES, CATEGORY_IDS } from './categories';
 
 const CHANNELS = CATEGORY_IDS.map((id) => ({ id, name: CATEGORIES[id].name }));

@@ -5,11 +5,34 @@ import type { Tone } from '../../../theme/tokens';
 type Category = Schema<'NotificationCategory'>;
 
 /** Each category is a toggle in the app and a channel in Android's settings. */
-export const CATEGORIES: Record<Category, { name: string; description: string; icon: IconName; tone: Tone }> = {
-  news: { name: 'News', description: 'New posts from the school', icon: 'newspaper-variant-outline', tone: 'diving' },
-  events: { name: 'Events', description: 'Matches, meets, carnivals and reminders', icon: 'calendar-month-outline', tone: 'brand' },
-  classes: { name: 'Class changes', description: 'Cancellations, waitlist offers, progress and notices', icon: 'swim', tone: 'swimming' },
-  payments: { name: 'Payments', description: 'Debits, refunds and anything that fails', icon: 'bank-outline', tone: 'success' },
+export const CATEGORIES: Record<
+  Category,
+  { name: string; description: string; icon: IconName; tone: Tone }
+> = {
+  news: {
+    name: 'News',
+    description: 'New posts from the school',
+    icon: 'newspaper-variant-outline',
+    tone: 'diving',
+  },
+  events: {
+    name: 'Events',
+    description: 'Matches, meets, carnivals and reminders',
+    icon: 'calendar-month-outline',
+    tone: 'brand',
+  },
+  classes: {
+    name: 'Class changes',
+    description: 'Cancellations, waitlist offers, progress and notices',
+    icon: 'swim',
+    tone: 'swimming',
+  },
+  payments: {
+    name: 'Payments',
+    description: 'Debits, refunds and anything that fails',
+    icon: 'bank-outline',
+    tone: 'success',
+  },
 };
 
 export const CATEGORY_IDS = Object.keys(CATEGORIES) as Category[];

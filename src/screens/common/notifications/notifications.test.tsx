@@ -32,10 +32,16 @@ test.each([
 test('the token is registered once permission is granted', async () => {
   const { requests } = await renderScreen(PushRegistration, {
     responses: { 'PUT /me/device': null },
-    configureDevice: (device) => jest.mocked(device.push.getPermission).mockResolvedValue('undetermined'),
+    configureDevice: (device) =>
+      jest.mocked(device.push.getPermission).mockResolvedValue('undetermined'),
   });
 
-  await waitFor(() => expect(requests).toContainEqual({ operation: 'PUT /me/device', body: { deviceToken: 'device-token' } }));
+  await waitFor(() =>
+    expect(requests).toContainEqual({
+      operation: 'PUT /me/device',
+      body: { deviceToken: 'device-token' },
+    }),
+  );
 });
 
 test('each category gets an Android channel', async () => {
@@ -47,15 +53,21 @@ test('each category gets an Android channel', async () => {
 });
 
 test('a toggle sends only its own category', async () => {
-  const { requests } = await renderScreen(NotificationSettingsScreen, { responses: { 'PUT /me/notify-prefs': {} } });
+  const { requests } = await renderScreen(NotificationSettingsScreen, {
+    responses: { 'PUT /me/notify-prefs': {} },
+  });
 
   fireEvent.press(screen.getByRole('switch', { name: 'Events' }));
 
-  await waitFor(() => expect(requests).toContainEqual({ operation: 'PUT /me/notify-prefs', body: { events: false } }));
+  await waitFor(() =>
+    expect(requests).toContainEqual({ operation: 'PUT /me/notify-prefs', body: { events: false } }),
+  );
 });
 
 test('a toggle that fails to save switches back and says why', async () => {
-  await renderScreen(NotificationSettingsScreen, { responses: { 'PUT /me/notify-prefs': createProblem(503, 'service_unavailable') } });
+  await renderScreen(NotificationSettingsScreen, {
+    responses: { 'PUT /me/notify-prefs': createProblem(503, 'service_unavailable') },
+  });
 
   fireEvent.press(screen.getByRole('switch', { name: 'News' }));
 

@@ -9,13 +9,20 @@ export function ComingUpSection({ entries }: { entries: Schema<'CalendarEntry'>[
   const navigation = useNavigation();
   return (
     <>
-      <SectionHeader title="Coming up" link={{ label: 'All events', onPress: () => navigation.navigate('Events') }} />
+      <SectionHeader
+        title="Coming up"
+        link={{ label: 'All events', onPress: () => navigation.navigate('Events') }}
+      />
       <RowGroup>
         {entries.map((entry) => (
           <CalendarEntryRow key={`${entry.kind}:${entry.id}`} entry={entry} />
         ))}
         {entries.length === 0 && (
-          <Row icon="calendar-blank-outline" title="Nothing planned yet" subtitle="Meets, carnivals and term dates will show here." />
+          <Row
+            icon="calendar-blank-outline"
+            title="Nothing planned yet"
+            subtitle="Meets, carnivals and term dates will show here."
+          />
         )}
       </RowGroup>
     </>

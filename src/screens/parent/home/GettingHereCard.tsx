@@ -38,7 +38,13 @@ export function GettingHereCard({ venue }: { venue: Schema<'HomeVenue'> }) {
       />
       {canOptIn && destination && (
         <View className="gap-2 pb-3">
-          <Button label="Show my distance" icon="crosshairs-gps" variant="subtle" size="small" onPress={optIn} />
+          <Button
+            label="Show my distance"
+            icon="crosshairs-gps"
+            variant="subtle"
+            size="small"
+            onPress={optIn}
+          />
           <Text variant="caption" className="text-center">
             Your location never leaves your phone.
           </Text>

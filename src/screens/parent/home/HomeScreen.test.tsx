@@ -30,8 +30,14 @@ const ACTION: Schema<'HomeAction'> = {
   failedInvoice: null,
 };
 
-async function renderHome(overrides: Partial<Schema<'Home'>>, configureDevice?: (device: Device) => void) {
-  const result = await renderScreen(HomeScreen, { responses: { 'GET /home': { ...HOME, ...overrides } }, configureDevice });
+async function renderHome(
+  overrides: Partial<Schema<'Home'>>,
+  configureDevice?: (device: Device) => void,
+) {
+  const result = await renderScreen(HomeScreen, {
+    responses: { 'GET /home': { ...HOME, ...overrides } },
+    configureDevice,
+  });
   await screen.findByText('Getting here');
   return result;
 }
@@ -45,12 +51,16 @@ test('a waitlist offer shows its deadline and opens the enrolment', async () => 
 
   fireEvent.press(screen.getByText('Accept Dolphins by Thu 25 Feb, 3:30 pm.'));
 
-  expect(navigationActions).toMatchObject([{ payload: { name: 'EnrolmentDetail', params: { enrolmentId: 'enrolment-1' } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { name: 'EnrolmentDetail', params: { enrolmentId: 'enrolment-1' } } },
+  ]);
 });
 
 test('a failed payment shows its amount and opens Payments', async () => {
   const failedInvoice = { id: 'invoice-1', amountCents: 22_000 };
-  const { navigationActions } = await renderHome({ actions: [{ ...ACTION, type: 'payment_failed', failedInvoice }] });
+  const { navigationActions } = await renderHome({
+    actions: [{ ...ACTION, type: 'payment_failed', failedInvoice }],
+  });
 
   fireEvent.press(screen.getByText("$220.00 didn't go through"));
 
@@ -74,7 +84,9 @@ test('opting in shows the distance to the venue', async () => {
 });
 
 test('after location is refused, the card shows the venue alone', async () => {
-  await renderHome({}, (device) => jest.mocked(device.location.requestPermission).mockResolvedValue('denied'));
+  await renderHome({}, (device) =>
+    jest.mocked(device.location.requestPermission).mockResolvedValue('denied'),
+  );
 
   fireEvent.press(await screen.findByRole('button', { name: 'Show my distance' }));
 

@@ -28,7 +28,12 @@ export function HomeScreen() {
       actions={
         <>
           <InboxBell unreadCount={homeQuery.data?.unreadCount} />
-          <Pressable role="button" aria-label="Your account" className="active:opacity-70" onPress={() => openTab('Account')}>
+          <Pressable
+            role="button"
+            aria-label="Your account"
+            className="active:opacity-70"
+            onPress={() => openTab('Account')}
+          >
             <Avatar name={profile.fullName} size="large" />
           </Pressable>
         </>
@@ -50,7 +55,10 @@ export function HomeScreen() {
             />
           )}
           <PushPermissionCard />
-          <NextClassesSection nextClasses={home.nextClasses} waitlistEntries={home.waitlistEntries} />
+          <NextClassesSection
+            nextClasses={home.nextClasses}
+            waitlistEntries={home.waitlistEntries}
+          />
           <ComingUpSection entries={home.events} />
           <LatestNewsSection posts={home.news} />
           {home.venue && <GettingHereCard venue={home.venue} />}

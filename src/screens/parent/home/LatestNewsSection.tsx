@@ -8,9 +8,17 @@ export function LatestNewsSection({ posts }: { posts: Schema<'NewsPost'>[] }) {
   if (posts.length === 0) return null;
   return (
     <>
-      <SectionHeader title="Latest news" link={{ label: 'All news', onPress: () => openTab('News') }} />
+      <SectionHeader
+        title="Latest news"
+        link={{ label: 'All news', onPress: () => openTab('News') }}
+      />
       {posts.map((post, index) => (
-        <PostCard key={post.id} post={post} isCompact={index > 0 && !post.pinned} hasPinnedPill={post.pinned} />
+        <PostCard
+          key={post.id}
+          post={post}
+          isCompact={index > 0 && !post.pinned}
+          hasPinnedPill={post.pinned}
+        />
       ))}
     </>
   );

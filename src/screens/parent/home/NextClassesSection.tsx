@@ -14,10 +14,13 @@ function getAppearance({ isCamp, discipline }: Schema<'HomeNextClass' | 'HomeWai
   return { tone, icon: activityIcons[tone] } as const;
 }
 
-export function NextClassesSection({ nextClasses, waitlistEntries }: Pick<Schema<'Home'>, 'nextClasses' | 'waitlistEntries'>) {
+export function NextClassesSection({
+  nextClasses,
+  waitlistEntries,
+}: Pick<Schema<'Home'>, 'nextClasses' | 'waitlistEntries'>) {
   const navigation = useNavigation();
   const today = useVenueClock().getToday();
-  const openEnrolment = (enrolmentId: string) => navigation.navigate('EnrolmentDetail', { enrolmentId });
+  const openEnrolment = (enrolmentId: string) => navigation.navigate('Children');
 
   return (
     <>

@@ -25,8 +25,20 @@ export function PushPermissionCard() {
         subtitle="Turn them on to hear about cancelled classes and waitlist offers. News and your inbox still work here."
       />
       <View className="flex-row gap-2.5">
-        <Button label="Not now" variant="subtle" size="small" className="flex-auto" onPress={dismiss} />
-        <Button label="Open settings" variant="secondary" size="small" className="flex-auto" onPress={openSettings} />
+        <Button
+          label="Not now"
+          variant="subtle"
+          size="small"
+          className="flex-auto"
+          onPress={dismiss}
+        />
+        <Button
+          label="Open settings"
+          variant="secondary"
+          size="small"
+          className="flex-auto"
+          onPress={openSettings}
+        />
       </View>
     </Card>
   );
