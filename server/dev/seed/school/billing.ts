@@ -62,7 +62,7 @@ function buildCampInvoice(
     enrolmentId: id,
     dueDate: bookingDate,
     title: camp.title,
-    periodName: 'Holiday camps',
+    periodName: `Holiday camps, ${camp.startDate.slice(0, 4)}`,
     isCamp: true,
     unitPriceCents: camp.priceCents,
     chargedDates,

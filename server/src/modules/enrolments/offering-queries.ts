@@ -19,7 +19,7 @@ function selectOffering(classId: Expression<unknown>, campId: Expression<unknown
     where classes.id = ${classId}
     union all
     select camps.id, 'camp', title, discipline, is_taxable, null,
-      'Camps, ' || to_char(start_date, 'YYYY'), start_date, end_date, null,
+      'Holiday camps, ' || to_char(start_date, 'YYYY'), start_date, end_date, null,
       to_char(start_time, 'HH24:MI'), to_char(end_time, 'HH24:MI'),
       extract(epoch from end_time - start_time)::integer / 60,
       (select full_name from user_profiles where id = coach_id),
