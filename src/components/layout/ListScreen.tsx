@@ -28,6 +28,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   getSectionTitle?(item: Item): string;
   /** Above the items in every state, such as filters or a summary card. */
   listHeader?: ReactNode;
+  /** Below the items or the empty state. */
+  listFooter?: ReactNode;
   emptyState: EmptyStateProps;
   offlineNote?: string;
 }
@@ -46,6 +48,7 @@ export function ListScreen<Item>({
   layout = 'rows',
   getSectionTitle,
   listHeader,
+  listFooter,
   emptyState,
   offlineNote,
   ...frame
@@ -102,9 +105,12 @@ export function ListScreen<Item>({
           )
         }
         ListFooterComponent={
-          query.isFetchingNextPage ? (
-            <ActivityIndicator aria-label="Loading more" color={colors.link} />
-          ) : null
+          <>
+            {query.isFetchingNextPage && (
+              <ActivityIndicator aria-label="Loading more" color={colors.link} />
+            )}
+            {listFooter}
+          </>
         }
       />
     </ScreenFrame>
