@@ -3,7 +3,12 @@ import { beforeEach, expect, test } from 'vitest';
 import { createLevel, createProgram } from '../factories/catalogue.ts';
 import { createCoachedClass, createPromotion } from '../factories/coaching.ts';
 import { createChild, createFamily } from '../factories/users.ts';
-import { createSchoolMatch, createTeamMember } from '../factories/water-polo.ts';
+import {
+  createCompetition,
+  createSchoolMatch,
+  createTeam,
+  createTeamMember,
+} from '../factories/water-polo.ts';
 import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
@@ -176,4 +181,21 @@ test("season goals count only the child's own goals", async () => {
   expect((await listProgress(parent, child))[0].teams).toMatchObject([
     { name: '15A Girls', goalCount: 2 },
   ]);
+});
+
+test("a finished season's team is left out once the child has a new one", async () => {
+  const { parent, child } = await createFamily(server);
+  const { coach, team } = await createSchoolMatch(server);
+  const pastCompetition = await createCompetition(server, {
+    startDate: '2025-10-18',
+    endDate: '2026-03-28',
+  });
+  const pastTeam = await createTeam(server, pastCompetition, {
+    squadName: '13A Girls',
+    coachId: coach.id,
+  });
+  await createTeamMember(server, pastTeam, child);
+  await createTeamMember(server, team, child);
+
+  expect((await listProgress(parent, child))[0].teams).toMatchObject([{ name: '15A Girls' }]);
 });

@@ -1,8 +1,14 @@
+import { AssessmentScreen } from '../../screens/coach/assessment/AssessmentScreen';
+import { ClassesScreen } from '../../screens/coach/classes/ClassesScreen';
+import { CampRosterScreen } from '../../screens/coach/roster/CampRosterScreen';
+import { RosterScreen } from '../../screens/coach/roster/RosterScreen';
+import { ChildDetailScreen } from '../../screens/parent/children/ChildDetailScreen';
+import { ChildrenScreen } from '../../screens/parent/children/ChildrenScreen';
 import type { Schema } from '../../services/api/types';
 import type { Area } from '../types';
 
 export type CoachingParams = {
-  ChildDetail: { childId: string };
+  ChildDetail: { childId: string; discipline?: Schema<'Discipline'> };
   Roster: { sessionId: string };
   CampRoster: { campId: string };
   Assessment: {
@@ -13,4 +19,8 @@ export type CoachingParams = {
   };
 };
 
-export const coachingArea: Area = {};
+export const coachingArea: Area = {
+  tabs: { Classes: ClassesScreen, Children: ChildrenScreen },
+  everyone: { ChildDetail: ChildDetailScreen },
+  staff: { Roster: RosterScreen, CampRoster: CampRosterScreen, Assessment: AssessmentScreen },
+};

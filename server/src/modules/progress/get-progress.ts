@@ -55,6 +55,12 @@ function isRecentPromotion(levelHistory: { rank: number; date: string }[], today
   return !previousChange || previousChange.rank < latestChange.rank;
 }
 
+/** Membership outlasts a season, so a finished season shows only until there is a new one. */
+function filterSeasonTeams(teams: ProgressRecords['teams'], today: string) {
+  const unfinishedTeams = teams.filter(({ endDate }) => endDate >= today);
+  return unfinishedTeams.length > 0 ? unfinishedTeams : teams.slice(0, 1);
+}
+
 function summariseRecords({ today, timeZone }: Context, records: ProgressRecords) {
   const { levels, assessments, classes, teams } = records;
   const [attendance] = records.attendanceCounts;
@@ -77,7 +83,7 @@ function summariseRecords({ today, timeZone }: Context, records: ProgressRecords
       : null,
     levelHistory,
     notes: listNotes(assessments, timeZone),
-    teams,
+    teams: filterSeasonTeams(teams, today),
   };
 }
 

@@ -77,7 +77,7 @@ export function listTeams(database: Database, childId: string) {
     .selectFrom('teamMembers')
     .innerJoin('teams', 'teams.id', 'teamMembers.teamId')
     .innerJoin('competitions', 'competitions.id', 'teams.competitionId')
-    .select(['teams.id', 'competitions.name as competitionName'])
+    .select(['teams.id', 'competitions.name as competitionName', 'competitions.endDate'])
     .select(sql<string>`coalesce(teams.squad_name, teams.name)`.as('name'))
     .select(
       sql<number>`(
