@@ -23,12 +23,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         className="flex-row rounded-sheet bg-white px-1.5 py-2"
         style={{ boxShadow: shadows.floating }}
       >
-        {state.routes.map(({ key, name }, index) => {
+        {state.routes.map(({ key, name, params }, index) => {
           const isActive = index === state.index;
           const icons = TAB_ICONS[name as TabName];
           const selectTab = () => {
             navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-            if (!isActive) navigation.navigate(name);
+            if (!isActive) navigation.navigate(name, params);
           };
           return (
             <Pressable
