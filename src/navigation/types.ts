@@ -1,13 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import type { Schema } from '../services/api/types';
 import type { AccountsParams } from './areas/accounts';
 import type { AdministrationParams } from './areas/administration';
 import type { BillingParams } from './areas/billing';
 import type { CoachingParams } from './areas/coaching';
 import type { CompetitionsParams } from './areas/competitions';
-import type { EnrolmentParams } from './areas/enrolment';
+import type { EnrolmentParams, ProgramsFilter } from './areas/enrolment';
 import type { MatchDayParams } from './areas/matchDay';
 import type { NewsParams } from './areas/news';
 import type { ReportsParams } from './areas/reports';
@@ -16,7 +15,7 @@ import type { ScoringParams } from './areas/scoring';
 export type TabParams = {
   Home: undefined;
   News: undefined;
-  Programs: { discipline?: Schema<'Discipline'>; levelId?: string; childId?: string } | undefined;
+  Programs: ProgramsFilter | undefined;
   Children: undefined;
   Account: undefined;
   Classes: undefined;

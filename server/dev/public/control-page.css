@@ -62,7 +62,7 @@ li + li {
   border-top: 1px solid #e2e8f0;
 }
 li div {
-  flex: 1 1 180px;
+  flex: 1 1 140px;
   overflow-wrap: anywhere;
 }
 li p {

@@ -16,11 +16,8 @@ export function getVisibleData<Data>({ data, error }: ScreenQuery<Data>): Data |
   return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'forbidden') ? undefined : data;
 }
 
-/** Refetches stale data when the screen regains focus, and returns its pull-to-refresh control. */
-export function useRefreshControl(query: ScreenQuery) {
-  const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
+/** Refetches stale data when the screen regains focus. */
+export function useRefetchOnFocus(query: ScreenQuery): void {
   const queryRef = useRef(query);
   useEffect(() => {
     queryRef.current = query;
@@ -30,6 +27,13 @@ export function useRefreshControl(query: ScreenQuery) {
       if (queryRef.current.isStale) void queryRef.current.refetch({ cancelRefetch: false });
     }, []),
   );
+}
+
+/** Refetches stale data when the screen regains focus, and returns its pull-to-refresh control. */
+export function useRefreshControl(query: ScreenQuery) {
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  useRefetchOnFocus(query);
 
   async function refresh() {
     setIsRefreshing(true);

@@ -1,0 +1,23 @@
+import { formatDateRange, formatTimeRange, formatWeekday } from '../../../domain/dates';
+import { joinDetails } from '../../../domain/text';
+import type { Schema } from '../../../services/api/types';
+
+type Offering = Schema<'EnrolmentOffering'>;
+
+/** The key of the offering's tone and icon. */
+export function getActivity({ kind, discipline }: Offering) {
+  return kind === 'camp' ? kind : discipline;
+}
+
+/** "Tuesdays" for a class; the dates for a camp. */
+export function formatDays({ weekday, startDate, endDate }: Offering): string {
+  return weekday === null ? formatDateRange(startDate, endDate) : `${formatWeekday(weekday)}s`;
+}
+
+export function formatSchedule(offering: Offering): string {
+  return joinDetails(formatDays(offering), formatTimeRange(offering.startTime, offering.endTime));
+}
+
+export function toOfferingReference({ kind, id }: Offering) {
+  return kind === 'camp' ? { campId: id } : { classId: id };
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { RowGroup } from '../../../components/Card';
+import { CheckRow } from '../../../components/fields/CheckRow';
+import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { formatDate } from '../../../domain/dates';
+import type { Schema } from '../../../services/api/types';
+import { getStatusPill } from '../enrolment/enrolmentStatus';
+
+type Eligibility = Schema<'ChildEligibility'>;
+
+/** The child with `childId`; otherwise the first who can join, or who already has. */
+export function selectChild(eligibilities: Eligibility[], childId: string | undefined) {
+  return (
+    eligibilities.find(({ child }) => child.id === childId) ??
+    eligibilities.find(({ action }) => action !== 'none' && action !== 'view_enrolment') ??
+    eligibilities.find(({ action }) => action !== 'none') ??
+    eligibilities.at(0)
+  );
+}
+
+function EligibilityPill({ eligibility: { enrolment, refusal } }: { eligibility: Eligibility }) {
+  if (enrolment) return <Pill {...getStatusPill(enrolment)} />;
+  if (refusal?.code === 'outside_age_range') return <Pill label="Outside ages" />;
+  return refusal?.code === 'enrolment_overlap' ? <Pill label="Time clash" /> : null;
+}
+
+interface ChildPickerProps {
+  eligibilities: Eligibility[];
+  /** The date on which the ages count. */
+  startDate: string;
+  childId: string | undefined;
+  onChange(childId: string): void;
+}
+
+export function ChildPicker({ eligibilities, startDate, childId, onChange }: ChildPickerProps) {
+  const navigation = useNavigation();
+  const selected = selectChild(eligibilities, childId);
+  return (
+    <>
+      <SectionHeader title="Who's it for?" />
+      <RowGroup>
+        {eligibilities.map((eligibility) => (
+          <CheckRow
+            key={eligibility.child.id}
+            role="radio"
+            label={eligibility.child.firstName}
+            description={`Age ${eligibility.age} on ${formatDate(startDate)}`}
+            isChecked={eligibility === selected}
+            trailing={<EligibilityPill eligibility={eligibility} />}
+            onPress={() => onChange(eligibility.child.id)}
+          />
+        ))}
+        {eligibilities.length === 0 && (
+          <Row
+            icon="account-plus-outline"
+            title="Add a child"
+            subtitle="Then come back to enrol them"
+            onPress={() => navigation.navigate('ChildForm', {})}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
