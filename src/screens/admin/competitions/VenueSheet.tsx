@@ -1,9 +1,8 @@
-import { useRef } from 'react';
-import type { TextInput } from 'react-native';
 import { RowGroup } from '../../../components/Card';
 import { FormSheet } from '../../../components/fields/FormSheet';
 import { SwitchRow } from '../../../components/fields/SwitchRow';
 import { TextField } from '../../../components/fields/TextField';
+import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm } from '../../../components/fields/useForm';
 import { useToast } from '../../../components/Toast';
 import type { Schema } from '../../../services/api/types';
@@ -17,7 +16,7 @@ interface VenueSheetProps {
 export function VenueSheet({ venue, onClose }: VenueSheetProps) {
   const toast = useToast();
   const mutation = useSaveVenueMutation(venue?.id);
-  const addressRef = useRef<TextInput>(null);
+  const getFocusProps = useFocusChain(['name', 'address']);
   const { name = '', address = '', isArchived = false } = venue ?? {};
   const form = useForm<Schema<'CompetitionVenueInput'>>({
     initialValues: { name, address, isArchived },
@@ -29,12 +28,31 @@ export function VenueSheet({ venue, onClose }: VenueSheetProps) {
   });
 
   return (
-    <FormSheet title={venue ? 'Edit venue' : 'New venue'} form={form} submitLabel="Save venue" onClose={onClose}>
-      <TextField label="Name" kind="name" returnKeyType="next" onSubmitEditing={() => addressRef.current?.focus()} {...form.getFieldProps('name')} />
-      <TextField ref={addressRef} label="Address" kind="name" {...form.getFieldProps('address')} />
+    <FormSheet
+      title={venue ? 'Edit venue' : 'New venue'}
+      form={form}
+      submitLabel="Save venue"
+      onClose={onClose}
+    >
+      <TextField
+        label="Name"
+        kind="name"
+        {...getFocusProps('name')}
+        {...form.getFieldProps('name')}
+      />
+      <TextField
+        {...getFocusProps('address')}
+        label="Address"
+        kind="name"
+        {...form.getFieldProps('address')}
+      />
       {venue && (
         <RowGroup>
-          <SwitchRow title="Archived" subtitle="Not offered for new matches." {...form.getFieldProps('isArchived')} />
+          <SwitchRow
+            title="Archived"
+            subtitle="Not offered for new matches."
+            {...form.getFieldProps('isArchived')}
+          />
         </RowGroup>
       )}
     </FormSheet>

@@ -7,6 +7,7 @@ const MAX_FILLED_ROW_COUNT = 2000;
 /** Includes blank rows, of which a spreadsheet can append thousands. */
 const MAX_ROW_COUNT = 20_000;
 const MAX_HEADER_ROW_NUMBER = 30;
+const MAX_COLUMN_COUNT = 100;
 const DELIMITERS = [',', ';', '\t'];
 
 const HEADINGS_BY_COLUMN: Record<DrawColumn, string[]> = {
@@ -59,7 +60,8 @@ function cleanCell(cell: string): string {
 function findHeader(bytes: Buffer) {
   const candidates = DELIMITERS.flatMap((delimiter) => {
     const options = { delimiter, to: MAX_HEADER_ROW_NUMBER, skip_records_with_error: true };
-    return parse(bytes, { ...CSV_OPTIONS, ...options }).map((headings, rowIndex) => {
+    return parse(bytes, { ...CSV_OPTIONS, ...options }).map((record, rowIndex) => {
+      const headings = record.slice(0, MAX_COLUMN_COUNT);
       const columns = headings.map(findColumn);
       const matchCount = REQUIRED_COLUMNS.filter((column) => columns.includes(column)).length;
       return { delimiter, rowNumber: rowIndex + 1, headings, columns, matchCount };
