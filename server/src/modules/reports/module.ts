@@ -1,3 +1,5 @@
 import type { Module } from '../../module.ts';
+import { reportProblems } from './problems.ts';
+import { reportRoutes } from './routes.ts';
 
-export const reportsModule: Module = {};
+export const reportsModule: Module = { routes: reportRoutes, problemCodes: reportProblems.codes };

@@ -1,0 +1,9 @@
+-- Up Migration
+
+-- Trigram indexes serve the administrator's search for any part of a name.
+create extension if not exists pg_trgm;
+create index on user_profiles using gin (full_name gin_trgm_ops);
+create index on children using gin ((first_name || ' ' || last_name) gin_trgm_ops);
+create index on user_profiles (full_name, id);
+create index on invoices (status, number);
+create index on enrolments (status, created_at, id);

@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection.ts';
+import type { PageQuery } from '../../http/pagination.ts';
+import { CHILD_NAME, selectMatchingChildIds } from './family-queries.ts';
+import type { EnrolmentFilter } from './schemas.ts';
+
+const IS_LIVE = sql<boolean>`(enrolments.status in ('active', 'pending_payment', 'waitlisted'))`;
+const IS_MOVABLE = sql<boolean>`(${IS_LIVE} and class_id is not null and enrolments.start_date is not null)`;
+
+/** Newest first. */
+function selectEnrolmentRows(database: Database) {
+  return database
+    .selectFrom('enrolments')
+    .innerJoin('children', 'children.id', 'enrolments.childId')
+    .innerJoin('userProfiles', 'userProfiles.id', 'children.parentId')
+    .leftJoin('classes', 'classes.id', 'enrolments.classId')
+    .leftJoin('terms', 'terms.id', 'classes.termId')
+    .leftJoin('camps', 'camps.id', 'enrolments.campId')
+    .innerJoin('programs', (join) =>
+      join.on('programs.id', '=', sql<string>`coalesce(classes.program_id, camps.program_id)`),
+    )
+    .select(['enrolments.id', 'status', 'pendingReason', 'waitlistPos', 'enrolments.createdAt'])
+    .select(['childId', CHILD_NAME.as('childName'), 'parentId', 'fullName as parentName'])
+    .select(['email', 'mobile', 'classId', 'termId', 'terms.name as termName', 'discipline'])
+    .select(sql<string>`coalesce(classes.name, camps.title)`.as('title'))
+    .select([IS_LIVE.as('canCancel'), IS_MOVABLE.as('canMove')])
+    .orderBy('enrolments.createdAt', 'desc')
+    .orderBy('enrolments.id', 'desc');
+}
+
+export function listEnrolmentRows(database: Database, filter: EnrolmentFilter & PageQuery) {
+  const { search, status, termId, discipline, cursor, limit } = filter;
+  let query = selectEnrolmentRows(database);
+  if (search) query = query.where('childId', 'in', selectMatchingChildIds(database, search));
+  if (status) query = query.where('status', '=', status);
+  if (termId) query = query.where('termId', '=', termId);
+  if (discipline) query = query.where('discipline', '=', discipline);
+  if (cursor) {
+    query = query.where(sql<boolean>`
+      (enrolments.created_at, enrolments.id) < (select created_at, id from enrolments where id = ${cursor})`);
+  }
+  return query.limit(limit + 1).execute();
+}
+
+export function listLiveEnrolmentRows(database: Database, parentId: string) {
+  return selectEnrolmentRows(database).where('parentId', '=', parentId).where(IS_LIVE).execute();
+}
+
+export type EnrolmentRow = Awaited<ReturnType<typeof listEnrolmentRows>>[number];

@@ -1,0 +1,73 @@
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../../database/connection.ts';
+import { containsWords } from '../../database/search.ts';
+import type { PageQuery } from '../../http/pagination.ts';
+
+export const CHILD_NAME = sql<string>`(children.first_name || ' ' || children.last_name)`;
+
+function selectParentIdsByOwnName(database: Database, search: string) {
+  return database
+    .selectFrom('userProfiles')
+    .select('id')
+    .where(containsWords(sql`full_name`, search));
+}
+
+/** The children whose own name or whose parent's name matches `search`. */
+export function selectMatchingChildIds(database: Database, search: string) {
+  const childIds = database.selectFrom('children').select('id');
+  return childIds
+    .where(containsWords(CHILD_NAME, search))
+    .union(childIds.where('parentId', 'in', selectParentIdsByOwnName(database, search)));
+}
+
+/** The parents whose own name or one of whose children's names matches `search`. */
+export function selectMatchingParentIds(database: Database, search: string) {
+  return selectParentIdsByOwnName(database, search).union(
+    database.selectFrom('children').select('parentId as id').where(containsWords(CHILD_NAME, search)),
+  );
+}
+
+/** By name. A staff member is a family if they have a child. */
+export function listFamilies(database: Database, page: PageQuery & { search?: string }) {
+  let query = database
+    .selectFrom('userProfiles')
+    .select(['id', 'fullName'])
+    .select(
+      sql<string[]>`array(
+        select ${CHILD_NAME} from children where parent_id = user_profiles.id order by dob
+      )`.as('childNames'),
+    )
+    .where('fullName', '!=', '')
+    .where(sql<boolean>`(
+      role = 'parent' or exists (select from children where parent_id = user_profiles.id)
+    )`);
+  if (page.search) query = query.where('id', 'in', selectMatchingParentIds(database, page.search));
+  if (page.cursor) {
+    query = query.where(
+      sql<boolean>`(full_name, id) > (select full_name, id from user_profiles where id = ${page.cursor})`,
+    );
+  }
+  return query
+    .orderBy('fullName')
+    .orderBy('id')
+    .limit(page.limit + 1)
+    .execute();
+}
+
+export function findFamily(database: Database, parentId: string) {
+  return database
+    .selectFrom('userProfiles')
+    .select(['id', 'fullName', 'email', 'mobile'])
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('children')
+          .select(['children.id', CHILD_NAME.as('fullName'), 'dob'])
+          .whereRef('parentId', '=', 'userProfiles.id')
+          .orderBy('dob'),
+      ).as('children'),
+    )
+    .where('id', '=', parentId)
+    .executeTakeFirst();
+}
