@@ -8,6 +8,7 @@ import { enrolmentMessages } from './messages/enrolment';
 import { generalMessages } from './messages/general';
 import { matchDayMessages } from './messages/matchDay';
 import { newsMessages } from './messages/news';
+import { reportsMessages } from './messages/reports';
 import { scoringMessages } from './messages/scoring';
 import type { Messages } from './messages/types';
 
@@ -22,6 +23,7 @@ const messages: Messages = {
   ...scoringMessages,
   ...newsMessages,
   ...administrationMessages,
+  ...reportsMessages,
 };
 
 export function getCodeMessage(code: ErrorCode, values: ErrorValues = {}): string {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection.ts';
 import { containsWords } from '../../database/search.ts';
 import type { PageQuery } from '../../http/pagination.ts';
@@ -67,6 +67,17 @@ export function findFamily(database: Database, parentId: string) {
           .whereRef('parentId', '=', 'userProfiles.id')
           .orderBy('dob'),
       ).as('children'),
+    )
+    .select((eb) =>
+      jsonObjectFrom(
+        eb
+          .selectFrom('mandates')
+          .select(['status', 'last4'])
+          .whereRef('parentId', '=', 'userProfiles.id')
+          .orderBy(sql`status in ('pending', 'active')`, 'desc')
+          .orderBy('mandates.createdAt', 'desc')
+          .limit(1),
+      ).as('mandate'),
     )
     .where('id', '=', parentId)
     .executeTakeFirst();

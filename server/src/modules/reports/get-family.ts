@@ -1,7 +1,6 @@
 import type { Context } from '../../context.ts';
 import { requireFound } from '../../http/problem.ts';
 import { getAge } from '../../time/dates.ts';
-import { getMandate } from '../billing/get-mandate.ts';
 import { listLiveEnrolmentRows } from './enrolment-queries.ts';
 import { findFamily } from './family-queries.ts';
 
@@ -10,7 +9,6 @@ export async function getFamily({ database, today }: Context, parentId: string) 
   return {
     ...family,
     children: family.children.map((child) => ({ ...child, age: getAge(child.dob, today) })),
-    mandate: await getMandate(database, parentId),
     enrolments: await listLiveEnrolmentRows(database, parentId),
   };
 }

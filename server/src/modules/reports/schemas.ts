@@ -72,7 +72,7 @@ export const familySchema = z
     fullName: z.string(),
     email: z.string(),
     mobile: z.string(),
-    mandate: mandateSchema,
+    mandate: mandateSchema.pick({ status: true, last4: true }).nullable(),
     children: z.array(z.object({ id: idSchema, fullName: z.string(), age: z.int() })),
     enrolments: z.array(enrolmentRowSchema).meta({ description: 'Active, pending or waitlisted' }),
   })

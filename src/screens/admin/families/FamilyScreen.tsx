@@ -1,0 +1,72 @@
+import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
+import { QueryGate } from '../../../components/layout/QueryGate';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { StatisticPanel } from '../../../components/StatisticPanel';
+import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
+import { MANDATE_STATUS_PILLS } from '../../../domain/invoices';
+import { formatPhone } from '../../../domain/text';
+import type { ScreenProps } from '../../../navigation/types';
+import { useFamilyQuery, useInvoiceReportQuery } from '../../../services/api/reports';
+import type { Schema } from '../../../services/api/types';
+import { InvoiceRow } from '../../parent/payments/InvoiceRow';
+import { CallButton } from '../reports/CallButton';
+import { FamilyChildren } from './FamilyChildren';
+
+function FamilySummary({ family }: { family: Schema<'Family'> }) {
+  const { children, enrolments, mandate } = family;
+  return (
+    <SummaryCard tone="neutral" watermark="account-group">
+      <SummaryHeader icon="card-account-phone-outline" title={formatPhone(family.mobile)} subtitle={family.email} />
+      <StatisticPanel
+        statistics={[
+          { label: children.length === 1 ? 'Child' : 'Children', value: children.length },
+          { label: enrolments.length === 1 ? 'Enrolment' : 'Enrolments', value: enrolments.length },
+          {
+            label: mandate?.last4 ? `Debit ···· ${mandate.last4}` : 'Direct debit',
+            value: MANDATE_STATUS_PILLS[mandate?.status ?? 'none'].label,
+          },
+        ]}
+      />
+    </SummaryCard>
+  );
+}
+
+export function FamilyScreen({ navigation, route }: ScreenProps<'Family'>) {
+  const { parentId } = route.params;
+  const familyQuery = useFamilyQuery(parentId);
+  const invoicesQuery = useInvoiceReportQuery({ parentId });
+  const refetch = () => Promise.all([familyQuery.refetch(), invoicesQuery.refetch()]);
+
+  return (
+    <QueryGate eyebrow="Console" title="Family" query={familyQuery}>
+      {(family) => (
+        <ListScreen
+          eyebrow="Family"
+          title={family.fullName}
+          actions={family.mobile ? <CallButton name={family.fullName} phoneNumber={family.mobile} /> : null}
+          query={{ ...invoicesQuery, refetch }}
+          listHeader={
+            <>
+              <FamilySummary family={family} />
+              <FamilyChildren family={family} />
+              <SectionHeader title="Invoices" />
+            </>
+          }
+          items={listPageItems(invoicesQuery.data)}
+          getKey={(invoice) => invoice.id}
+          renderItem={(invoice) => (
+            <InvoiceRow
+              invoice={invoice}
+              onPress={() => navigation.navigate('AdminInvoice', { invoiceId: invoice.id })}
+            />
+          )}
+          emptyState={{
+            icon: 'receipt-text-outline',
+            title: 'No invoices yet',
+            message: 'Each enrolment creates one.',
+          }}
+        />
+      )}
+    </QueryGate>
+  );
+}

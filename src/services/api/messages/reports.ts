@@ -1,0 +1,6 @@
+import type { Messages } from './types';
+
+export const reportsMessages = {
+  export_too_large: ({ limit }) =>
+    `That's more than ${limit} rows. Choose a term or a status, then export again.`,
+} satisfies Messages;
