@@ -1,12 +1,12 @@
 import { FilterSelect } from '../../../components/fields/Select';
 import { useAdminTermsQuery } from '../../../services/api/adminTerms';
 
-interface ReportFilterProps<Value> {
+interface ReportFilterProps<Value extends string> {
   /** Such as "Status", which makes the first option "Any status". */
   label: string;
-  labelsByValue: Record<Value & string, string | { label: string }>;
+  labelsByValue: Record<Value, string | { label: string }>;
   value: Value | undefined;
-  onChange(value: Value | undefined): void;
+  onChange(value: NoInfer<Value> | undefined): void;
 }
 
 export function ReportFilter<Value extends string>(props: ReportFilterProps<Value>) {
