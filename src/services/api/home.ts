@@ -6,6 +6,15 @@ export const homeQueryOptions = queryOptions({
   queryFn: () => api.get('/home'),
 });
 
-export function useHomeQuery() {
-  return useQuery(homeQueryOptions);
+const LIVE_REFETCH_INTERVAL_MS = 8000;
+
+/** While `isVisible`, the score of a live match stays current. */
+export function useHomeQuery({ isVisible }: { isVisible: boolean }) {
+  return useQuery({
+    ...homeQueryOptions,
+    refetchInterval: ({ state }) => {
+      const hasLiveMatch = state.data?.nextMatches.some((match) => match.liveScore) ?? false;
+      return isVisible && hasLiveMatch && LIVE_REFETCH_INTERVAL_MS;
+    },
+  });
 }

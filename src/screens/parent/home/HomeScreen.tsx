@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Pressable } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { NextMatchCard } from '../../../components/cards/NextMatchCard';
@@ -17,7 +18,7 @@ import { PushPermissionCard } from './PushPermissionCard';
 
 export function HomeScreen() {
   const profile = useProfile();
-  const homeQuery = useHomeQuery();
+  const homeQuery = useHomeQuery({ isVisible: useIsFocused() });
   const openTab = useOpenTab();
 
   return (
