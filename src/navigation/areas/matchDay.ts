@@ -1,3 +1,4 @@
+import { MatchRollScreen } from '../../screens/coach/matchRoll/MatchRollScreen';
 import { AddTeamMembersScreen } from '../../screens/coach/teamMembers/AddTeamMembersScreen';
 import { StandDownScreen } from '../../screens/coach/teamMembers/StandDownScreen';
 import { TeamMemberScreen } from '../../screens/coach/teamMembers/TeamMemberScreen';
@@ -19,6 +20,7 @@ export type MatchDayParams = {
 export const matchDayArea: Area = {
   everyone: { MatchDetail: MatchDetailScreen },
   staff: {
+    MatchRoll: MatchRollScreen,
     TeamSheet: TeamSheetScreen,
     TeamMembers: TeamMembersScreen,
     TeamMember: TeamMemberScreen,

@@ -9,7 +9,7 @@ const TOGGLES = [
 ] as const;
 
 interface AttendanceTogglesProps {
-  child: Schema<'SessionRosterChild'>;
+  child: Pick<Schema<'SessionRosterChild'>, 'firstName' | 'lastName' | 'present'>;
   /** Called with null when the checked toggle is pressed again. */
   onChange(present: boolean | null): void;
 }

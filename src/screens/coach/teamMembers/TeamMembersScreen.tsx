@@ -1,4 +1,5 @@
 import { Avatar } from '../../../components/Avatar';
+import { IconButton } from '../../../components/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { OnlineButton } from '../../../components/OnlineButton';
 import { Row } from '../../../components/Row';
@@ -70,6 +71,15 @@ export function TeamMembersScreen({ route, navigation }: ScreenProps<'TeamMember
       query={query}
       eyebrow={team?.squadName}
       title="Players"
+      actions={
+        hasMembers && (
+          <IconButton
+            icon="bullhorn-outline"
+            label="Send a notice"
+            onPress={() => navigation.navigate('SendNotice', { teamId })}
+          />
+        )
+      }
       footer={hasMembers && <OnlineButton {...addAction} />}
       listHeader={hasMembers && <TeamSummary team={team} />}
       items={team?.members}

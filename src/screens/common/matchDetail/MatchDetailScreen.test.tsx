@@ -47,15 +47,14 @@ test('the calendar entry starts at the arrival time', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Add to calendar' }));
 
-  await waitFor(() =>
-    expect(device.calendar.addEvent).toHaveBeenCalledWith({
-      title: '15A Girls v Kingsford',
-      startsAt: '2027-02-27T08:30:00+11:00',
-      endsAt: '2027-02-27T10:00:00+11:00',
-      location: 'Kingsford Pool, 1 Bay Street',
-      notes: 'The match starts at 9:00 am.\nThe bus leaves at 7:45 am.',
-    }),
-  );
+  await screen.findByText('Added to your calendar');
+  expect(device.calendar.addEvent).toHaveBeenCalledWith({
+    title: '15A Girls v Kingsford',
+    startsAt: '2027-02-27T08:30:00+11:00',
+    endsAt: '2027-02-27T10:00:00+11:00',
+    location: 'Kingsford Pool, 1 Bay Street',
+    notes: 'The match starts at 9:00 am.\nThe bus leaves at 7:45 am.',
+  });
 });
 
 test.each([

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/Button';
+import { AddToCalendarButton } from '../../../components/AddToCalendarButton';
 import { RowGroup } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { useToast } from '../../../components/Toast';
-import { useDevice } from '../../../contexts/DeviceContext';
 import { formatDateTime, formatTime } from '../../../domain/dates';
 import type { Schema } from '../../../services/api/types';
 import type { CalendarEvent } from '../../../services/device/Device';
@@ -27,24 +25,6 @@ function buildCalendarEvent(match: Match): CalendarEvent {
     location: [venue?.name, venue?.address].filter(Boolean).join(', '),
     notes: notes.filter(Boolean).join('\n'),
   };
-}
-
-function CalendarButton({ match }: { match: Match }) {
-  const { calendar } = useDevice();
-  const toast = useToast();
-  async function addEvent() {
-    const outcome = await calendar.addEvent(buildCalendarEvent(match));
-    if (outcome === 'saved') toast.showSuccess('Added to your calendar');
-    if (outcome === 'denied') toast.showError('Allow calendar access in Settings first.');
-  }
-  return (
-    <Button
-      label="Add to calendar"
-      icon="calendar-plus"
-      variant="secondary"
-      onPress={() => void addEvent().catch(toast.showError)}
-    />
-  );
 }
 
 export function MatchFacts({ match }: { match: Match }) {
@@ -79,7 +59,7 @@ export function MatchFacts({ match }: { match: Match }) {
           onPress={ownTeam ? () => navigation.navigate('Team', { teamId: ownTeam.id }) : undefined}
         />
       </RowGroup>
-      {isScheduled && <CalendarButton match={match} />}
+      {isScheduled && <AddToCalendarButton variant="secondary" event={buildCalendarEvent(match)} />}
     </>
   );
 }
