@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatDate } from '../../domain/dates';
 import type { Schema } from '../../services/api/types';
+import { useVenueClock } from '../../services/api/useVenueClock';
 import { Card } from '../Card';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
@@ -18,6 +19,7 @@ interface PostCardProps {
 
 export function PostCard({ post, isCompact, hasPinnedPill, hasExcerpt }: PostCardProps) {
   const navigation = useNavigation();
+  const isThisYear = useVenueClock().getToday().slice(0, 4) === post.publishedAt.slice(0, 4);
   const hasWideImage = !isCompact && (post.imageUrl !== null || hasPinnedPill);
 
   return (
@@ -37,7 +39,9 @@ export function PostCard({ post, isCompact, hasPinnedPill, hasExcerpt }: PostCar
               {post.excerpt}
             </Text>
           )}
-          <Text variant="caption">{formatDate(post.publishedAt, 'dayMonth')}</Text>
+          <Text variant="caption">
+            {formatDate(post.publishedAt, isThisYear ? 'dayMonth' : 'withYear')}
+          </Text>
         </View>
         {!post.isRead && <UnreadDot />}
       </View>

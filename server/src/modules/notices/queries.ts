@@ -49,11 +49,15 @@ export async function findGroup(context: UserContext, type: GroupType, groupId: 
   return rows[0];
 }
 
-export async function searchGroups(context: UserContext, { type, search }: GroupQuery, limit: number) {
+export async function searchGroups(
+  context: UserContext,
+  { type, search }: GroupQuery,
+  limit: number,
+) {
   const { rows } = await sql<Group>`
     select id, name, caption from (${GROUP_SELECTS[type](context)}) as groups
     where is_current ${search ? sql`and strpos(lower(name || ' ' || caption), lower(${search})) > 0` : sql``}
-    order by name, id limit ${limit}`.execute(context.database);
+    order by name, caption, id limit ${limit}`.execute(context.database);
   return rows;
 }
 

@@ -7,7 +7,6 @@ import { getInputErrorMessage, type FieldProps } from '../../../components/field
 import { QueryPlaceholder } from '../../../components/layout/QueryPlaceholder';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { joinDetails } from '../../../domain/text';
 import { useNoticeGroupsQuery, type NoticeGroupType } from '../../../services/api/notices';
 import type { Schema } from '../../../services/api/types';
 
@@ -64,7 +63,8 @@ export function GroupField({
   return (
     <PickerField
       label={LABELS[type]}
-      text={group?.id === value ? joinDetails(group.name, group.caption) : undefined}
+      text={group?.name}
+      hint={group?.caption}
       placeholder="Choose"
       icon="chevron-down"
       errorMessage={getInputErrorMessage(error)}

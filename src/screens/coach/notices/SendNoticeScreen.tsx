@@ -20,7 +20,7 @@ const COACH_AUDIENCES = [
 ] as const;
 
 const ADMIN_AUDIENCES = [
-  { value: 'everyone', label: 'Everyone' },
+  { value: 'everyone', label: 'All' },
   { value: 'program', label: 'Program' },
   ...COACH_AUDIENCES,
 ] as const;
@@ -75,7 +75,7 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
                 ? 'Counting…'
                 : 'Choose who'
           }
-          subtitle="It arrives in their inbox, with an alert on their phone."
+          subtitle="Sent to their inbox and their phone."
         />
       </SummaryCard>
       <ErrorBanner error={audienceQuery.error} />
@@ -97,7 +97,7 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
       )}
       <TextField
         label="Title"
-        placeholder="Training moves to the indoor pool"
+        placeholder="Indoor pool today"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => bodyRef.current?.focus()}

@@ -92,8 +92,8 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
             <Row
               icon="account-group-outline"
               tone={event.discipline ?? 'brand'}
-              title={event.programName ?? 'All families'}
-              subtitle="Who it's for"
+              title={event.programName ?? 'All programs'}
+              subtitle="Program"
             />
           </RowGroup>
           {event.description !== '' && (

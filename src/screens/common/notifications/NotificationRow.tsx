@@ -30,17 +30,17 @@ export function NotificationRow({ notification }: { notification: Schema<'InboxN
     >
       <IconSquare icon={CATEGORIES[category].icon} tone={CATEGORIES[category].tone} />
       <View className="flex-1 gap-0.5">
-        <Text variant="rowTitle" weight={isRead ? 'medium' : 'bold'}>
-          {title}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text variant="rowTitle" weight={isRead ? 'medium' : 'bold'} className="flex-1">
+            {title}
+          </Text>
+          {!isRead && <UnreadDot />}
+          {isRead && subject && <Icon name="chevron-right" color="secondary" />}
+        </View>
         <Text variant="label" weight="medium" numberOfLines={category === 'news' ? 2 : undefined}>
           {body}
         </Text>
         <Text variant="caption">{formatRecentTime(createdAt, now)}</Text>
-      </View>
-      <View className="w-4 items-center justify-center">
-        {!isRead && <UnreadDot />}
-        {isRead && subject && <Icon name="chevron-right" color="secondary" />}
       </View>
     </Pressable>
   );

@@ -32,7 +32,7 @@ export function HomeScreen() {
           <Pressable
             role="button"
             aria-label="Your account"
-            className="active:opacity-70"
+            className="hidden active:opacity-70 regular:flex"
             onPress={() => openTab('Account')}
           >
             <Avatar name={profile.fullName} size="large" />
