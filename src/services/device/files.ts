@@ -51,8 +51,8 @@ export const files: FilesAdapter = {
 
   async shareCsv(content, fileName) {
     const file = new File(Paths.cache, fileName);
-    // Decoding a response removes its byte order mark, without which Excel misreads UTF-8.
-    await file.write(BYTE_ORDER_MARK + content);
+    // Decoding a response can remove its byte order mark, without which Excel misreads UTF-8.
+    await file.write(content.startsWith(BYTE_ORDER_MARK) ? content : BYTE_ORDER_MARK + content);
     await shareAsync(file.uri, {
       mimeType: 'text/csv',
       UTI: 'public.comma-separated-values-text',

@@ -1,0 +1,56 @@
+import { createClass } from '../factories/catalogue.ts';
+import { createEnrolment } from '../factories/enrolments.ts';
+import type { Overrides } from '../factories/factory.ts';
+import { createChild, createParent } from '../factories/users.ts';
+import type { TestServer } from '../support/test-server.ts';
+
+interface Options {
+  parent?: Overrides<'userProfiles'>;
+  child?: Overrides<'children'>;
+  enrolment?: Overrides<'enrolments'>;
+  invoice?: Overrides<'invoices'>;
+}
+
+/** A family with one enrolment, in a term of its own, and its paid invoice. */
+export async function createInvoicedFamily(server: TestServer, options: Options = {}) {
+  const parent = await createParent(server, options.parent);
+  const child = await createChild(server, parent, options.child);
+  const classRow = await createClass(server);
+  const enrolment = await createEnrolment(server, {
+    classId: classRow.id,
+    ...options.enrolment,
+    childId: child.id,
+  });
+  const invoice = await server.database
+    .insertInto('invoices')
+    .values({
+      parentId: parent.id,
+      enrolmentId: enrolment.id,
+      status: 'paid',
+      paymentMethod: 'direct_debit',
+      amountCents: 125_050,
+      gstCents: 11_368,
+      dueDate: '2027-02-02',
+      title: classRow.name,
+      childName: child.firstName,
+      periodName: 'Term 1, 2027',
+      discipline: 'water_polo',
+      isCamp: false,
+      unitPriceCents: 2500,
+      chargedDates: [],
+      createdAt: server.clock.getNow(),
+      ...options.invoice,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return { parent, child, classRow, enrolment, invoice };
+}
+
+export const FAILED_PAYMENT: Options = {
+  enrolment: {
+    status: 'pending_payment',
+    pendingReason: 'payment_failed',
+    pendingUntil: new Date('2027-02-16T09:00:00+11:00'),
+  },
+  invoice: { status: 'failed', failureReason: 'insufficient_funds' },
+};

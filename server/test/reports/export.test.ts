@@ -1,0 +1,44 @@
+import { parse } from 'csv-parse/sync';
+import { expect, test } from 'vitest';
+import { createAdmin } from '../factories/users.ts';
+import { useTestServer } from '../support/test-server.ts';
+import { createInvoicedFamily, FAILED_PAYMENT } from './arrange.ts';
+
+const server = useTestServer();
+
+async function exportText(path) {
+  return (await server.request(await createAdmin(server)).get(path)).text;
+}
+
+const exportRecords = async (path) => parse(await exportText(path), { bom: true, columns: true });
+
+test.each([
+  ['=1+1', "'=1+1 Nair"],
+  ['O"Neil, Jo', 'O"Neil, Jo Nair'],
+  ['Zoë\n李', 'Zoë\n李 Nair'],
+])('a child named %j is exported as text', async (firstName, expectedCell) => {
+  await createInvoicedFamily(server, { child: { firstName } });
+
+  expect(await exportRecords('/admin/enrolments/export')).toMatchObject([{ Child: expectedCell }]);
+});
+
+test('the file starts with a byte order mark, so that a spreadsheet reads it as UTF-8', async () => {
+  expect(await exportText('/admin/invoices/export')).toMatch(/^\uFEFFInvoice,Status,/);
+});
+
+test('an amount is a plain number and a mobile number keeps its leading zero', async () => {
+  await createInvoicedFamily(server);
+
+  expect(await exportRecords('/admin/invoices/export')).toMatchObject([
+    { Amount: '1250.50', Mobile: '0491 570 006' },
+  ]);
+});
+
+test('the export of failed invoices has only those, with their cause and deadline', async () => {
+  await createInvoicedFamily(server);
+  await createInvoicedFamily(server, FAILED_PAYMENT);
+
+  expect(await exportRecords('/admin/invoices/export?status=failed')).toMatchObject([
+    { Cause: 'Insufficient funds', 'Cancels on': '2027-02-16' },
+  ]);
+});
