@@ -63,6 +63,12 @@ export class Phone {
     return this.getControl('button', name);
   }
 
+  /** The error inside the field whose label is `label`. */
+  getFieldError(label: string): Locator {
+    const topLayer = this.page.locator('#root, [aria-modal="true"]').last();
+    return topLayer.getByText(label, { exact: true }).locator('..').getByRole('alert');
+  }
+
   /** The banner of the latest mail, push or calendar entry. */
   getSystemBanner(): Locator {
     return this.page.locator('#system-banner');

@@ -89,3 +89,45 @@ export function listFieldErrors(response: { body: { errors: { field: string; cod
 export function listNames(records: { name: string }[]): string[] {
   return records.map((record) => record.name);
 }
+
+/** A family that enrols through the API under an active mandate, so it has a real invoice. */
+export async function createPayingFamily(
+  server: TestServer,
+  offering: { classId: string } | { campId: string },
+  expectedAmountCents: number,
+) {
+  const { parent, child } = await createFamily(server);
+  const now = server.clock.getNow();
+  await server.database
+    .insertInto('mandates')
+    .values({
+      parentId: parent.id,
+      providerCustomerId: `customer_${parent.id}`,
+      providerMethodId: `method_${parent.id}`,
+      status: 'active',
+      createdAt: now,
+      updatedAt: now,
+    })
+    .execute();
+  await server
+    .request(parent)
+    .post('/enrolments')
+    .send({ ...offering, childId: child.id, expectedAmountCents })
+    .expect(200);
+  return parent;
+}
+
+export function getInvoice(server: TestServer, parent: { id: string }) {
+  return server.database
+    .selectFrom('invoices')
+    .selectAll()
+    .where('parentId', '=', parent.id)
+    .executeTakeFirstOrThrow();
+}
+
+/** Charges the invoices that are due on `date` and lets the bank pay them. */
+export async function collectInvoices(server: TestServer, date: string) {
+  server.clock.setVenueTime(date);
+  await server.runBackgroundWork();
+  await server.paymentGateway.settleProcessingPayments();
+}

@@ -45,8 +45,11 @@ export function getTermEnrolmentTotals(database: Database, termId: string) {
     .executeTakeFirstOrThrow();
 }
 
-/** Paid less refunded. The invoice of a deleted account has no enrolment, only the term's name. */
-export async function getCollectedCents(database: Database, term: { id: string; name: string }) {
+/** Paid less refunded. The invoice of a deleted account has no enrolment, so its due date selects its term. */
+export async function getCollectedCents(
+  database: Database,
+  term: { id: string; startDate: string; endDate: string },
+) {
   const paidInvoices = database
     .selectFrom('invoices')
     .select(sql<number>`amount_cents - refunded_cents`.as('netCents'))
@@ -58,7 +61,7 @@ export async function getCollectedCents(database: Database, term: { id: string; 
   const anonymisedInvoices = paidInvoices
     .where('enrolmentId', 'is', null)
     .where('isCamp', '=', false)
-    .where('periodName', '=', term.name);
+    .where((eb) => eb.between('dueDate', term.startDate, term.endDate));
   const { collectedCents } = await database
     .selectFrom(termInvoices.unionAll(anonymisedInvoices).as('collected'))
     .select(sql<number>`coalesce(sum(net_cents), 0)`.as('collectedCents'))

@@ -29,7 +29,8 @@ export function listPrograms(database: Database) {
           .orderBy('levels.order'),
       ).as('levels'),
     ])
-    .orderBy('discipline', 'desc')
+    .orderBy((eb) => eb('discipline', '!=', 'water_polo'))
+    .orderBy('discipline')
     .orderBy('name')
     .execute();
 }

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { RowGroup } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { QueryScreen } from '../../../components/layout/QueryScreen';
+import { DetailRow } from '../../../components/Row';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Text } from '../../../components/Text';
+import { formatDateRange, formatTimeRange } from '../../../domain/dates';
+import { formatShortMoney } from '../../../domain/money';
+import type { ScreenProps } from '../../../navigation/types';
+import { useAdminCampQuery, useCampMutations } from '../../../services/api/adminCamps';
+import type { Schema } from '../../../services/api/types';
+import { formatAgeRange } from '../../parent/programs/offeringText';
+import { RosterList, Waitlist } from './EnrolmentLists';
+import { OfferingActions } from './OfferingActions';
+import { OfferingSummary } from './OfferingSummary';
+
+const SEGMENTS = [
+  { value: 'roster', label: 'Roster' },
+  { value: 'waitlist', label: 'Waitlist' },
+  { value: 'details', label: 'Details' },
+] as const;
+
+type Segment = (typeof SEGMENTS)[number]['value'];
+
+function CampDetails({ camp }: { camp: Schema<'AdminCampDetail'> }) {
+  const mutations = useCampMutations(camp.id);
+  return (
+    <>
+      <RowGroup>
+        <DetailRow label="Program" value={camp.programName} />
+        <DetailRow label="For" value={formatAgeRange(camp)} />
+        <DetailRow label="Coach" value={camp.coachName ?? 'Not chosen yet'} />
+        {camp.whatToBring.length > 0 && (
+          <DetailRow label="To bring" value={camp.whatToBring.join(', ')} />
+        )}
+      </RowGroup>
+      {camp.details ? <Text>{camp.details}</Text> : null}
+      <OfferingActions noun="camp" offering={camp} mutations={mutations} />
+    </>
+  );
+}
+
+export function AdminCampScreen({ navigation, route }: ScreenProps<'AdminCamp'>) {
+  const { campId } = route.params;
+  const query = useAdminCampQuery(campId);
+  const [segment, setSegment] = useState<Segment>('roster');
+
+  return (
+    <QueryScreen
+      query={query}
+      eyebrow="Camps"
+      title={query.data?.title ?? 'Camp'}
+      actions={
+        query.data?.actions.includes('edit') && (
+          <IconButton
+            icon="pencil-outline"
+            label="Edit camp"
+            onPress={() => navigation.navigate('CampEditor', { campId })}
+          />
+        )
+      }
+    >
+      {(camp) => (
+        <>
+          <OfferingSummary
+            offering={camp}
+            activity="camp"
+            title={formatDateRange(camp.startDate, camp.endDate)}
+            subtitle={formatTimeRange(camp.startTime, camp.endTime)}
+            price={{ label: 'Price', value: formatShortMoney(camp.priceCents) }}
+          />
+          <SegmentedControl<Segment> options={SEGMENTS} value={segment} onChange={setSegment} />
+          {segment === 'roster' && <RosterList enrolments={camp.roster} tone="camp" />}
+          {segment === 'waitlist' && <Waitlist enrolments={camp.waitlist} tone="camp" />}
+          {segment === 'details' && <CampDetails camp={camp} />}
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { Avatar } from '../../../components/Avatar';
+import { RowGroup } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { formatDate } from '../../../domain/dates';
+import { formatOrdinal, joinDetails } from '../../../domain/text';
+import type { Schema } from '../../../services/api/types';
+import type { Tone } from '../../../theme/tokens';
+
+type Enrolment = Schema<'AdminOfferingEnrolment'>;
+
+interface Note {
+  tone: Tone;
+  text: string;
+}
+
+const PENDING_NOTES: Record<NonNullable<Enrolment['pendingReason']>, Note> = {
+  awaiting_mandate: { tone: 'warning', text: 'Waiting for the bank' },
+  awaiting_card: { tone: 'warning', text: 'Paying by card' },
+  waitlist_offer: { tone: 'brand', text: 'Offered a spot' },
+  payment_failed: { tone: 'danger', text: 'Payment failed' },
+};
+
+function getPendingNote({ pendingReason, pendingUntil }: Enrolment): Note | undefined {
+  if (!pendingReason) return undefined;
+  const { tone, text } = PENDING_NOTES[pendingReason];
+  return {
+    tone,
+    text: joinDetails(text, pendingUntil && `held until ${formatDate(pendingUntil)}`),
+  };
+}
+
+interface EnrolmentRowProps {
+  enrolment: Enrolment;
+  tone: Tone;
+  note: Note | undefined;
+}
+
+function EnrolmentRow({ enrolment, tone, note }: EnrolmentRowProps) {
+  const navigation = useNavigation();
+  return (
+    <Row
+      leading={<Avatar name={enrolment.childName} tone={tone} />}
+      title={enrolment.childName}
+      subtitle={
+        <>
+          <Text variant="caption">{joinDetails(`Age ${enrolment.age}`, enrolment.parentName)}</Text>
+          {note && (
+            <Text variant="caption" weight="bold" tone={note.tone}>
+              {note.text}
+            </Text>
+          )}
+        </>
+      }
+      onPress={() => navigation.navigate('Family', { parentId: enrolment.parentId })}
+    />
+  );
+}
+
+interface EnrolmentListProps {
+  enrolments: Enrolment[];
+  tone: Tone;
+}
+
+export function RosterList({ enrolments, tone }: EnrolmentListProps) {
+  if (enrolments.length === 0) {
+    return (
+      <EmptyState
+        icon="account-multiple"
+        title="Nobody enrolled"
+        message="Children appear here when their families enrol."
+      />
+    );
+  }
+  return (
+    <>
+      <RowGroup>
+        {enrolments.map((enrolment) => (
+          <EnrolmentRow
+            key={enrolment.id}
+            enrolment={enrolment}
+            tone={tone}
+            note={getPendingNote(enrolment)}
+          />
+        ))}
+      </RowGroup>
+      <Text variant="caption" className="text-center">
+        Tap a child to see their family, move them or cancel.
+      </Text>
+    </>
+  );
+}
+
+export function Waitlist({ enrolments, tone }: EnrolmentListProps) {
+  if (enrolments.length === 0) {
+    return (
+      <EmptyState
+        icon="timer-sand"
+        title="Nobody waiting"
+        message="Once every spot is taken, families can join the waitlist."
+      />
+    );
+  }
+  return (
+    <>
+      <RowGroup>
+        {enrolments.map((enrolment, index) => (
+          <EnrolmentRow
+            key={enrolment.id}
+            enrolment={enrolment}
+            tone={tone}
+            note={{
+              tone,
+              text: `${formatOrdinal(index + 1)} in line · since ${formatDate(enrolment.createdAt)}`,
+            }}
+          />
+        ))}
+      </RowGroup>
+      <Text variant="caption" className="text-center">
+        A free spot is offered in this order, for 48 hours.
+      </Text>
+    </>
+  );
+}

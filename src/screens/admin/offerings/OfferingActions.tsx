@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { RowGroup } from '../../../components/Card';
+import { SwitchRow } from '../../../components/fields/SwitchRow';
+import { OnlineButton } from '../../../components/OnlineButton';
+import { useToast } from '../../../components/Toast';
+import { formatCount } from '../../../domain/text';
+import { useClassMutations } from '../../../services/api/adminClasses';
+import { ArchiveButton } from '../ArchiveButton';
+import { CancellationSheet } from './CancellationSheet';
+import type { OfferingDetail } from './offerings';
+
+interface OfferingActionsProps {
+  noun: 'class' | 'camp';
+  offering: OfferingDetail;
+  mutations: ReturnType<typeof useClassMutations>;
+}
+
+/** The actions that the server allows on a class or camp, other than editing. */
+export function OfferingActions({ noun, offering, mutations }: OfferingActionsProps) {
+  const toast = useToast();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { actions } = offering;
+  const isClosed = actions.includes('reopen');
+  const isArchived = actions.includes('restore');
+
+  return (
+    <>
+      {(isClosed || actions.includes('close')) && (
+        <RowGroup>
+          <SwitchRow
+            title="Taking enrolments"
+            subtitle={
+              isClosed
+                ? 'Reopening offers any free spots to the waitlist.'
+                : 'Closing keeps everyone who is enrolled.'
+            }
+            value={!isClosed}
+            isDisabled={mutations.close.isPending}
+            onChange={(isOpen) => mutations.close.mutate(!isOpen, { onError: toast.showError })}
+          />
+        </RowGroup>
+      )}
+      {(isArchived || actions.includes('archive')) && (
+        <ArchiveButton
+          noun={noun}
+          isArchived={isArchived}
+          effect="Families and coaches no longer see it."
+          mutation={mutations.archive}
+        />
+      )}
+      {actions.includes('cancel') && (
+        <OnlineButton
+          label={`Cancel ${noun}`}
+          icon="cancel"
+          variant="danger"
+          onPress={() => setIsCancelling(true)}
+        />
+      )}
+      {isCancelling && (
+        <CancellationSheet
+          title={`Cancel this ${noun}?`}
+          effect={`This ends ${formatCount(offering.heldCount, 'enrolment')} and clears the waitlist. Families are told, and refunded for what hasn't run.`}
+          reasonHint="Kept in the activity log."
+          submitLabel={`Cancel the ${noun}`}
+          submit={mutations.cancel.mutateAsync}
+          onClose={() => setIsCancelling(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { FormSheet } from '../../../components/fields/FormSheet';
+import { useForm } from '../../../components/fields/useForm';
+import { formatDate } from '../../../domain/dates';
+import {
+  useAssignSubstituteMutation,
+  useCancelSessionMutation,
+} from '../../../services/api/adminClasses';
+import type { Schema } from '../../../services/api/types';
+import { CancellationSheet } from './CancellationSheet';
+import { CoachField } from './ReferenceFields';
+
+interface SessionSheetProps {
+  session: Schema<'AdminSession'>;
+  classDetail: Schema<'AdminClassDetail'>;
+  onClose(): void;
+}
+
+export function SubstituteSheet({ session, classDetail, onClose }: SessionSheetProps) {
+  const mutation = useAssignSubstituteMutation(session.id);
+  const form = useForm<{ coachId: string | null }>({
+    initialValues: { coachId: session.substituteCoachId ?? classDetail.coachId },
+    submit: mutation.mutateAsync,
+    onSuccess: onClose,
+  });
+  return (
+    <FormSheet
+      title={formatDate(session.sessionDate, 'long')}
+      form={form}
+      submitLabel="Save coach"
+      onClose={onClose}
+    >
+      <CoachField
+        hint={`For this session only. ${classDetail.coachName} is the usual coach.`}
+        {...form.getFieldProps('coachId')}
+      />
+    </FormSheet>
+  );
+}
+
+export function SessionCancellationSheet({ session, onClose }: SessionSheetProps) {
+  const mutation = useCancelSessionMutation(session.id);
+  return (
+    <CancellationSheet
+      title={`Cancel ${formatDate(session.sessionDate, 'medium')}?`}
+      effect="Invoices not yet charged drop this session. To give money back on a charged one, refund it from Invoices."
+      reasonHint="Families and the coach get this in a notification."
+      submitLabel="Cancel the session"
+      submit={mutation.mutateAsync}
+      onClose={onClose}
+    />
+  );
+}

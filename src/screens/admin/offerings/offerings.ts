@@ -1,0 +1,55 @@
+import type { PillProps } from '../../../components/Pill';
+import { addMinutes, formatTimeRange } from '../../../domain/dates';
+import { formatCount, joinDetails } from '../../../domain/text';
+import type { Schema } from '../../../services/api/types';
+
+export type OfferingDetail = Schema<'AdminClassDetail'> | Schema<'AdminCampDetail'>;
+
+type Occupancy = Pick<Schema<'AdminClass'>, 'status' | 'capacity' | 'heldCount' | 'waitlistCount'>;
+
+export const STATUS_LABELS: Record<Schema<'AdminOfferingStatus'>, string> = {
+  open: 'Open',
+  full: 'Full',
+  closed: 'Closed',
+  finished: 'Finished',
+  cancelled: 'Cancelled',
+  archived: 'Archived',
+};
+
+export function isRunning({ status }: Occupancy): boolean {
+  return status === 'open' || status === 'full' || status === 'closed';
+}
+
+export function getStatusPill({
+  status,
+  capacity,
+  heldCount,
+  waitlistCount,
+}: Occupancy): PillProps {
+  if (status === 'open') {
+    return { tone: 'success', label: `${formatCount(capacity - heldCount, 'spot')} left` };
+  }
+  const label = joinDetails(STATUS_LABELS[status], waitlistCount > 0 && `${waitlistCount} waiting`);
+  if (status === 'cancelled') return { tone: 'danger', label };
+  return { tone: waitlistCount > 0 ? 'warning' : 'neutral', label };
+}
+
+export function formatClassTime({ startTime, durationMin }: Schema<'AdminClass'>): string {
+  return formatTimeRange(startTime, addMinutes(startTime, durationMin));
+}
+
+export function describeOverlaps(overlaps: Schema<'AdminOfferingUpdate'>['overlaps']): string {
+  const sentences = overlaps.map(
+    ({ childName, otherName }) => `${childName} also has ${otherName}.`,
+  );
+  return [...sentences, 'Families have been told.'].join('\n');
+}
+
+/** The fields of `record` that `template` has, so that a form sends neither roster nor sessions. */
+export function pickValues<Values extends object>(
+  record: NoInfer<Values>,
+  template: Values,
+): Values {
+  const entries = Object.entries(record).filter(([name]) => name in template);
+  return Object.fromEntries(entries) as Values;
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { RowGroup } from '../../../components/Card';
+import { FieldButton } from '../../../components/fields/Field';
+import { TextField } from '../../../components/fields/TextField';
+import type { FieldProps, InputError } from '../../../components/fields/useForm';
+import { Row } from '../../../components/Row';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { MoveButtons } from './MoveButtons';
+
+/** A saved skill has an `id`; a new one has a `draftNumber` in its place, for React's key. */
+export type SkillDraft = { id?: string; draftNumber?: number; name: string };
+
+interface SkillsFieldProps extends FieldProps<SkillDraft[]> {
+  getNameError(index: number): InputError | undefined;
+}
+
+const MAX_SKILL_COUNT = 40;
+
+const getSkillKey = (skill: SkillDraft) => skill.id ?? skill.draftNumber;
+
+export function SkillsField({ value, onChange, error, getNameError }: SkillsFieldProps) {
+  const skills = value ?? [];
+  const [isReordering, setIsReordering] = useState(false);
+  const [lastDraftNumber, setLastDraftNumber] = useState(0);
+  const canAddSkill = skills.length < MAX_SKILL_COUNT;
+
+  function addSkill() {
+    setLastDraftNumber(lastDraftNumber + 1);
+    onChange([...skills, { draftNumber: lastDraftNumber + 1, name: '' }]);
+  }
+
+  const reorderLink = {
+    label: isReordering ? 'Done' : 'Reorder',
+    onPress: () => setIsReordering(!isReordering),
+  };
+  const header = (
+    <SectionHeader title="Skills" link={skills.length > 1 ? reorderLink : undefined} />
+  );
+
+  if (isReordering) {
+    return (
+      <>
+        {header}
+        <RowGroup>
+          {skills.map((skill, index) => (
+            <Row
+              key={getSkillKey(skill)}
+              title={skill.name}
+              actions={
+                <MoveButtons name={skill.name} items={skills} index={index} onReorder={onChange} />
+              }
+            />
+          ))}
+        </RowGroup>
+      </>
+    );
+  }
+  return (
+    <>
+      {header}
+      <Text variant="caption">Coaches tick these off. Renaming a skill keeps its ticks.</Text>
+      {skills.map((skill, index) => (
+        <TextField
+          key={getSkillKey(skill)}
+          label={`Skill ${index + 1}`}
+          value={skill.name}
+          error={error && getNameError(index)}
+          autoFocus={skill.name === ''}
+          trailing={
+            <FieldButton
+              icon="close"
+              label={`Remove skill ${index + 1}`}
+              onPress={() => onChange(skills.filter((other) => other !== skill))}
+            />
+          }
+          onChange={(name) =>
+            onChange(skills.map((other) => (other === skill ? { ...skill, name } : other)))
+          }
+        />
+      ))}
+      {canAddSkill && (
+        <Button label="Add a skill" icon="plus" variant="subtle" onPress={addSkill} />
+      )}
+    </>
+  );
+}
