@@ -19,11 +19,11 @@ export function Chip({ label, isSelected, onPress, icon, tone = 'brand' }: ChipP
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      className="min-h-touch flex-row items-center gap-1.5 rounded-chip px-3.5 active:opacity-70"
+      className="min-h-touch flex-row items-center gap-1 rounded-chip px-3 active:opacity-70"
       style={{ backgroundColor: isSelected ? tones[tone].gradient[0] : colors.subtle }}
       onPress={() => onPress()}
     >
-      {icon && <Icon name={icon} size={20} color={color} />}
+      {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="label" color={color}>
         {label}
       </Text>

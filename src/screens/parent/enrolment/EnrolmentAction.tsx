@@ -22,7 +22,7 @@ function JoinWaitlistButton({ target }: { target: EnrolmentTarget }) {
   return (
     <>
       <Text variant="caption" className="text-center">
-        It&apos;s full. You pay nothing unless you accept a spot.
+        You pay nothing unless you accept a spot.
       </Text>
       <OnlineButton
         label="Join waitlist"

@@ -34,7 +34,7 @@ function ComingSessions({ enrolment }: EnrolmentProps) {
     <>
       <SectionHeader title="Coming up" />
       <Text variant="caption" className="-mt-2">
-        Tell the coach if {enrolment.child.firstName} will be away. The fee stays the same.
+        Missing one? Tell the coach. The fee stays the same.
       </Text>
       <RowGroup>
         {sessions.map((session) => (

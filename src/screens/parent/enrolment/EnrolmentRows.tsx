@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { RowGroup } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { formatDate, formatTime } from '../../../domain/dates';
+import { getInvoicePill } from '../../../domain/invoices';
 import { formatMoney } from '../../../domain/money';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
@@ -62,7 +63,7 @@ export function EnrolmentRows({ enrolment }: { enrolment: Schema<'EnrolmentDetai
       {hasPrice && (
         <Row
           icon={invoice.paymentMethod === 'card' ? 'credit-card-outline' : 'bank'}
-          tone={invoice.status === 'failed' ? 'danger' : 'success'}
+          tone={getInvoicePill(invoice).tone}
           title={formatMoney(invoice.amountCents)}
           subtitle={describeInvoice(invoice)}
           onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}

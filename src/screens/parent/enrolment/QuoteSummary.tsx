@@ -8,22 +8,22 @@ import { formatMoney } from '../../../domain/money';
 import { formatCount, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
-import { formatDays, getActivity } from './offeringSchedule';
+import { getActivity, getWeekdayStatistic } from './offeringSchedule';
 import { SessionDates } from './SessionDates';
 
 type Quote = Schema<'EnrolmentQuote'>;
 
 function listStatistics({ offering, pastDates, chargedDates }: Quote): Statistic[] {
-  if (offering.kind === 'camp') {
+  if (offering.weekday === null) {
     return [
-      { value: formatDate(offering.startDate, 'medium'), label: 'First day' },
+      { value: formatDate(offering.startDate), label: 'First day' },
       { value: formatTime(offering.startTime), label: 'Drop-off' },
       { value: formatTime(offering.endTime), label: 'Pick-up' },
     ];
   }
   const sessionCount = pastDates.length + chargedDates.length;
   return [
-    { value: formatDays(offering), label: 'Day' },
+    getWeekdayStatistic(offering.weekday),
     { value: formatTime(offering.startTime), label: `${offering.durationMin} minutes` },
     { value: `${chargedDates.length} of ${sessionCount}`, label: 'Sessions left' },
   ];

@@ -84,11 +84,11 @@ function describePending(enrolment: Enrolment, reason: Schema<'PendingReason'>):
 function formatNextSession({ offering, sessions }: Enrolment): string {
   const time = formatTime(offering.startTime);
   if (offering.kind === 'camp') {
-    return `The first day is ${formatDate(offering.startDate, 'long')} at ${time}.`;
+    return `First day: ${formatDate(offering.startDate, 'medium')}, ${time}`;
   }
   const next = sessions.find(({ hasStarted, isCancelled }) => !hasStarted && !isCancelled);
   if (!next) return 'There are no more sessions this term.';
-  return `The next session is ${formatDate(next.date, 'long')} at ${time}.`;
+  return `Next session: ${formatDate(next.date, 'medium')}, ${time}`;
 }
 
 export function describeStatus(enrolment: Enrolment): StatusDescription {

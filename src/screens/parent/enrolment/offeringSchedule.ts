@@ -1,3 +1,4 @@
+import type { Statistic } from '../../../components/StatisticPanel';
 import { formatDateRange, formatTimeRange, formatWeekday } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
@@ -12,6 +13,12 @@ export function getActivity({ kind, discipline }: Offering) {
 /** "Tuesdays" for a class; the dates for a camp. */
 export function formatDays({ weekday, startDate, endDate }: Offering): string {
   return weekday === null ? formatDateRange(startDate, endDate) : `${formatWeekday(weekday)}s`;
+}
+
+/** Such as "Tuesdays". A longer name is abbreviated, so that three statistics fit 320 points. */
+export function getWeekdayStatistic(weekday: number): Statistic {
+  const name = formatWeekday(weekday);
+  return { value: name.length > 'Tuesday'.length ? name.slice(0, 3) : `${name}s`, label: 'Weekly' };
 }
 
 export function formatSchedule(offering: Offering): string {

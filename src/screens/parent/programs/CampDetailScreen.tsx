@@ -38,7 +38,7 @@ function CampSummary({ camp }: CampProps) {
 function CampInformation({ camp }: CampProps) {
   return (
     <>
-      <SectionHeader title="About this camp" />
+      <SectionHeader title={`About ${camp.title}`} />
       <RowGroup>
         {camp.details ? <Text className="py-3">{camp.details}</Text> : null}
         <DetailRow label="Starts" value={formatDate(camp.startDate, 'long')} />

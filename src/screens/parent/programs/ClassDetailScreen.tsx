@@ -4,12 +4,13 @@ import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { DetailRow } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
-import { formatDateRange, formatTime, formatWeekday } from '../../../domain/dates';
+import { formatDateRange, formatTime } from '../../../domain/dates';
 import { formatShortMoney } from '../../../domain/money';
 import type { ScreenProps } from '../../../navigation/types';
 import { useCatalogueClassQuery } from '../../../services/api/catalogue';
 import type { Schema } from '../../../services/api/types';
 import { EnrolmentAction } from '../enrolment/EnrolmentAction';
+import { getWeekdayStatistic } from '../enrolment/offeringSchedule';
 import { SessionDates } from '../enrolment/SessionDates';
 import { ChildPicker, selectChild } from './ChildPicker';
 import { ItemList } from './ItemList';
@@ -27,7 +28,7 @@ function ClassSummary({ classDetail }: ClassProps) {
       subtitle={term.name}
       availability={classDetail.availability}
       statistics={[
-        { value: `${formatWeekday(weekday)}s`, label: 'Day' },
+        getWeekdayStatistic(weekday),
         { value: formatTime(startTime), label: `${durationMin} minutes` },
         { value: formatShortMoney(pricePerSessionCents), label: 'A session' },
       ]}
@@ -53,7 +54,7 @@ function ClassInformation({ classDetail }: ClassProps) {
         />
         <Text variant="caption">You only pay for the sessions that are left.</Text>
       </Card>
-      <SectionHeader title="About this class" />
+      <SectionHeader title={`About ${classDetail.name}`} />
       <RowGroup>
         {description ? <Text className="py-3">{description}</Text> : null}
         {coachName ? <DetailRow label="Coach" value={coachName} /> : null}

@@ -56,7 +56,7 @@ export function ProgramsScreen({ navigation, route }: ScreenProps<'Programs'>) {
     return {
       icon: 'magnify',
       title: `No ${noun} match`,
-      message: 'Clear the filters to see everything on offer.',
+      message: 'Try another program above, or clear the filters.',
       action: { label: 'Clear filters', onPress: () => changeFilter(CLEARED_FILTER) },
     };
   }
