@@ -110,6 +110,17 @@ test('a late return after the refund was sent leaves the invoice owing', async (
   expect(await getAdminInvoice(booking)).toMatchObject({ status: 'failed', refundedCents: 25_000 });
 });
 
+test('a free cancellation states that the refund of a returned debit is still owing', async () => {
+  const booking = await client.enrolAndPay();
+  await requestRefund(booking, 2500);
+  await server.runJobs();
+  await server.paymentGateway.failPayment(booking.providerPaymentId);
+
+  const preview = await client.previewCancellation(booking);
+
+  expect(preview).toEqual({ effect: 'still_owing', amountCents: 2500 });
+});
+
 test('a late return during the refund call leaves the invoice owing', async () => {
   const booking = await client.enrolAndPay();
   await client.cancel(booking);

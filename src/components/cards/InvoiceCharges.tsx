@@ -10,8 +10,14 @@ import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
+interface InvoiceChargesProps {
+  invoice: Schema<'InvoiceDetail'>;
+  /** Makes the row of the class or camp pressable. */
+  onPress?(): void;
+}
+
 /** What an invoice is for: the class or camp, its charged dates and the total. */
-export function InvoiceCharges({ invoice }: { invoice: Schema<'InvoiceDetail'> }) {
+export function InvoiceCharges({ invoice, onPress }: InvoiceChargesProps) {
   const activity = getInvoiceActivity(invoice);
   return (
     <Card className="px-3.5 py-0.5">
@@ -20,6 +26,7 @@ export function InvoiceCharges({ invoice }: { invoice: Schema<'InvoiceDetail'> }
         tone={activity}
         title={invoice.title}
         subtitle={joinDetails(invoice.childName, invoice.periodName)}
+        onPress={onPress}
       />
       <View className="flex-row flex-wrap gap-1.5 pb-3">
         {invoice.chargedDates.map((date) => (
@@ -27,8 +34,8 @@ export function InvoiceCharges({ invoice }: { invoice: Schema<'InvoiceDetail'> }
         ))}
       </View>
       <Divider />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 py-3">
-        <View>
+      <View className="flex-row items-center gap-3 py-3">
+        <View className="flex-1">
           <Text color="ink">{describeInvoiceQuantity(invoice)}</Text>
           <Text variant="caption">
             {invoice.gstCents > 0 ? `Includes ${formatMoney(invoice.gstCents)} GST` : 'GST-free'}

@@ -40,7 +40,7 @@ export async function endEnrolment(
   const invoice = await lockEnrolmentInvoice(context.database, enrolment.id);
   const preview = await computeCancellationPreview(context, enrolment, invoice);
   await markCancelled(context, enrolment, reason);
-  if (invoice && preview.isFree) await creditInvoice(context, invoice, preview.amountCents);
+  if (invoice && preview.isFree) await creditInvoice(context, invoice, invoice.amountCents);
   return preview;
 }
 

@@ -31,15 +31,21 @@ export async function computeCancellationPreview(
   enrolment: Enrolment,
   invoice: Invoice | undefined,
 ): Promise<CancellationPreview> {
-  if (!invoice || getNetCents(invoice) === 0)
-    return { effect: 'none', amountCents: 0, isFree: true };
+  if (!invoice) return { effect: 'none', amountCents: 0, isFree: true };
 
   const offering = await getOffering(context.database, enrolment);
   const isFree =
     enrolment.pendingReason === 'awaiting_card' ||
     getFreeCancellationDeadline(context, offering, invoice.chargedDates) !== null;
-  const effect = EFFECTS[invoice.status][isFree ? 'free' : 'late'];
-  return { effect, amountCents: getNetCents(invoice), isFree };
+  const netCents = getNetCents(invoice);
+
+  // A refund of a debit that was later returned is owed whenever the enrolment is cancelled.
+  if (invoice.status === 'failed' && invoice.refundedCents > 0) {
+    const amountCents = invoice.refundedCents + (isFree ? 0 : netCents);
+    return { effect: 'still_owing', amountCents, isFree };
+  }
+  const effect = netCents === 0 ? 'none' : EFFECTS[invoice.status][isFree ? 'free' : 'late'];
+  return { effect, amountCents: netCents, isFree };
 }
 
 export async function previewCancellation(context: Context, enrolment: Enrolment) {

@@ -51,5 +51,7 @@ export async function closeEndedEnrolments(database: Database, today: string): P
   await updateEndedEnrolments(database, today)
     .set({ status: 'cancelled', cancellationReason: 'offering_ended' })
     .where('startDate', 'is', null)
+    // A card hold ends by its own deadline, which also voids its invoice.
+    .where('pendingReason', 'is distinct from', 'awaiting_card')
     .execute();
 }

@@ -1,7 +1,6 @@
 import type { Context } from '../../context.ts';
 import { lockEnrolmentInvoice } from '../billing/invoice-queries.ts';
-import type { Mandate } from '../billing/mandate-queries.ts';
-import { findUsableMandate } from '../billing/mandate-queries.ts';
+import { findUsableMandate, type Mandate } from '../billing/mandate-queries.ts';
 import { lockEnrolmentsAwaitingMandate, type Enrolment } from './enrolment-queries.ts';
 import { activateEnrolment, markPaymentFailed, recordInvoiceFailure } from './invoice-effects.ts';
 

@@ -116,7 +116,7 @@ export function DirectDebitSetupScreen({ navigation }: ScreenProps<'DirectDebitS
             <Row
               icon="file-document-outline"
               title="Direct debit agreement"
-              subtitle="Your rights, and how to change or stop"
+              subtitle="Your rights and our terms"
               onPress={() => setIsAgreementOpen(true)}
             />
           </RowGroup>

@@ -17,11 +17,12 @@ function Consequence({ invoice: { childName, title, heldUntil } }: { invoice: Fa
   if (!heldUntil) return <>The fee for {title} is still owing.</>;
   return (
     <>
-      {childName ? `${childName}'s` : 'Your'} spot in {title} is held until{' '}
+      {childName ? `${childName}'s` : 'Your'} spot in {title} is held until {formatTime(heldUntil)}{' '}
+      on{' '}
       <Text weight="bold" color="white">
         {formatDate(heldUntil, 'long')}
       </Text>
-      , {formatTime(heldUntil)}.
+      .
     </>
   );
 }

@@ -23,8 +23,13 @@ function ShareReceiptButton({ invoice }: { invoice: Schema<'InvoiceDetail'> }) {
   return <Button label="Share receipt" icon="share-variant" onPress={() => void shareReceipt()} />;
 }
 
-export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>) {
+export function InvoiceDetailScreen({ route, navigation }: ScreenProps<'InvoiceDetail'>) {
   const query = useInvoiceQuery(route.params.invoiceId);
+  const enrolmentId = query.data?.enrolmentId;
+  const openEnrolment = enrolmentId
+    ? () => navigation.navigate('EnrolmentDetail', { enrolmentId }, { pop: true })
+    : undefined;
+
   return (
     <QueryScreen
       eyebrow="Payments"
@@ -45,7 +50,7 @@ export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>) {
               message={`We'll refund ${formatMoney(invoice.deferredRefundCents)} as soon as this payment clears.`}
             />
           )}
-          <InvoiceCharges invoice={invoice} />
+          <InvoiceCharges invoice={invoice} onPress={openEnrolment} />
           <PaymentHistory invoice={invoice} />
         </>
       )}
