@@ -1,0 +1,75 @@
+import { createSchoolMatch } from '../server/test/factories/water-polo.ts';
+import { expect, test } from './support/fixtures.ts';
+import { openKingsfordMatch, recordEvent } from './support/scoring.ts';
+
+test('a match scored offline across a restart, and uploaded twice, has each event once', async ({
+  server,
+  openApp,
+}) => {
+  const { coach, match } = await createSchoolMatch(server);
+  const phone = await openApp(coach);
+  const scoringResponse = phone.page.waitForResponse(`**/matches/${match.id}/scoring`);
+  await openKingsfordMatch(phone);
+  await scoringResponse;
+  await phone.goOffline();
+
+  await test.step('score, undo and restart', async () => {
+    await phone.tapButton('Score match');
+    await phone.tapButton('Start the match');
+    await recordEvent(phone, 'White 7', 'Goal');
+    await recordEvent(phone, 'Blue 4', 'Exclusion');
+    await recordEvent(phone, 'Blue 9', 'Goal');
+    await phone.tapButton('Undo');
+    await phone.restart();
+  });
+
+  await test.step('score again and edit an earlier event', async () => {
+    await openKingsfordMatch(phone);
+    await phone.tapButton(/^(Score match|Open scoring)/);
+    await recordEvent(phone, 'Blue 2', 'Penalty goal');
+    await phone.tapButton('Match log');
+    await phone.tapButton(/Exclusion/);
+    await phone.selectOption('Cap', 'Cap 5');
+    await phone.tapButton('Save event');
+    await phone.tapButton('Back');
+  });
+
+  await test.step('reconnect, with every upload delivered twice', async () => {
+    await phone.goOnline();
+    await phone.page.route(`**/matches/${match.id}/events`, async (route) => {
+      await route.fetch();
+      await route.continue();
+    });
+    await expect(phone.getText('Live for families')).toBeVisible();
+  });
+
+  const events = await server.database
+    .selectFrom('matchEvents')
+    .select(['side', 'capNumber', 'type'])
+    .where('isDeleted', '=', false)
+    .orderBy('sequence')
+    .execute();
+  expect(events).toEqual([
+    { side: 'home', capNumber: 7, type: 'goal' },
+    { side: 'away', capNumber: 5, type: 'exclusion' },
+    { side: 'away', capNumber: 2, type: 'penalty_goal' },
+  ]);
+});
+
+test('14 caps a side and the event buttons fit a 320-wide phone', async ({ server, openApp }) => {
+  const { coach } = await createSchoolMatch(server);
+  await server.database.updateTable('competitions').set({ sheetPlayerLimit: 14 }).execute();
+  const phone = await openApp(coach);
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await openKingsfordMatch(phone);
+  await phone.tapButton('Score match');
+  await phone.tapButton('Start the match');
+
+  await phone.tapButton('White 2');
+
+  const lastCapBox = (await phone.getButton('Blue 14').boundingBox())!;
+  const panelTitleBox = (await phone.getText('White 2', { exact: true }).boundingBox())!;
+  expect(Math.min(lastCapBox.width, lastCapBox.height)).toBeGreaterThanOrEqual(44);
+  expect(lastCapBox.x + lastCapBox.width).toBeLessThanOrEqual(320);
+  expect(lastCapBox.y + lastCapBox.height).toBeLessThanOrEqual(panelTitleBox.y);
+});
