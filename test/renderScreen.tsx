@@ -4,6 +4,7 @@ import { render, screen } from '@testing-library/react-native';
 import type { ComponentType, PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { AppProviders } from '../src/AppProviders';
+import { useSession } from '../src/contexts/SessionContext';
 import { useProfileQuery } from '../src/services/api/profile';
 import type { Schema } from '../src/services/api/types';
 import type { Device } from '../src/services/device/Device';
@@ -35,7 +36,8 @@ interface RenderOptions {
 const Stack = createNativeStackNavigator();
 
 function ProfileGate({ children }: PropsWithChildren) {
-  return useProfileQuery().data ? children : null;
+  const isSignedIn = useSession().state.status === 'signed_in';
+  return useProfileQuery().data && isSignedIn ? children : null;
 }
 
 /** Renders one screen inside the app's providers, against `responses`. */
