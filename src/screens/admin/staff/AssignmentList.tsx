@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { RowGroup } from '../../../components/Card';
 import { Row, type RowProps } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -14,6 +15,14 @@ const TYPES: Record<Assignment['type'], Pick<RowProps, 'icon' | 'tone'> & { labe
 };
 
 export function AssignmentList({ assignments }: { assignments: Assignment[] }) {
+  const navigation = useNavigation();
+
+  function openAssignment(type: Assignment['type'], id: string) {
+    if (type === 'team') navigation.navigate('Team', { teamId: id });
+    else if (type === 'camp') navigation.navigate('AdminCamp', { campId: id });
+    else navigation.navigate('AdminClass', { classId: id });
+  }
+
   return (
     <>
       <SectionHeader title="Coaching" />
@@ -32,6 +41,7 @@ export function AssignmentList({ assignments }: { assignments: Assignment[] }) {
             tone={TYPES[type].tone}
             title={name}
             subtitle={joinDetails(TYPES[type].label, periodName)}
+            onPress={() => openAssignment(type, id)}
           />
         ))}
       </RowGroup>

@@ -13,7 +13,7 @@ export function FirstChildStep() {
 
   return (
     <SetupStepScreen stepNumber={3} title="Add your child" form={form} submitLabel="Finish">
-      <Text>Start with one. You can add brothers and sisters later.</Text>
+      <Text>You can add brothers and sisters later.</Text>
       <ChildFields form={form} />
     </SetupStepScreen>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import type { FormFooterProps } from '../../../components/fields/FormFooter';
+import { confirmDiscard, type FormFooterProps } from '../../../components/fields/FormFooter';
 import { IconButton } from '../../../components/IconButton';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { LinkButton } from '../../../components/LinkButton';
@@ -21,11 +21,15 @@ export function SetupStepScreen({ stepNumber, children, ...screen }: SetupStepSc
   // Staff arrive with a confirmed email and need no child, which leaves a single step.
   const hasSteps = useProfile().role === 'parent';
 
+  async function requestSignOut() {
+    if (!screen.form.isDirty || (await confirmDiscard())) signOut();
+  }
+
   return (
     <FormScreen
       {...screen}
       eyebrow={hasSteps ? `Step ${stepNumber} of ${STEP_NUMBERS.length}` : 'One last step'}
-      actions={<IconButton icon="logout" label="Sign out" onPress={signOut} />}
+      actions={<IconButton icon="logout" label="Sign out" onPress={() => void requestSignOut()} />}
     >
       {hasSteps && (
         <View aria-hidden className="flex-row gap-1.5">

@@ -16,9 +16,11 @@ export function SignInHero() {
       {isFocused && <StatusBar style="light" />}
       <Gradient tone="brand" />
       <Waves height={84} color="white" opacity={0.35} />
-      <View className="flex-row items-center gap-4 px-6 pb-20 pt-3 regular:flex-col regular:items-start regular:pb-28 regular:pt-7">
-        <TiltedIcon />
-        <View className="shrink">
+      <View className="gap-4 px-6 pb-20 pt-1 regular:pb-28 regular:pt-7">
+        <View className="hidden regular:flex">
+          <TiltedIcon />
+        </View>
+        <View>
           <Text variant="display" color="white" numberOfLines={1} adjustsFontSizeToFit>
             Tumbleturn
           </Text>

@@ -123,6 +123,13 @@ export function AccountScreen() {
               subtitle="Name, mobile, emergency contact"
               onPress={() => navigation.navigate('EditProfile')}
             />
+            <Row
+              icon="bell-outline"
+              tone="warning"
+              title="Notification settings"
+              subtitle="Choose what alerts you"
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
           </RowGroup>
           {profile.role !== 'parent' && <FamilySection childCount={profile.childCount} />}
           <HelpSection />

@@ -48,7 +48,7 @@ export function DeleteAccountScreen() {
 
   return (
     <Screen eyebrow="Account" title="Delete account" footer={footer}>
-      <SummaryCard tone="danger" watermark="delete-outline">
+      <SummaryCard tone="danger" watermark="waves">
         <SummaryHeader icon="alert-outline" title="This can't be undone" subtitle={email} />
       </SummaryCard>
       <SectionHeader title="What happens" />

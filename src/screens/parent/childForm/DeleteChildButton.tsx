@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
 import { requestConfirmation } from '../../../components/confirm';
 import { Dialog } from '../../../components/Dialog';
@@ -14,6 +15,7 @@ interface DeleteChildButtonProps {
 }
 
 export function DeleteChildButton({ child, onDeleted }: DeleteChildButtonProps) {
+  const navigation = useNavigation();
   const toast = useToast();
   const deleteChild = useDeleteChild(child.id);
   const refusal = hasErrorCode(deleteChild.error, 'child_has_enrolment') ? deleteChild.error : null;
@@ -54,7 +56,16 @@ export function DeleteChildButton({ child, onDeleted }: DeleteChildButtonProps) 
           message={getErrorMessage(refusal)}
           onClose={deleteChild.reset}
         >
-          <Button label="OK" variant="secondary" onPress={deleteChild.reset} />
+          <Button
+            label="View enrolment"
+            onPress={() => {
+              deleteChild.reset();
+              navigation.navigate('EnrolmentDetail', {
+                enrolmentId: String(refusal.values.enrolmentId),
+              });
+            }}
+          />
+          <Button label="Close" variant="secondary" onPress={deleteChild.reset} />
         </Dialog>
       )}
     </>

@@ -3,7 +3,7 @@ import type { Messages } from './types';
 export const accountsMessages = {
   account_deactivated: 'This account has been deactivated. Please contact the school.',
   credentials_incorrect: "That email and password don't match. Try again, or ask for a code.",
-  email_taken: 'That email already has an account. Sign in instead.',
+  email_taken: 'That email already has an account. Sign in to it instead.',
   email_already_confirmed: 'Your email is already confirmed.',
   email_unregistered: "There's no account for that email. Try another, or create an account.",
   code_malformed: 'Enter the six digits from the email.',
