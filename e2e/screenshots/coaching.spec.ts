@@ -62,6 +62,8 @@ test('an assessment and its promotion', async ({ openApp }) => {
   await parentPhone.tapTab('Children');
   await parentPhone.tapButton('Anika Nair');
   await parentPhone.captureScreen('children-detail-promoted');
+  await parentPhone.tapButton('See Intermediate classes');
+  await expect(parentPhone.getText('Shooting and passing')).toBeVisible();
 });
 
 test("an administrator's classes", async ({ openApp }) => {

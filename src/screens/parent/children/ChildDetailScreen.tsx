@@ -6,10 +6,10 @@ import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { getVisibleData } from '../../../components/layout/screenQuery';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { DISCIPLINE_NAMES, getFullName } from '../../../domain/text';
-import { useOpenTab } from '../../../navigation/tabs';
 import type { ScreenProps } from '../../../navigation/types';
 import { useProgressQuery } from '../../../services/api/progress';
 import type { Schema } from '../../../services/api/types';
+import { ChildEnrolments } from '../enrolment/ChildEnrolments';
 import { DisciplineProgress } from './DisciplineProgress';
 
 const MAX_TITLE_LENGTH = 20;
@@ -53,7 +53,6 @@ function selectProgress(
 export function ChildDetailScreen({ route, navigation }: ScreenProps<'ChildDetail'>) {
   const { childId } = route.params;
   const query = useProgressQuery(childId);
-  const openTab = useOpenTab();
   const headerChild = getVisibleData(query)?.child;
 
   function renderContent({ child, disciplines }: Schema<'ChildProgress'>) {
@@ -77,9 +76,9 @@ export function ChildDetailScreen({ route, navigation }: ScreenProps<'ChildDetai
           <EmptyState
             title="No progress to show yet"
             message={`Once ${child.firstName} starts a class, you'll see their level, skills and coach's notes here.`}
-            action={{ label: 'Find a class', onPress: () => openTab('Programs', { childId }) }}
           />
         )}
+        <ChildEnrolments childId={childId} />
       </>
     );
   }
