@@ -12,6 +12,12 @@ export function useOpenSubject() {
       switch (subject?.type) {
         case 'child':
           return navigate('ChildDetail', { childId: subject.id });
+        case 'enrolment':
+          return navigate('EnrolmentDetail', { enrolmentId: subject.id });
+        case 'class':
+          return navigate('ClassDetail', { classId: subject.id });
+        case 'camp':
+          return navigate('CampDetail', { campId: subject.id });
         case 'invoice':
           return navigate('InvoiceDetail', { invoiceId: subject.id });
         case 'mandate':

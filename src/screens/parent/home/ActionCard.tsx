@@ -39,7 +39,7 @@ export function ActionCard({ action }: { action: Action }) {
 
   function openAction() {
     if (action.type === 'payment_failed' && action.failedInvoice) navigation.navigate('Payments');
-    else navigation.navigate('Children');
+    else navigation.navigate('EnrolmentDetail', { enrolmentId: action.enrolmentId });
   }
 
   return (

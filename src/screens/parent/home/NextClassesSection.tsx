@@ -20,7 +20,8 @@ export function NextClassesSection({
 }: Pick<Schema<'Home'>, 'nextClasses' | 'waitlistEntries'>) {
   const navigation = useNavigation();
   const today = useVenueClock().getToday();
-  const openEnrolment = (enrolmentId: string) => navigation.navigate('Children');
+  const openEnrolment = (enrolmentId: string) =>
+    navigation.navigate('EnrolmentDetail', { enrolmentId });
 
   return (
     <>
