@@ -5,9 +5,9 @@ import type { PageQuery } from '../../http/pagination.ts';
 
 type CompetitionColumns = Insertable<DB['competitions']>;
 
-/** Latest season first, with the archived competitions after all others. */
+/** Latest season and oldest age group first, with the archived competitions after all others. */
 export function listCompetitions(database: Database, { cursor, limit }: PageQuery, now: Date) {
-  const sortKey = sql`archived_at is null, end_date, id`;
+  const sortKey = sql`archived_at is null, end_date, max_age, id`;
   return database
     .selectFrom('competitions')
     .select(['id', 'name', 'startDate', 'endDate'])
@@ -32,7 +32,8 @@ export function listCompetitions(database: Database, { cursor, limit }: PageQuer
     )
     .orderBy(sql`archived_at is null`, 'desc')
     .orderBy('endDate', 'desc')
-    .orderBy('id', 'desc')
+    .orderBy('maxAge', 'desc')
+.orderBy('id', 'desc')
     .limit(limit + 1)
     .execute();
 }

@@ -1,26 +1,39 @@
-import { IconButton } from '../../../components/IconButton';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { RowGroup } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { listPageItems, ListScreen } from '../../../components/layout/ListScreen';
 import { OnlineButton } from '../../../components/OnlineButton';
+import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
-import { Text } from '../../../components/Text';
+import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { formatDateRange } from '../../../domain/dates';
-import { formatCount, formatList, joinDetails } from '../../../domain/text';
+import { formatCount, joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useCompetitionsQuery } from '../../../services/api/competitions';
 import type { Schema } from '../../../services/api/types';
 
-function CompetitionDetails({ competition }: { competition: Schema<'CompetitionSummary'> }) {
-  const { squadNames, teamCount, startDate, endDate, missingResultCount, isArchived } = competition;
+function CompetitionCard({ competition }: { competition: Schema<'CompetitionSummary'> }) {
+  const navigation = useNavigation();
+  const { id, name, squadNames, teamCount, startDate, endDate, missingResultCount, isArchived } = competition;
   return (
-    <>
-      <Text variant="caption">{joinDetails(formatList(squadNames), formatCount(teamCount, 'team'))}</Text>
-      <Text variant="caption">{formatDateRange(startDate, endDate)}</Text>
-      {missingResultCount > 0 && !isArchived && (
-        <Text variant="caption" weight="bold" color="warning">
-          {formatCount(missingResultCount, 'result')} to enter
-        </Text>
-      )}
-    </>
+    <SummaryCard
+      tone={isArchived ? 'neutral' : 'water_polo'}
+      watermark="trophy-outline"
+      onPress={() => navigation.navigate('Competition', { competitionId: id })}
+    >
+      <SummaryHeader
+        icon="trophy-outline"
+        title={name}
+        subtitle={joinDetails(formatDateRange(startDate, endDate), formatCount(teamCount, 'team'))}
+        trailing={<Icon name="chevron-right" color="white" size={28} />}
+      />
+      <View className="flex-row flex-wrap gap-1.5">
+        <Pill tone="panel" icon="water-polo" label={squadNames.length > 1 ? `${squadNames.length} school teams` : (squadNames[0] ?? 'No school team yet')} />
+        {isArchived && <Pill tone="panel" label="Archived" />}
+        {!isArchived && missingResultCount > 0 && <Pill tone="accent" label={`${formatCount(missingResultCount, 'result')} due`} />}
+      </View>
+    </SummaryCard>
   );
 }
 
@@ -30,20 +43,12 @@ export function CompetitionsScreen({ navigation }: ScreenProps<'Competitions'>) 
     <ListScreen
       eyebrow="Water polo"
       title="Competitions"
-      actions={<IconButton icon="map-marker-outline" label="Venues" onPress={() => navigation.navigate('Venues')} />}
+      listHeader={<RowGroup><Row icon="map-marker-outline" tone="water_polo" title="Venues" subtitle="Pools and their addresses" onPress={() => navigation.navigate('Venues')} /></RowGroup>}
       query={query}
       items={listPageItems(query.data)}
       getKey={(competition) => competition.id}
-      getSectionTitle={(competition) => (competition.isArchived ? 'Archived' : 'Current')}
-      renderItem={(competition) => (
-        <Row
-          icon="trophy-outline"
-          tone={competition.isArchived ? 'neutral' : 'water_polo'}
-          title={competition.name}
-          subtitle={<CompetitionDetails competition={competition} />}
-          onPress={() => navigation.navigate('Competition', { competitionId: competition.id })}
-        />
-      )}
+      layout="cards"
+      renderItem={(competition) => <CompetitionCard competition={competition} />}
       emptyState={{
         icon: 'trophy-outline',
         title: 'No competitions yet',

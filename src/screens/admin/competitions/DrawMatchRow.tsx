@@ -17,7 +17,8 @@ function TeamLine({ team, side, goalCount }: TeamLineProps) {
   const capClasses = side === 'home' ? 'border-outline bg-white' : 'border-cap-blue bg-cap-blue';
   return (
     <View className="flex-row items-center gap-2">
-      <View className={`h-3.5 w-3.5 rounded-full border-2 ${capClasses}`} />
+      <View aria-hidden className={`h-5 w-5 items-center justify-center rounded-md border ${capClasses}`}>
+<Text variant="pill" color={side === 'home' ? 'body' : 'white'} allowFontScaling={false}>{side === 'home' ? 'H' : 'A'}</Text></View>
       <Text variant="rowTitle" color={team.squadName ? 'link' : 'ink'} className="flex-1">
         {team.name}
       </Text>
@@ -45,7 +46,7 @@ export function DrawMatchRow({ match, isResultDue, onPress }: DrawMatchRowProps)
   return (
     <Pressable role="button" className="gap-1 py-3 active:opacity-60" onPress={() => onPress()}>
       <View className="flex-row items-center gap-2.5">
-        <View className="flex-1 gap-0.5">
+        <View className="flex-1 gap-1">
           <TeamLine team={match.homeTeam} side="home" goalCount={match.homeGoals} />
           {match.awayTeam && <TeamLine team={match.awayTeam} side="away" goalCount={match.awayGoals} />}
         </View>

@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { formatCount, getFullName, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import type { Tone } from '../../../theme/tokens';
+import { PlayerTable } from './PlayerTable';
 
 interface ConversionMeterProps {
   title: string;
@@ -35,30 +36,13 @@ function ConversionMeter({ title, verb, tone, conversion }: ConversionMeterProps
   );
 }
 
-function PlayerRow({ player }: { player: Schema<'PlayerSeasonStatistics'> }) {
-  const { matchCount, goalCount, assistCount, stealCount, exclusionCount, saveCount, savePercentage } = player;
-  const isGoalkeeper = savePercentage !== null;
-  const [leadCount, leadNoun] = isGoalkeeper ? [saveCount, 'save'] : [goalCount, 'goal'];
+function GoalkeeperRow({ player }: { player: Schema<'PlayerSeasonStatistics'> }) {
   return (
     <Row
-      leading={<Avatar name={getFullName(player)} tone="water_polo" />}
+      leading={<Avatar name={getFullName(player)} tone="danger" />}
       title={getFullName(player)}
-      subtitle={joinDetails(
-        formatCount(matchCount, 'match', 'matches'),
-        isGoalkeeper && `${savePercentage}% saved`,
-        isGoalkeeper && goalCount > 0 && formatCount(goalCount, 'goal'),
-        assistCount > 0 && formatCount(assistCount, 'assist'),
-        stealCount > 0 && formatCount(stealCount, 'steal'),
-        exclusionCount > 0 && formatCount(exclusionCount, 'exclusion'),
-      )}
-      trailing={
-        <View className="min-w-9 items-center">
-          <Text variant="section">{leadCount}</Text>
-          <Text variant="pill" weight="medium" color="secondary">
-            {leadCount === 1 ? leadNoun : `${leadNoun}s`}
-          </Text>
-        </View>
-      }
+      subtitle={joinDetails(formatCount(player.saveCount, 'save'), formatCount(player.matchCount, 'match', 'matches'))}
+      trailing={<Text variant="section">{`${player.savePercentage}%`}</Text>}
     />
   );
 }
@@ -69,6 +53,7 @@ interface TeamStatisticsProps {
 }
 
 export function TeamStatistics({ totals, players }: TeamStatisticsProps) {
+  const goalkeepers = players.filter((player) => player.savePercentage !== null);
   return (
     <>
       <Card>
@@ -90,13 +75,12 @@ export function TeamStatistics({ totals, players }: TeamStatisticsProps) {
       {players.length > 0 && (
         <>
           <SectionHeader title="Players" note="By goals" />
-          <RowGroup>
-            {players.map((player) => (
-              <PlayerRow key={player.childId} player={player} />
-            ))}
-          </RowGroup>
-        </>
-      )}
+          <PlayerTable players={players} />
+</>)}
+{goalkeepers.length > 0 && (<>
+<SectionHeader title="Goalkeepers" note="Shots saved" />
+<RowGroup>{goalkeepers.map((player) => (<GoalkeeperRow key={player.childId} player={player} />))}</RowGroup>
+</>)}
     </>
   );
 }
