@@ -6,14 +6,22 @@ import { expect, test } from '../support/fixtures.ts';
 test.describe('mid-season', () => {
   test.use({ dataSet: 'seed' });
 
+  test('a parent', async ({ openApp }) => {
+    const phone = await openApp('priya@example.com');
+    await phone.tapTab('Children');
+    await phone.tapButton(/Anika/);
+    await phone.tapButton("Anika's season");
+    await phone.captureScreen('teams-child-season');
+    await phone.tapTab('Ladder');
+    await phone.captureScreen('teams-ladder');
+  });
+
   test('a coach', async ({ openApp }) => {
     const phone = await openApp('sam@example.com');
     await phone.tapTab('Teams');
     await phone.captureScreen('teams-list');
     await phone.tapButton(/15A Girls/);
     await phone.captureScreen('teams-matches');
-    await phone.tapTab('Ladder');
-    await phone.captureScreen('teams-ladder');
     await phone.tapTab('Stats');
     await phone.captureScreen('teams-statistics');
     await phone.scrollToEnd();

@@ -6,7 +6,14 @@ import { Text } from '../Text';
 const WIN = { letter: 'W', name: 'won', tone: 'success' } as const;
 const DRAW = { letter: 'D', name: 'drew', tone: 'neutral' } as const;
 const LOSS = { letter: 'L', name: 'lost', tone: 'danger' } as const;
-const MARKS = { win: WIN, shootoutWin: WIN, draw: DRAW, loss: LOSS, shootoutLoss: LOSS, forfeit: LOSS };
+const MARKS = {
+  win: WIN,
+  shootoutWin: WIN,
+  draw: DRAW,
+  loss: LOSS,
+  shootoutLoss: LOSS,
+  forfeit: LOSS,
+};
 
 interface RecentFormProps {
   /** Oldest first. */

@@ -23,15 +23,15 @@ export type CompetitionsParams = {
 };
 
 export const competitionsArea: Area = {
- tabs: { Teams: TeamsScreen },
- everyone: { Team: TeamScreen },
- admin: {
-Competitions: CompetitionsScreen,
-Competition: CompetitionScreen,
-CompetitionEditor: CompetitionEditorScreen,
-TeamEditor: TeamEditorScreen,
-MatchEditor: MatchEditorScreen,
-DrawImport: DrawImportScreen,
-Venues: VenuesScreen,
-},
+  tabs: { Teams: TeamsScreen },
+  everyone: { Team: TeamScreen },
+  admin: {
+    Competitions: CompetitionsScreen,
+    Competition: CompetitionScreen,
+    CompetitionEditor: CompetitionEditorScreen,
+    TeamEditor: TeamEditorScreen,
+    MatchEditor: MatchEditorScreen,
+    DrawImport: DrawImportScreen,
+    Venues: VenuesScreen,
+  },
 };

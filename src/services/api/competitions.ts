@@ -84,7 +84,10 @@ export function useDeleteTeamMutation() {
 export function useAdjustPointsMutation(competitionId: string) {
   return useMutation({
     mutationFn: (body: Schema<'PointsAdjustmentInput'>) =>
- api.post('/admin/competitions/{competitionId}/adjustments', { params: { competitionId }, body }),
+      api.post('/admin/competitions/{competitionId}/adjustments', {
+        params: { competitionId },
+        body,
+      }),
   });
 }
 

@@ -33,7 +33,7 @@ export function listCompetitions(database: Database, { cursor, limit }: PageQuer
     .orderBy(sql`archived_at is null`, 'desc')
     .orderBy('endDate', 'desc')
     .orderBy('maxAge', 'desc')
-.orderBy('id', 'desc')
+    .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute();
 }

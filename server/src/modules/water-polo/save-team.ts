@@ -52,7 +52,10 @@ export function updateTeam(context: Context, teamId: string, input: TeamInput): 
   return runInTransaction(context, async ({ database }) => {
     const team = requireFound(await lockTeam(database, teamId), 'team');
     if (!input.isSchoolTeam && team.memberCount > 0) {
-      throw waterPoloProblems.create('team_has_members', 'isSchoolTeam must stay true while the team has members');
+      throw waterPoloProblems.create(
+        'team_has_members',
+        'isSchoolTeam must stay true while the team has members',
+      );
     }
     await assertSquadValid(database, input);
     await updateTeamRow(database, teamId, toColumns(input)).catch(rethrowDuplicateName);

@@ -51,16 +51,30 @@ function HeadingRow({ columns }: { columns: Column[] }) {
   return (
     <View aria-hidden className={`${ROW_CLASSES} pb-2 pt-3`}>
       <View className={RANK_CLASSES} />
-      <Cell {...style} className="flex-1">Team</Cell>
+      <Cell {...style} className="flex-1">
+        Team
+      </Cell>
       {columns.map(({ heading, className }) => (
-        <Cell key={heading} {...style} className={`text-center ${className}`}>{heading}</Cell>
+        <Cell key={heading} {...style} className={`text-center ${className}`}>
+          {heading}
+        </Cell>
       ))}
-      <Cell {...style} className={POINTS_CLASSES}>Pts</Cell>
+      <Cell {...style} className={POINTS_CLASSES}>
+        Pts
+      </Cell>
     </View>
   );
 }
 
-function TeamRow({ row, columns, isHighlighted }: { row: StandingsRow; columns: Column[]; isHighlighted: boolean }) {
+function TeamRow({
+  row,
+  columns,
+  isHighlighted,
+}: {
+  row: StandingsRow;
+  columns: Column[];
+  isHighlighted: boolean;
+}) {
   const style = isHighlighted
     ? ({ color: 'link', weight: 'bold' } as const)
     : ({ color: 'ink', weight: 'medium' } as const);
@@ -75,12 +89,20 @@ function TeamRow({ row, columns, isHighlighted }: { row: StandingsRow; columns: 
       aria-label={label}
       className={`${ROW_CLASSES} min-h-touch py-2 ${isHighlighted ? 'bg-highlight' : 'bg-white'}`}
     >
-      <Cell {...style} className={RANK_CLASSES}>{row.rank}</Cell>
-      <Cell {...style} numberOfLines={2} className="flex-1">{row.team.name}</Cell>
+      <Cell {...style} className={RANK_CLASSES}>
+        {row.rank}
+      </Cell>
+      <Cell {...style} numberOfLines={2} className="flex-1">
+        {row.team.name}
+      </Cell>
       {columns.map(({ heading, className, getValue }) => (
-        <Cell key={heading} {...style} className={`text-center ${className}`}>{getValue(row)}</Cell>
+        <Cell key={heading} {...style} className={`text-center ${className}`}>
+          {getValue(row)}
+        </Cell>
       ))}
-      <Cell {...style} weight="black" className={POINTS_CLASSES}>{row.points}</Cell>
+      <Cell {...style} weight="black" className={POINTS_CLASSES}>
+        {row.points}
+      </Cell>
     </View>
   );
 }
@@ -89,7 +111,15 @@ function TeamRow({ row, columns, isHighlighted }: { row: StandingsRow; columns: 
 function FinalsLine() {
   return (
     <Svg width="100%" height={2}>
-      <Line x1="0" y1="1" x2="100%" y2="1" stroke={colors.outline} strokeWidth={2} strokeDasharray="6 4" />
+      <Line
+        x1="0"
+        y1="1"
+        x2="100%"
+        y2="1"
+        stroke={colors.outline}
+        strokeWidth={2}
+        strokeDasharray="6 4"
+      />
     </Svg>
   );
 }
@@ -109,7 +139,11 @@ export function StandingsTable({ standings, highlightedTeamIds }: StandingsTable
       {rows.map((row, index) => (
         <Fragment key={row.team.id}>
           {index > 0 && index === finalistCount ? <FinalsLine /> : <Divider />}
-          <TeamRow row={row} columns={columns} isHighlighted={highlightedTeamIds.includes(row.team.id)} />
+          <TeamRow
+            row={row}
+            columns={columns}
+            isHighlighted={highlightedTeamIds.includes(row.team.id)}
+          />
         </Fragment>
       ))}
     </Card>

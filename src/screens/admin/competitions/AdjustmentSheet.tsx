@@ -31,8 +31,18 @@ export function AdjustmentSheet({ competition, onClose }: AdjustmentSheetProps) 
         options={competition.teams.map((team) => ({ value: team.id, label: team.name }))}
         {...form.getFieldProps('teamId')}
       />
-      <NumberField label="Points" hint="Use a minus sign to take points away, like -3." isSigned {...form.getFieldProps('points')} />
-      <TextField label="Reason" hint="Families see this under the ladder, so leave out children’s names." multiline {...form.getFieldProps('reason')} />
+      <NumberField
+        label="Points"
+        hint="Use a minus sign to take points away, like -3."
+        isSigned
+        {...form.getFieldProps('points')}
+      />
+      <TextField
+        label="Reason"
+        hint="Families see this under the ladder, so leave out children’s names."
+        multiline
+        {...form.getFieldProps('reason')}
+      />
     </FormSheet>
   );
 }

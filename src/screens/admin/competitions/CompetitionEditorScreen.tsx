@@ -9,7 +9,10 @@ import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
 import { useToast } from '../../../components/Toast';
 import type { ScreenProps } from '../../../navigation/types';
-import { useCompetitionEditorQuery, useSaveCompetitionMutation } from '../../../services/api/competitions';
+import {
+  useCompetitionEditorQuery,
+  useSaveCompetitionMutation,
+} from '../../../services/api/competitions';
 import type { Schema } from '../../../services/api/types';
 import { RuleFields } from './RuleFields';
 
@@ -54,15 +57,32 @@ function CompetitionForm(props: CompetitionFormProps) {
 
   return (
     <FormScreen form={form} eyebrow="Water polo" title={title} submitLabel="Save competition">
-      <TextField label="Name" kind="name" placeholder="Schools Cup" {...form.getFieldProps('name')} />
+      <TextField
+        label="Name"
+        kind="name"
+        placeholder="Schools Cup"
+        {...form.getFieldProps('name')}
+      />
       <DateField label="Season starts" {...form.getFieldProps('startDate')} />
-      <DateField label="Season ends" initialValue={form.values.startDate ?? undefined} {...form.getFieldProps('endDate')} />
+      <DateField
+        label="Season ends"
+        initialValue={form.values.startDate ?? undefined}
+        {...form.getFieldProps('endDate')}
+      />
       <NumberField label="Maximum age" {...form.getFieldProps('maxAge')} />
-      <DateField label="Age cut-off date" hint="A player’s age on this date decides who can be selected." {...form.getFieldProps('ageCutoffDate')} />
+      <DateField
+        label="Age cut-off date"
+        hint="A player’s age on this date decides who can be selected."
+        {...form.getFieldProps('ageCutoffDate')}
+      />
       <RuleFields form={form} presets={presets} />
       {competition && (
         <RowGroup>
-          <SwitchRow title="Archived" subtitle="Takes its teams out of coaches’ and families’ team lists." {...form.getFieldProps('isArchived')} />
+          <SwitchRow
+            title="Archived"
+            subtitle="Takes its teams out of coaches’ and families’ team lists."
+            {...form.getFieldProps('isArchived')}
+          />
         </RowGroup>
       )}
     </FormScreen>

@@ -15,7 +15,8 @@ import type { Schema } from '../../../services/api/types';
 
 function CompetitionCard({ competition }: { competition: Schema<'CompetitionSummary'> }) {
   const navigation = useNavigation();
-  const { id, name, squadNames, teamCount, startDate, endDate, missingResultCount, isArchived } = competition;
+  const { id, name, squadNames, teamCount, startDate, endDate, missingResultCount, isArchived } =
+    competition;
   return (
     <SummaryCard
       tone={isArchived ? 'neutral' : 'water_polo'}
@@ -29,9 +30,19 @@ function CompetitionCard({ competition }: { competition: Schema<'CompetitionSumm
         trailing={<Icon name="chevron-right" color="white" size={28} />}
       />
       <View className="flex-row flex-wrap gap-1.5">
-        <Pill tone="panel" icon="water-polo" label={squadNames.length > 1 ? `${squadNames.length} school teams` : (squadNames[0] ?? 'No school team yet')} />
+        <Pill
+          tone="panel"
+          icon="water-polo"
+          label={
+            squadNames.length > 1
+              ? `${squadNames.length} school teams`
+              : (squadNames[0] ?? 'No school team yet')
+          }
+        />
         {isArchived && <Pill tone="panel" label="Archived" />}
-        {!isArchived && missingResultCount > 0 && <Pill tone="accent" label={`${formatCount(missingResultCount, 'result')} due`} />}
+        {!isArchived && missingResultCount > 0 && (
+          <Pill tone="accent" label={`${formatCount(missingResultCount, 'result')} due`} />
+        )}
       </View>
     </SummaryCard>
   );
@@ -43,7 +54,17 @@ export function CompetitionsScreen({ navigation }: ScreenProps<'Competitions'>) 
     <ListScreen
       eyebrow="Water polo"
       title="Competitions"
-      listHeader={<RowGroup><Row icon="map-marker-outline" tone="water_polo" title="Venues" subtitle="Pools and their addresses" onPress={() => navigation.navigate('Venues')} /></RowGroup>}
+      listHeader={
+        <RowGroup>
+          <Row
+            icon="map-marker-outline"
+            tone="water_polo"
+            title="Venues"
+            subtitle="Pools and their addresses"
+            onPress={() => navigation.navigate('Venues')}
+          />
+        </RowGroup>
+      }
       query={query}
       items={listPageItems(query.data)}
       getKey={(competition) => competition.id}
@@ -52,9 +73,16 @@ export function CompetitionsScreen({ navigation }: ScreenProps<'Competitions'>) 
       emptyState={{
         icon: 'trophy-outline',
         title: 'No competitions yet',
-        message: 'Add one for each grade the school plays in. It holds the rules, the teams and the draw.',
+        message:
+          'Add one for each grade the school plays in. It holds the rules, the teams and the draw.',
       }}
-      footer={<OnlineButton label="New competition" icon="plus" onPress={() => navigation.navigate('CompetitionEditor')} />}
+      footer={
+        <OnlineButton
+          label="New competition"
+          icon="plus"
+          onPress={() => navigation.navigate('CompetitionEditor')}
+        />
+      }
     />
   );
 }

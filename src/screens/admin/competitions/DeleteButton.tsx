@@ -39,6 +39,11 @@ export function DeleteButton({ recordName, consequence, form, deleteRecord }: De
   }
 
   return (
-    <OnlineButton label={`Delete ${recordName}`} variant="danger" isLoading={isDeleting} onPress={() => void confirmAndDelete()} />
+    <OnlineButton
+      label={`Delete ${recordName}`}
+      variant="danger"
+      isLoading={isDeleting}
+      onPress={() => void confirmAndDelete()}
+    />
   );
 }

@@ -17,8 +17,14 @@ function TeamLine({ team, side, goalCount }: TeamLineProps) {
   const capClasses = side === 'home' ? 'border-outline bg-white' : 'border-cap-blue bg-cap-blue';
   return (
     <View className="flex-row items-center gap-2">
-      <View aria-hidden className={`h-5 w-5 items-center justify-center rounded-md border ${capClasses}`}>
-<Text variant="pill" color={side === 'home' ? 'body' : 'white'} allowFontScaling={false}>{side === 'home' ? 'H' : 'A'}</Text></View>
+      <View
+        aria-hidden
+        className={`h-5 w-5 items-center justify-center rounded-md border ${capClasses}`}
+      >
+        <Text variant="pill" color={side === 'home' ? 'body' : 'white'} allowFontScaling={false}>
+          {side === 'home' ? 'H' : 'A'}
+        </Text>
+      </View>
       <Text variant="rowTitle" color={team.squadName ? 'link' : 'ink'} className="flex-1">
         {team.name}
       </Text>
@@ -29,7 +35,9 @@ function TeamLine({ team, side, goalCount }: TeamLineProps) {
 
 function describeMatch(match: Schema<'MatchSummary'>): string {
   if (!match.awayTeam) return formatDate(match.startsAt, 'medium');
-  const shootoutWinner = [match.homeTeam, match.awayTeam].find(({ id }) => id === match.shootoutWinnerId);
+  const shootoutWinner = [match.homeTeam, match.awayTeam].find(
+    ({ id }) => id === match.shootoutWinnerId,
+  );
   return joinDetails(
     formatDateTime(match.startsAt),
     shootoutWinner ? `${shootoutWinner.name} won the shoot-out` : match.venue?.name,
@@ -48,10 +56,16 @@ export function DrawMatchRow({ match, isResultDue, onPress }: DrawMatchRowProps)
       <View className="flex-row items-center gap-2.5">
         <View className="flex-1 gap-1">
           <TeamLine team={match.homeTeam} side="home" goalCount={match.homeGoals} />
-          {match.awayTeam && <TeamLine team={match.awayTeam} side="away" goalCount={match.awayGoals} />}
+          {match.awayTeam && (
+            <TeamLine team={match.awayTeam} side="away" goalCount={match.awayGoals} />
+          )}
         </View>
         {!match.awayTeam && <Pill label="Bye" />}
-        {isResultDue ? <Pill label="Result due" tone="warning" /> : <MatchStatusPill status={match.status} />}
+        {isResultDue ? (
+          <Pill label="Result due" tone="warning" />
+        ) : (
+          <MatchStatusPill status={match.status} />
+        )}
         <Icon name="chevron-right" color="secondary" />
       </View>
       <Text variant="caption">{describeMatch(match)}</Text>

@@ -21,7 +21,10 @@ export function MatchActionsSheet({ match, onClose }: MatchActionsSheetProps) {
   };
 
   return (
-    <Sheet title={awayTeam ? `${homeTeam.name} v ${awayTeam.name}` : `Bye for ${homeTeam.name}`} onClose={onClose}>
+    <Sheet
+      title={awayTeam ? `${homeTeam.name} v ${awayTeam.name}` : `Bye for ${homeTeam.name}`}
+      onClose={onClose}
+    >
       <RowGroup>
         {(hasResult || status === 'scheduled') && (
           <Row
@@ -44,8 +47,14 @@ export function MatchActionsSheet({ match, onClose }: MatchActionsSheetProps) {
         <Row
           icon="pencil-outline"
           title="Edit"
-          subtitle={hasResult || status === 'live' ? 'Round, time or venue' : 'Change, postpone, cancel or delete'}
-          onPress={closeBefore(() => navigation.navigate('MatchEditor', { competitionId, matchId }))}
+          subtitle={
+            hasResult || status === 'live'
+              ? 'Round, time or venue'
+              : 'Change, postpone, cancel or delete'
+          }
+          onPress={closeBefore(() =>
+            navigation.navigate('MatchEditor', { competitionId, matchId }),
+          )}
         />
       </RowGroup>
     </Sheet>

@@ -7,7 +7,11 @@ import { QueryGate } from '../../../components/layout/QueryGate';
 import { useToast } from '../../../components/Toast';
 import { getDatePart, getTimePart } from '../../../domain/dates';
 import type { ScreenProps } from '../../../navigation/types';
-import { useDeleteMatchMutation, useMatchEditorQuery, useSaveMatchMutation } from '../../../services/api/competitions';
+import {
+  useDeleteMatchMutation,
+  useMatchEditorQuery,
+  useSaveMatchMutation,
+} from '../../../services/api/competitions';
 import type { Schema } from '../../../services/api/types';
 import { DeleteButton } from './DeleteButton';
 import { PairingFields, ScheduleFields } from './MatchFields';
@@ -86,7 +90,12 @@ function MatchForm({ title, params: { matchId, round = 1 }, competition, venues 
   }
 
   return (
-    <FormScreen form={{ ...form, submit: () => void confirmAndSubmit() }} eyebrow={competition.name} title={title} submitLabel="Save match">
+    <FormScreen
+      form={{ ...form, submit: () => void confirmAndSubmit() }}
+      eyebrow={competition.name}
+      title={title}
+      submitLabel="Save match"
+    >
       {hasStarted ? (
         <Banner
           icon="lock-outline"
@@ -95,7 +104,12 @@ function MatchForm({ title, params: { matchId, round = 1 }, competition, venues 
         />
       ) : (
         <>
-          {squadName ? <Banner icon="bell-outline" message={`${squadName} families are told what changes in a coming match.`} /> : null}
+          {squadName ? (
+            <Banner
+              icon="bell-outline"
+              message={`${squadName} families are told what changes in a coming match.`}
+            />
+          ) : null}
           <PairingFields form={form} competition={competition} />
         </>
       )}
@@ -103,7 +117,11 @@ function MatchForm({ title, params: { matchId, round = 1 }, competition, venues 
       {match && !(hasStarted && squadName) && (
         <DeleteButton
           recordName="match"
-          consequence={squadName ? 'Its replies and team sheet go too. If it is still to come, families are told it’s cancelled.' : 'It comes out of the draw and the ladder.'}
+          consequence={
+            squadName
+              ? 'Its replies and team sheet go too. If it is still to come, families are told it’s cancelled.'
+              : 'It comes out of the draw and the ladder.'
+          }
           form={form}
           deleteRecord={() => deleteMutation.mutateAsync(match.id)}
         />

@@ -16,9 +16,21 @@ const PERIOD_OPTIONS = [
 ] as const;
 
 const TIE_BREAK_OPTIONS = [
-  { value: 'head_to_head', label: 'Head to head', description: 'Matches between the level teams, then overall goal difference and goals' },
-  { value: 'goal_difference', label: 'Goal difference', description: 'Goals for minus goals against, then head to head' },
-  { value: 'percentage', label: 'Percentage', description: 'Goals for divided by goals against, then head to head' },
+  {
+    value: 'head_to_head',
+    label: 'Head to head',
+    description: 'Matches between the level teams, then overall goal difference and goals',
+  },
+  {
+    value: 'goal_difference',
+    label: 'Goal difference',
+    description: 'Goals for minus goals against, then head to head',
+  },
+  {
+    value: 'percentage',
+    label: 'Percentage',
+    description: 'Goals for divided by goals against, then head to head',
+  },
 ] as const;
 
 const listRuleNames = (rules: Rules) => Object.keys(rules) as (keyof Rules)[];
@@ -45,15 +57,35 @@ export function RuleFields({ form, presets }: RuleFieldsProps) {
       </ChipRow>
       <SelectField label="Periods" options={PERIOD_OPTIONS} {...getFieldProps('periodCount')} />
       <FieldRow>
-        <NumberField label="Minutes a period" className="flex-1" {...getFieldProps('periodDurationMin')} />
-        <NumberField label="Players on a sheet" className="flex-1" {...getFieldProps('sheetPlayerLimit')} />
+        <NumberField
+          label="Minutes a period"
+          className="flex-1"
+          {...getFieldProps('periodDurationMin')}
+        />
+        <NumberField
+          label="Players on a sheet"
+          className="flex-1"
+          {...getFieldProps('sheetPlayerLimit')}
+        />
       </FieldRow>
       <FieldRow>
-        <NumberField label="Personal foul limit" className="flex-1" {...getFieldProps('personalFoulLimit')} />
-        <NumberField label="Timeouts a team" className="flex-1" {...getFieldProps('timeoutLimit')} />
+        <NumberField
+          label="Personal foul limit"
+          className="flex-1"
+          {...getFieldProps('personalFoulLimit')}
+        />
+        <NumberField
+          label="Timeouts a team"
+          className="flex-1"
+          {...getFieldProps('timeoutLimit')}
+        />
       </FieldRow>
       <RowGroup>
-        <SwitchRow title="Shoot-out when level" subtitle="In regular matches. A level final always has one." {...getFieldProps('hasRegularShootout')} />
+        <SwitchRow
+          title="Shoot-out when level"
+          subtitle="In regular matches. A level final always has one."
+          {...getFieldProps('hasRegularShootout')}
+        />
       </RowGroup>
 
       <SectionHeader title="Ladder points" />
@@ -64,15 +96,42 @@ export function RuleFields({ form, presets }: RuleFieldsProps) {
         <NumberField label="Bye" className="flex-1" {...getFieldProps('byePoints')} />
       </FieldRow>
       <FieldRow>
-        <NumberField label="Shoot-out win" className="flex-1" {...getFieldProps('shootoutWinPoints')} />
-        <NumberField label="Shoot-out loss" className="flex-1" {...getFieldProps('shootoutLossPoints')} />
+        <NumberField
+          label="Shoot-out win"
+          className="flex-1"
+          {...getFieldProps('shootoutWinPoints')}
+        />
+        <NumberField
+          label="Shoot-out loss"
+          className="flex-1"
+          {...getFieldProps('shootoutLossPoints')}
+        />
       </FieldRow>
       <FieldRow>
-        <NumberField label="Forfeit points" hint="To the team that forfeits" isSigned className="flex-1" {...getFieldProps('forfeitPoints')} />
-        <NumberField label="Forfeit goals" hint="To its opponent" className="flex-1" {...getFieldProps('forfeitGoals')} />
+        <NumberField
+          label="Forfeit points"
+          hint="To the team that forfeits"
+          isSigned
+          className="flex-1"
+          {...getFieldProps('forfeitPoints')}
+        />
+        <NumberField
+          label="Forfeit goals"
+          hint="To its opponent"
+          className="flex-1"
+          {...getFieldProps('forfeitGoals')}
+        />
       </FieldRow>
-      <SelectField label="Teams level on points" options={TIE_BREAK_OPTIONS} {...getFieldProps('tieBreak')} />
-      <NumberField label="Teams in the finals" hint="0 if there are no finals." {...getFieldProps('finalistCount')} />
+      <SelectField
+        label="Teams level on points"
+        options={TIE_BREAK_OPTIONS}
+        {...getFieldProps('tieBreak')}
+      />
+      <NumberField
+        label="Teams in the finals"
+        hint="0 if there are no finals."
+        {...getFieldProps('finalistCount')}
+      />
     </>
   );
 }

@@ -12,7 +12,11 @@ import { QueryGate } from '../../../components/layout/QueryGate';
 import { useToast } from '../../../components/Toast';
 import { formatTime, formatWeekday } from '../../../domain/dates';
 import type { ScreenProps } from '../../../navigation/types';
-import { useDeleteTeamMutation, useSaveTeamMutation, useTeamEditorQuery } from '../../../services/api/competitions';
+import {
+  useDeleteTeamMutation,
+  useSaveTeamMutation,
+  useTeamEditorQuery,
+} from '../../../services/api/competitions';
 import type { Schema } from '../../../services/api/types';
 import { DeleteButton } from './DeleteButton';
 
@@ -24,18 +28,34 @@ interface Values {
   classIds: string[];
 }
 
-function toInput({ name, isSchoolTeam, squadName, coachId, classIds }: Values): Schema<'TeamInput'> {
-  return isSchoolTeam ? { name, isSchoolTeam, squadName, coachId, classIds } : { name, isSchoolTeam };
+function toInput({
+  name,
+  isSchoolTeam,
+  squadName,
+  coachId,
+  classIds,
+}: Values): Schema<'TeamInput'> {
+  return isSchoolTeam
+    ? { name, isSchoolTeam, squadName, coachId, classIds }
+    : { name, isSchoolTeam };
 }
 
 function SquadFields({ form, options }: { form: Form<Values>; options: Schema<'TeamOptions'> }) {
   const classIds = form.values.classIds ?? [];
   const toggleClass = (classId: string) =>
-    form.setValue('classIds', classIds.includes(classId) ? classIds.filter((id) => id !== classId) : [...classIds, classId]);
+    form.setValue(
+      'classIds',
+      classIds.includes(classId) ? classIds.filter((id) => id !== classId) : [...classIds, classId],
+    );
 
   return (
     <>
-      <TextField label="Name in the app" kind="name" placeholder="15A Girls" {...form.getFieldProps('squadName')} />
+      <TextField
+        label="Name in the app"
+        kind="name"
+        placeholder="15A Girls"
+        {...form.getFieldProps('squadName')}
+      />
       <SelectField
         label="Coach"
         options={options.coaches.map((coach) => ({ value: coach.id, label: coach.fullName }))}
@@ -47,7 +67,10 @@ function SquadFields({ form, options }: { form: Form<Values>; options: Schema<'T
         errorMessage={form.getError('classIds') && 'Choose at least one training class.'}
       >
         {options.classes.length === 0 ? (
-          <Banner tone="warning" message="There are no water polo classes this season. Add one in the Console first." />
+          <Banner
+            tone="warning"
+            message="There are no water polo classes this season. Add one in the Console first."
+          />
         ) : (
           <RowGroup>
             {options.classes.map(({ id, name, termName, weekday, startTime }) => (
@@ -97,9 +120,18 @@ function TeamForm({ title, teamId, competition, options }: TeamFormProps) {
 
   return (
     <FormScreen form={form} eyebrow={competition.name} title={title} submitLabel="Save team">
-      <TextField label="Name on the ladder" kind="name" hint="Spell it as the association’s draw does." {...form.getFieldProps('name')} />
+      <TextField
+        label="Name on the ladder"
+        kind="name"
+        hint="Spell it as the association’s draw does."
+        {...form.getFieldProps('name')}
+      />
       <RowGroup>
-        <SwitchRow title="Our school’s team" subtitle="It has a coach, players and team sheets." {...form.getFieldProps('isSchoolTeam')} />
+        <SwitchRow
+          title="Our school’s team"
+          subtitle="It has a coach, players and team sheets."
+          {...form.getFieldProps('isSchoolTeam')}
+        />
       </RowGroup>
       {form.values.isSchoolTeam && <SquadFields form={form} options={options} />}
       {teamId !== undefined && (

@@ -24,7 +24,13 @@ export function VenuesScreen() {
             icon="map-marker-outline"
             tone={venue.isArchived ? 'neutral' : 'water_polo'}
             title={venue.name}
-            subtitle={venue.address || <Text variant="caption" weight="bold" color="warning">No address yet</Text>}
+            subtitle={
+              venue.address || (
+                <Text variant="caption" weight="bold" color="warning">
+                  No address yet
+                </Text>
+              )
+            }
             onPress={() => setEditor({ venue })}
           />
         )}

@@ -21,7 +21,8 @@ export function DrawFormatGuide() {
         <DetailRow label="Away" value="A team, or BYE" />
       </RowGroup>
       <Text variant="caption">
-        Venue, Arrive, Bus and Notes are optional. Import a revised draw at any time: matches are updated, never doubled.
+        Venue, Arrive, Bus and Notes are optional. Import a revised draw at any time: matches are
+        updated, never doubled.
       </Text>
     </>
   );

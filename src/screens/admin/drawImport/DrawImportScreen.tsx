@@ -30,13 +30,19 @@ export function DrawImportScreen({ navigation, route }: ScreenProps<'DrawImport'
     importMutation.reset();
     previewMutation.mutate(file);
   }
-  const chooseFile = () => void previewPickedFile().catch(() => toast.showError('That file couldn’t be opened.'));
+  const chooseFile = () =>
+    void previewPickedFile().catch(() => toast.showError('That file couldn’t be opened.'));
 
   if (!previewMutation.isSuccess) {
     const footer = (
       <>
         <ErrorBanner error={previewMutation.error} />
-        <OnlineButton label="Choose CSV file" icon="file-upload-outline" isLoading={previewMutation.isPending} onPress={chooseFile} />
+        <OnlineButton
+          label="Choose CSV file"
+          icon="file-upload-outline"
+          isLoading={previewMutation.isPending}
+          onPress={chooseFile}
+        />
       </>
     );
     return (
@@ -62,7 +68,11 @@ export function DrawImportScreen({ navigation, route }: ScreenProps<'DrawImport'
       <>
         <ErrorBanner error={importMutation.error} />
         <OnlineButton
-          label={changeCount === 0 ? 'Already up to date' : `Import ${formatCount(changeCount, 'match', 'matches')}`}
+          label={
+            changeCount === 0
+              ? 'Already up to date'
+              : `Import ${formatCount(changeCount, 'match', 'matches')}`
+          }
           isDisabled={changeCount === 0}
           isLoading={importMutation.isPending}
           onPress={importFile}
@@ -72,7 +82,9 @@ export function DrawImportScreen({ navigation, route }: ScreenProps<'DrawImport'
   return (
     <ScreenFrame
       {...HEADER}
-      actions={<IconButton icon="file-replace-outline" label="Choose another file" onPress={chooseFile} />}
+      actions={
+        <IconButton icon="file-replace-outline" label="Choose another file" onPress={chooseFile} />
+      }
       footer={footer}
     >
       <DrawPreviewList fileName={file.name} preview={preview} />

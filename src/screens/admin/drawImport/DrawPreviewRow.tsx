@@ -19,7 +19,8 @@ function describeChange({ action, previous, ...match }: PreviewMatch): string | 
   if (action !== 'update' || !previous) return null;
   const changes = joinDetails(
     previous.startsAt !== match.startsAt && `Was ${formatDateTime(previous.startsAt)}`,
-    previous.venueName !== match.venueName && (previous.venueName ? `Was at ${previous.venueName}` : 'Had no venue'),
+    previous.venueName !== match.venueName &&
+      (previous.venueName ? `Was at ${previous.venueName}` : 'Had no venue'),
     previous.homeTeamName !== match.homeTeamName && 'Home and away swapped',
   );
   return changes || 'New arrival time, bus time or notes';
@@ -34,9 +35,15 @@ export function DrawPreviewRow({ match }: { match: PreviewMatch }) {
       subtitle={
         <>
           <Text variant="caption">
-            {awayTeamName ? joinDetails(formatDateTime(startsAt), venueName) : formatDate(startsAt, 'medium')}
+            {awayTeamName
+              ? joinDetails(formatDateTime(startsAt), venueName)
+              : formatDate(startsAt, 'medium')}
           </Text>
-          {change !== null && <Text variant="caption" weight="bold" color="warning">{change}</Text>}
+          {change !== null && (
+            <Text variant="caption" weight="bold" color="warning">
+              {change}
+            </Text>
+          )}
         </>
       }
       trailing={<Pill {...ACTION_PILLS[match.action]} />}

@@ -15,7 +15,11 @@ export function TeamCard({ team }: { team: Schema<'TeamSummary'> }) {
   const { rank, teamCount, nextMatch } = team;
   return (
     <View className="gap-2.5 pb-2">
-      <SummaryCard tone="water_polo" watermark="water-polo" onPress={() => navigation.navigate('Team', { teamId: team.id })}>
+      <SummaryCard
+        tone="water_polo"
+        watermark="water-polo"
+        onPress={() => navigation.navigate('Team', { teamId: team.id })}
+      >
         <SummaryHeader
           title={team.squadName}
           eyebrow={team.competitionName}
@@ -23,14 +27,19 @@ export function TeamCard({ team }: { team: Schema<'TeamSummary'> }) {
         />
         <StatisticPanel
           statistics={[
-            { label: 'Ladder', value: rank === null ? '–' : `${formatOrdinal(rank)} of ${teamCount}` },
+            {
+              label: 'Ladder',
+              value: rank === null ? '–' : `${formatOrdinal(rank)} of ${teamCount}`,
+            },
             { label: 'Players', value: team.memberCount },
             { label: 'Coach', value: getFirstName(team.coachName) },
           ]}
         />
         {team.recentOutcomes.length > 0 && (
           <View className="flex-row items-center justify-between">
-            <Text variant="caption" color="white">Recent form</Text>
+            <Text variant="caption" color="white">
+              Recent form
+            </Text>
             <RecentForm outcomes={team.recentOutcomes} isOnGradient />
           </View>
         )}

@@ -15,7 +15,9 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
     <ListScreen
       eyebrow="Water polo"
       title="Teams"
-      actions={isAdmin && <IconButton icon="tournament" label="Competitions" onPress={openCompetitions} />}
+      actions={
+        isAdmin && <IconButton icon="tournament" label="Competitions" onPress={openCompetitions} />
+      }
       query={query}
       items={listPageItems(query.data)}
       layout="cards"

@@ -15,7 +15,9 @@ export function PlayerSeasonCard({ player }: { player: Schema<'PlayerSeasonStati
         <View className="flex-1">
           <Text variant="rowTitle">{`${firstName}’s season`}</Text>
           <Text variant="caption">
-            {matchCount === 0 ? 'The totals start with the first match played.' : `${formatCount(matchCount, 'match', 'matches')} played`}
+            {matchCount === 0
+              ? 'The totals start with the first match played.'
+              : `${formatCount(matchCount, 'match', 'matches')} played`}
           </Text>
         </View>
       </View>

@@ -15,18 +15,34 @@ const COLUMNS = [
 ] as const;
 
 function Cell(props: TextProps) {
-  return <Text variant="label" maxFontSizeMultiplier={1.1} className="w-7 text-center regular:w-8" {...props} />;
+  return (
+    <Text
+      variant="label"
+      maxFontSizeMultiplier={1.1}
+      className="w-7 text-center regular:w-8"
+      {...props}
+    />
+  );
 }
 
 function PlayerRow({ player }: { player: Player }) {
   const counts = COLUMNS.map(({ name, field }) => `${name} ${player[field]}`);
   return (
-    <View accessible role="group" aria-label={[getFullName(player), ...counts].join(', ')} className="min-h-touch flex-row items-center py-2">
+    <View
+      accessible
+      role="group"
+      aria-label={[getFullName(player), ...counts].join(', ')}
+      className="min-h-touch flex-row items-center py-2"
+    >
       <Text variant="label" color="ink" className="flex-1">
         {getFullName(player)}
       </Text>
       {COLUMNS.map(({ field }) => (
-        <Cell key={field} weight={field === 'goalCount' ? 'black' : 'medium'} color={player[field] === 0 ? 'secondary' : 'ink'}>
+        <Cell
+          key={field}
+          weight={field === 'goalCount' ? 'black' : 'medium'}
+          color={player[field] === 0 ? 'secondary' : 'ink'}
+        >
           {player[field]}
         </Cell>
       ))}
@@ -39,9 +55,13 @@ export function PlayerTable({ players }: { players: Player[] }) {
     <>
       <RowGroup>
         <View aria-hidden className="flex-row pb-2 pt-2.5">
-          <Cell variant="pill" color="secondary" className="flex-1">Player</Cell>
+          <Cell variant="pill" color="secondary" className="flex-1">
+            Player
+          </Cell>
           {COLUMNS.map(({ heading }) => (
-            <Cell key={heading} variant="pill" color="secondary">{heading}</Cell>
+            <Cell key={heading} variant="pill" color="secondary">
+              {heading}
+            </Cell>
           ))}
         </View>
         {players.map((player) => (

@@ -26,7 +26,9 @@ function ConversionMeter({ title, verb, tone, conversion }: ConversionMeterProps
         <View className="flex-1">
           <Text variant="rowTitle">{title}</Text>
           <Text variant="caption">
-            {percentage === null ? 'No exclusions yet' : `${verb} ${goalCount} from ${formatCount(opportunityCount, 'exclusion')}`}
+            {percentage === null
+              ? 'No exclusions yet'
+              : `${verb} ${goalCount} from ${formatCount(opportunityCount, 'exclusion')}`}
           </Text>
         </View>
         {percentage !== null && <Text variant="section">{`${percentage}%`}</Text>}
@@ -41,7 +43,10 @@ function GoalkeeperRow({ player }: { player: Schema<'PlayerSeasonStatistics'> })
     <Row
       leading={<Avatar name={getFullName(player)} tone="danger" />}
       title={getFullName(player)}
-      subtitle={joinDetails(formatCount(player.saveCount, 'save'), formatCount(player.matchCount, 'match', 'matches'))}
+      subtitle={joinDetails(
+        formatCount(player.saveCount, 'save'),
+        formatCount(player.matchCount, 'match', 'matches'),
+      )}
       trailing={<Text variant="section">{`${player.savePercentage}%`}</Text>}
     />
   );
@@ -66,8 +71,18 @@ export function TeamStatistics({ totals, players }: TeamStatisticsProps) {
             { label: 'Saves', value: totals.saveCount },
           ]}
         />
-        <ConversionMeter title="Extra-player attack" verb="Scored" tone="water_polo" conversion={totals.extraPlayerAttack} />
-        <ConversionMeter title="Extra-player defence" verb="Conceded" tone="warning" conversion={totals.extraPlayerDefence} />
+        <ConversionMeter
+          title="Extra-player attack"
+          verb="Scored"
+          tone="water_polo"
+          conversion={totals.extraPlayerAttack}
+        />
+        <ConversionMeter
+          title="Extra-player defence"
+          verb="Conceded"
+          tone="warning"
+          conversion={totals.extraPlayerDefence}
+        />
         <Text variant="caption">
           From {formatCount(totals.scoredMatchCount, 'match', 'matches')} scored in the app.
         </Text>
@@ -76,11 +91,18 @@ export function TeamStatistics({ totals, players }: TeamStatisticsProps) {
         <>
           <SectionHeader title="Players" note="By goals" />
           <PlayerTable players={players} />
-</>)}
-{goalkeepers.length > 0 && (<>
-<SectionHeader title="Goalkeepers" note="Shots saved" />
-<RowGroup>{goalkeepers.map((player) => (<GoalkeeperRow key={player.childId} player={player} />))}</RowGroup>
-</>)}
+        </>
+      )}
+      {goalkeepers.length > 0 && (
+        <>
+          <SectionHeader title="Goalkeepers" note="Shots saved" />
+          <RowGroup>
+            {goalkeepers.map((player) => (
+              <GoalkeeperRow key={player.childId} player={player} />
+            ))}
+          </RowGroup>
+        </>
+      )}
     </>
   );
 }
