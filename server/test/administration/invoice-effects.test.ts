@@ -111,4 +111,22 @@ describe('a paid invoice', () => {
 
     expect((await getInvoice(server, parent)).refundedCents).toBe(camp.priceCents);
   });
+
+  test('is refunded in full when a postponed camp is cancelled after its original dates', async () => {
+    const camp = await createCamp(server, { startDate: '2027-02-01', endDate: '2027-02-03' });
+    const parent = await createPayingFamily(server, { campId: camp.id }, camp.priceCents);
+    await collectInvoices(server, '2027-01-26');
+    const admin = await createAdminAgent(server);
+    const newDates = { startDate: '2027-04-12', endDate: '2027-04-14' };
+    await admin
+      .put(`/admin/camps/${camp.id}`)
+      .send({ ...camp, ...newDates })
+      .expect(200);
+    server.clock.setVenueTime('2027-02-10');
+
+    await admin.post(`/admin/camps/${camp.id}/cancel`).send(cancellation).expect(204);
+    await server.runBackgroundWork();
+
+    expect((await getInvoice(server, parent)).refundedCents).toBe(camp.priceCents);
+  });
 });
