@@ -70,6 +70,15 @@ test.describe('with the seed', () => {
     await phone.tapButton('Publish');
     await expect(phone.getText('Before you publish')).toBeVisible();
     await phone.captureScreen('match-day-sheet-warnings');
+    await phone.tapButton('Keep editing');
+    await phone.tapButton('Select Anika Nair');
+    await phone.tapButton('Publish');
+    await phone.tapButton('Publish anyway');
+    await expect(phone.getText('Team sheet published')).toBeVisible();
+
+    const parentPhone = await openApp('priya@example.com');
+    await parentPhone.tapButton(/Anika v .*Arrive/);
+    await parentPhone.captureScreen('match-day-selected');
   });
 
   test("a coach's roll and players", async ({ openApp }) => {
@@ -81,7 +90,7 @@ test.describe('with the seed', () => {
     await phone.captureScreen('match-day-staff-live');
     await phone.tapButton('Roll');
     await phone.goOffline();
-    await phone.getControl('checkbox', 'Absent').click();
+    await phone.getControl('checkbox', 'Absent: Chloe').click();
     await phone.getControl('checkbox', 'Present: Anika').click();
     await expect(phone.getText('2 marks will send')).toBeVisible();
     await phone.captureScreen('match-day-roll-offline');
@@ -112,7 +121,7 @@ test.describe('with the seed', () => {
     await phone.tapButton('Add players');
     await phone.captureScreen('match-day-add-empty');
     await phone.tapTab('All water polo');
-    await phone.getControl('checkbox', /Aged/).click();
+    await phone.getControl('checkbox', /Playing age/).click();
     await phone.captureScreen('match-day-add');
     await phone.tapButton('Add 1 player');
     await expect(phone.getText('1 player added')).toBeVisible();

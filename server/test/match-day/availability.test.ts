@@ -59,6 +59,15 @@ describe('replies', () => {
     expect(response.body.code).toBe('match_has_no_bus');
   });
 
+  test('a booking lapses when the bus is removed from the match', async () => {
+    const { parent, match, sendReply } = await arrangePlayer(WITH_BUS);
+    await sendReply({ isAvailable: true, takesBus: true }).expect(200);
+
+    await server.database.updateTable('matches').set({ busDepartsAt: null }).execute();
+
+    expect((await getMatch(server, parent, match)).children[0].availability.takesBus).toBe(false);
+  });
+
   test('replies close at the start time', async () => {
     const { sendReply } = await arrangePlayer();
     server.clock.setVenueTime('2027-02-06', '09:00');

@@ -43,6 +43,6 @@ test('a refused reply shows its cause', async () => {
 test('a live match shows the score in place of the times', async () => {
   await renderCard({ canReply: false, liveScore: { goalsFor: 7, goalsAgainst: 5 } });
 
-  expect(screen.getByText('7')).toBeOnTheScreen();
+  expect(screen.getByText('7–5')).toBeOnTheScreen();
   expect(screen.queryByText('9:00 am')).toBeNull();
 });

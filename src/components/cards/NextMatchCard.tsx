@@ -16,20 +16,14 @@ import { Text } from '../Text';
 import { useToast } from '../Toast';
 
 type NextMatch = Schema<'NextMatch'>;
+type Score = NonNullable<NextMatch['liveScore']>;
 
 function listStatistics(match: NextMatch): Statistic[] {
-  const { liveScore, selection, arrivesAt } = match;
+  const { selection, arrivesAt } = match;
   const colourName = formatCapColour(match.capColour);
   const cap = selection
     ? { label: 'Cap', value: `${colourName} ${selection.capNumber}` }
     : { label: 'Caps', value: colourName };
-  if (liveScore) {
-    return [
-      { label: match.squadName, value: liveScore.goalsFor },
-      { label: match.opponentName, value: liveScore.goalsAgainst },
-      cap,
-    ];
-  }
   return [
     ...(arrivesAt ? [{ label: 'Arrive', value: formatTime(arrivesAt) }] : []),
     { label: 'Start', value: formatTime(match.startsAt) },
@@ -39,7 +33,6 @@ function listStatistics(match: NextMatch): Statistic[] {
 
 function describeStatus(match: NextMatch): { icon: IconName; text: string } {
   const { firstName, availability, standDownEndDate } = match;
-  if (match.liveScore) return { icon: 'broadcast', text: 'Follow the match' };
   if (standDownEndDate) return { icon: 'bandage', text: formatStandDown(standDownEndDate) };
   if (availability?.isAvailable === false) {
     return { icon: 'close-circle', text: `${firstName} can't play` };
@@ -64,12 +57,32 @@ function StatusLine({ match }: { match: NextMatch }) {
   );
 }
 
+function LiveScore({ match, score }: { match: NextMatch; score: Score }) {
+  const leaderName = score.goalsFor > score.goalsAgainst ? match.squadName : match.opponentName;
+  return (
+    <View className="flex-row items-center gap-3 rounded-chip bg-panel py-2.5 pl-4 pr-2">
+      <Text variant="title" color="white">
+        {`${score.goalsFor}–${score.goalsAgainst}`}
+      </Text>
+      <View className="flex-1">
+        <Text variant="rowTitle" color="white">
+          {score.goalsFor === score.goalsAgainst ? 'Scores level' : `${leaderName} in front`}
+        </Text>
+        <Text variant="caption" color="white">
+          Follow the match
+        </Text>
+      </View>
+      <Icon name="chevron-right" color="white" />
+    </View>
+  );
+}
+
 function ReplyButtons({ match: { matchId, childId, firstName } }: { match: NextMatch }) {
   const reply = useReplyMutation({ matchId, childId });
   const isOnline = useIsOnline();
   const toast = useToast();
   const getButtonProps = (isAvailable: boolean) => ({
-    className: 'flex-1',
+    className: 'flex-auto',
     isLoading: reply.isPending && reply.variables.isAvailable === isAvailable,
     isDisabled: !isOnline,
     onPress: () => reply.mutate({ isAvailable }, { onError: toast.showError }),
@@ -125,8 +138,14 @@ export function NextMatchCard({ match }: { match: NextMatch }) {
             )
           }
         />
-        <StatisticPanel statistics={listStatistics(match)} />
-        {!isAwaitingReply && <StatusLine match={match} />}
+        {match.liveScore ? (
+          <LiveScore match={match} score={match.liveScore} />
+        ) : (
+          <>
+            <StatisticPanel statistics={listStatistics(match)} />
+            {!isAwaitingReply && <StatusLine match={match} />}
+          </>
+        )}
       </Pressable>
       {isAwaitingReply && <ReplyButtons match={match} />}
     </SummaryCard>

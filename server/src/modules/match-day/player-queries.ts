@@ -55,7 +55,8 @@ export function selectPlayers(database: Database, timeZone: string) {
       jsonObjectFrom(
         eb
           .selectFrom('matchAvailabilities as replies')
-          .select(['replies.isAvailable', 'replies.reason', 'replies.takesBus'])
+          .select(['replies.isAvailable', 'replies.reason'])
+          .select(sql<boolean>`takes_bus and matches.bus_departs_at is not null`.as('takesBus'))
           .whereRef('replies.matchId', '=', 'matches.id')
           .whereRef('replies.childId', '=', 'children.id'),
       ).as('availability'),

@@ -52,11 +52,13 @@ export function RollRow({ player, side, onMark }: RollRowProps) {
     <>
       <Row
         leading={
-          selection ? (
-            <CapBadge side={side} {...selection} />
-          ) : (
-            <Avatar name={name} tone="water_polo" />
-          )
+          <View className="hidden regular:flex">
+            {selection ? (
+              <CapBadge side={side} {...selection} />
+            ) : (
+              <Avatar name={name} tone="water_polo" />
+            )}
+          </View>
         }
         title={name}
         subtitle={<PlayerDetails player={player} />}

@@ -23,7 +23,7 @@ const SCOPE_OPTIONS = [
 
 const EMPTY_MESSAGES = {
   linked_classes:
-    "Everyone in this team's classes is already in. An administrator can link another class or add any water polo player.",
+    "No other child is enrolled in this team's classes. An administrator can link another class or add any water polo player.",
   all_classes: 'Every child enrolled in water polo is already in this team.',
 };
 
@@ -74,7 +74,7 @@ export function AddTeamMembersScreen({ route, navigation }: ScreenProps<'AddTeam
       renderItem={(child) => (
         <CheckRow
           label={getFullName(child)}
-          description={`Aged ${child.age} at the cut-off`}
+          description={`Playing age ${child.age}`}
           trailing={child.isOverAge && <Pill tone="danger" label="Over age" />}
           isChecked={childIds.includes(child.id)}
           onPress={() => toggleChild(child.id)}

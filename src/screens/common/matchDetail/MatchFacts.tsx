@@ -50,7 +50,9 @@ export function MatchFacts({ match }: { match: Match }) {
         {busDepartsAt && isScheduled && (
           <Row icon="bus" tone="warning" title={`Bus leaves at ${formatTime(busDepartsAt)}`} />
         )}
-        {notes !== '' && <Row icon="text-box-outline" title="Notes" subtitle={notes} />}
+        {notes !== '' && status !== 'forfeit' && (
+          <Row icon="text-box-outline" title="Notes" subtitle={notes} />
+        )}
         <Row
           icon="trophy-outline"
           tone="water_polo"
