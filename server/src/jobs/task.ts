@@ -7,6 +7,8 @@ export interface Task<Payload = unknown> {
   name: string;
   /** Including the first; the delay between attempts grows exponentially. */
   maxAttempts: number;
+  /** Jobs with a lower number run first. The default is 0. */
+  priority?: number;
   run(context: Context, payload: Payload): Promise<void>;
 }
 
@@ -27,6 +29,7 @@ export async function enqueueJobs<Payload>(
     identifier: task.name,
     payload,
     max_attempts: task.maxAttempts,
+    priority: task.priority,
   }));
   await sql`
     select count(*) from graphile_worker.add_jobs(array(

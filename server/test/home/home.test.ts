@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createInvoice } from '../factories/billing.ts';
 import { createCamp, createClass, createTerm } from '../factories/catalogue.ts';
 import { createEnrolment } from '../factories/enrolments.ts';
 import { createEvent, createNotification, createPost } from '../factories/news.ts';
@@ -133,6 +134,25 @@ test.each(['waitlist_offer', 'awaiting_card', 'payment_failed'])(
     ]);
   },
 );
+
+test('a failed payment carries its invoice', async () => {
+  const { parent, enrolment } = await createPendingFamily('payment_failed');
+  const invoice = await createInvoice(server, parent, {
+    enrolmentId: enrolment.id,
+    status: 'failed',
+  });
+
+  expect((await getHome(parent)).actions).toMatchObject([
+    { failedInvoice: { id: invoice.id, amountCents: 5000 } },
+  ]);
+});
+
+test('a failed payment needs no action while its retry is processing', async () => {
+  const { parent, enrolment } = await createPendingFamily('payment_failed');
+  await createInvoice(server, parent, { enrolmentId: enrolment.id, status: 'processing' });
+
+  expect((await getHome(parent)).actions).toEqual([]);
+});
 
 test('awaiting a mandate needs no action', async () => {
   const { parent } = await createPendingFamily('awaiting_mandate');

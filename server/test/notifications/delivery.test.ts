@@ -63,3 +63,17 @@ test.each([
   expect(await loadInbox(server, parent)).toHaveLength(1);
   expect(server.pushGateway.pushes).toEqual([]);
 });
+
+test('queued pushes do not delay a later job', async () => {
+  const parent = await createParent(server);
+  await notifyUser(parent);
+  await server.request().post('/auth/code/request').send({ email: parent.email });
+  const mailCountsAtPush = [];
+  server.pushGateway.on('push', () =>
+    mailCountsAtPush.push(server.mailer.listMails(parent.email).length),
+  );
+
+  await server.runJobs();
+
+  expect(mailCountsAtPush).toEqual([1]);
+});

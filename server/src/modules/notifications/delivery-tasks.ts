@@ -13,6 +13,8 @@ const PREFERENCE_COLUMNS = {
 export const sendPushTask: DeliveryTask = {
   name: 'send_push',
   maxAttempts: 4,
+  // A broadcast queues thousands of pushes, which must not delay a sign-in code or a charge.
+  priority: 1,
   async run({ database, pushGateway, now }, { notificationId }) {
     if (!pushGateway) return;
     const delivery = await findDelivery(database, notificationId);
