@@ -14,9 +14,13 @@ function selectSessions(database: Database, coachId: string | null) {
     .innerJoin('classes', 'classes.id', 'sessions.classId')
     .where('classes.cancelledAt', 'is', null);
   if (coachId === null) return query;
-  return query.where((eb) =>
-    eb.or([eb('classes.coachId', '=', coachId), eb('sessions.substituteCoachId', '=', coachId)]),
-  );
+  // A union uses both indexes; an OR across the two tables would scan every coach's sessions.
+  return query.where(sql<boolean>`sessions.id in (
+    select class_sessions.id from classes
+    join class_sessions on class_id = classes.id where coach_id = ${coachId}
+    union all
+    select id from class_sessions where substitute_coach_id = ${coachId}
+  )`);
 }
 
 export function listSessions(
