@@ -12,6 +12,12 @@ test.describe('the seed', () => {
 
   test('Programs, a class and a camp', async ({ openApp }) => {
     const phone = await openApp('priya@example.com');
+    await phone.tapTab('Children');
+    await phone.tapButton(/Anika/);
+    await phone.getButton(/^Show \d+ past/).scrollIntoViewIfNeeded();
+    await phone.captureScreen('enrolment-child-list');
+    await phone.tapButton('Back');
+
     await phone.tapTab('Programs');
     await phone.captureScreen('enrolment-programs');
     await phone.tapButton('Term:');

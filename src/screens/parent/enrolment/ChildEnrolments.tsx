@@ -8,7 +8,7 @@ import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { formatTime } from '../../../domain/dates';
-import { formatCount, joinDetails } from '../../../domain/text';
+import { formatCount } from '../../../domain/text';
 import { useOpenTab } from '../../../navigation/tabs';
 import { useChildEnrolmentsQuery } from '../../../services/api/enrolments';
 import type { Schema } from '../../../services/api/types';
@@ -35,7 +35,7 @@ function EnrolmentRow({ enrolment }: { enrolment: Enrolment }) {
       subtitle={
         offering.kind === 'camp'
           ? days
-          : joinDetails(`${days} ${formatTime(offering.startTime)}`, offering.periodName)
+          : `${days}, ${formatTime(offering.startTime)}\n${offering.periodName}`
       }
       trailing={<Pill {...getStatusPill(enrolment)} />}
       onPress={() => navigation.navigate('EnrolmentDetail', { enrolmentId: enrolment.id })}

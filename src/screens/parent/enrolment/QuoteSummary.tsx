@@ -54,8 +54,8 @@ export function QuoteSummary({ quote }: { quote: Quote }) {
           includedDates={chargedDates}
         />
         <Divider />
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <View>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
             <Text color="ink">
               {isCamp
                 ? `${chargedDates.length}-day camp`
