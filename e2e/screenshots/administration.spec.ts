@@ -19,7 +19,7 @@ test.describe('a running school', () => {
     await phone.tapButton(/^Dolphins/);
     await phone.captureScreen('admin-class-roster');
     await phone.tapTab('Waitlist');
-    await phone.captureScreen('admin-class-waitlist');
+    await phone.captureScreen('admin-class-waitlist-empty');
     await phone.tapTab('Dates');
     await phone.tapButton(/\d Mar/);
     await phone.captureScreen('admin-class-sessions');
@@ -87,7 +87,11 @@ test('an empty school', async ({ server, openApp }) => {
 
 test('long names and a clash', async ({ server, openApp }) => {
   const name = 'Intermediate goalkeeping and extra-player defence clinic';
-  const { id: classId, termId } = await createClass(server, { name, pricePerSessionCents: 12_550 });
+  const { id: classId, termId } = await createClass(server, {
+    name,
+    capacity: 1,
+    pricePerSessionCents: 12_550,
+  });
   const otherClass = await createClass(server, { termId, startTime: '17:00' });
   const { child } = await createFamily(server, {
     firstName: 'Alexandria-Rose',
@@ -100,12 +104,22 @@ test('long names and a clash', async ({ server, openApp }) => {
     pendingReason: 'awaiting_mandate',
   });
   await createEnrolment(server, { childId: child.id, classId: otherClass.id });
+  const { child: waitingChild } = await createFamily(server);
+  await createEnrolment(server, {
+    childId: waitingChild.id,
+    classId,
+    status: 'waitlisted',
+    waitlistPos: 1,
+    startDate: null,
+  });
   const phone = await openApp(await createAdmin(server));
 
   await phone.tapButton(/^Classes \d/);
   await phone.captureScreen('admin-classes-long-names');
   await phone.tapButton(name);
   await phone.captureScreen('admin-class-long-names');
+  await phone.tapTab('Waitlist');
+  await phone.captureScreen('admin-class-waitlist');
   await phone.tapButton('Edit class');
   await phone.fillField('Minutes', '90');
   await phone.tapButton('Save class');

@@ -65,3 +65,13 @@ test('a finished class cannot be cancelled', async () => {
 
   expect(body.code).toBe('offering_already_ended');
 });
+
+test('the coach is told the reason', async () => {
+  const classRow = await createClass(server);
+
+  await cancelClass(classRow);
+
+  expect(await listNotifications(server, { id: classRow.coachId })).toEqual([
+    { title: '15A Girls squad is cancelled', body: 'Too few children' },
+  ]);
+});

@@ -106,3 +106,19 @@ describe("a class's detail", () => {
     expect(await getActions()).toEqual(['edit', 'close', 'cancel']);
   });
 });
+
+test('the list takes the same number of statements for one class and for three', async () => {
+  const admin = await createAdminAgent(server);
+  async function countStatements() {
+    server.statementCount = 0;
+    await admin.get('/admin/classes').expect(200);
+    return server.statementCount;
+  }
+  await createClass(server);
+  const expectedCount = await countStatements();
+
+  await createClass(server);
+  await createClass(server);
+
+  expect(await countStatements()).toBe(expectedCount);
+});

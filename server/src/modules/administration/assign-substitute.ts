@@ -22,14 +22,17 @@ export function assignSubstitute(context: UserContext, sessionId: string, coachI
     if (substituteCoachId === session.substituteCoachId) return;
     await updateSessionRow(database, sessionId, { substituteCoachId });
 
+    const subject = { type: 'class', id: classRow.id } as const;
     const body = `${formatDate(session.sessionDate)} at ${formatTime(classRow.startTime)}`;
-    await notifyCoach(context, substituteCoachId ?? classRow.coachId, classRow.id, {
+    await notifyCoach(context, substituteCoachId ?? classRow.coachId, {
       title: `You're coaching ${classRow.name}`,
       body,
+      subject,
     });
-    await notifyCoach(context, session.substituteCoachId ?? classRow.coachId, classRow.id, {
+    await notifyCoach(context, session.substituteCoachId ?? classRow.coachId, {
       title: `Another coach is taking ${classRow.name}`,
       body,
+      subject,
     });
   });
 }

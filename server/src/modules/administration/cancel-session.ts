@@ -22,7 +22,10 @@ export function cancelSession(context: UserContext, sessionId: string, reason: s
     const sessionName = `${classRow.name} on ${formatDate(session.sessionDate)}`;
     const message = { title: `${sessionName} is cancelled`, body: reason };
     await notifyClassFamilies(context, classRow.id, message);
-    await notifyCoach(context, session.substituteCoachId ?? classRow.coachId, classRow.id, message);
+    await notifyCoach(context, session.substituteCoachId ?? classRow.coachId, {
+      ...message,
+      subject: { type: 'class', id: classRow.id },
+    });
     await recordAuditEntry(context, {
       action: 'cancel_session',
       subjectId: sessionId,

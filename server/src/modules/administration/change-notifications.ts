@@ -1,6 +1,9 @@
 import type { Context, UserContext } from '../../context.ts';
 import { formatDate } from '../../display-format.ts';
-import { createNotifications } from '../notifications/create-notifications.ts';
+import {
+  createNotifications,
+  type NewNotification,
+} from '../notifications/create-notifications.ts';
 import { listClassFamilies } from './offering-queries.ts';
 import type { SessionKey } from './session-queries.ts';
 
@@ -62,15 +65,12 @@ export async function notifyTermDateChanges(
   );
 }
 
-/** Notifies a coach of a change to their session, unless they made it. */
+/** Notifies a coach of a change to their work, unless they made it. */
 export async function notifyCoach(
   context: UserContext,
   coachId: string,
-  classId: string,
-  message: { title: string; body: string },
+  message: Pick<NewNotification, 'title' | 'body' | 'subject'>,
 ): Promise<void> {
   if (coachId === context.user.id) return;
-  await createNotifications(context, [
-    { ...message, userId: coachId, category: 'classes', subject: { type: 'class', id: classId } },
-  ]);
+  await createNotifications(context, [{ ...message, userId: coachId, category: 'classes' }]);
 }

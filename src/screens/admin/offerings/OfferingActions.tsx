@@ -5,6 +5,7 @@ import { OnlineButton } from '../../../components/OnlineButton';
 import { useToast } from '../../../components/Toast';
 import { formatCount } from '../../../domain/text';
 import { useClassMutations } from '../../../services/api/adminClasses';
+import { useIsOnline } from '../../../services/offline/connectivity';
 import { ArchiveButton } from '../ArchiveButton';
 import { CancellationSheet } from './CancellationSheet';
 import type { OfferingDetail } from './offerings';
@@ -18,6 +19,7 @@ interface OfferingActionsProps {
 /** The actions that the server allows on a class or camp, other than editing. */
 export function OfferingActions({ noun, offering, mutations }: OfferingActionsProps) {
   const toast = useToast();
+  const isOnline = useIsOnline();
   const [isCancelling, setIsCancelling] = useState(false);
   const { actions } = offering;
   const isClosed = actions.includes('reopen');
@@ -35,7 +37,7 @@ export function OfferingActions({ noun, offering, mutations }: OfferingActionsPr
                 : 'Closing keeps everyone who is enrolled.'
             }
             value={!isClosed}
-            isDisabled={mutations.close.isPending}
+            isDisabled={mutations.close.isPending || !isOnline}
             onChange={(isOpen) => mutations.close.mutate(!isOpen, { onError: toast.showError })}
           />
         </RowGroup>
@@ -60,7 +62,7 @@ export function OfferingActions({ noun, offering, mutations }: OfferingActionsPr
         <CancellationSheet
           title={`Cancel this ${noun}?`}
           effect={`This ends ${formatCount(offering.heldCount, 'enrolment')} and clears the waitlist. Families are told, and refunded for what hasn't run.`}
-          reasonHint="Kept in the activity log."
+          reasonHint="The coach is told, and it's kept in the activity log."
           submitLabel={`Cancel the ${noun}`}
           submit={mutations.cancel.mutateAsync}
           onClose={() => setIsCancelling(false)}
