@@ -69,12 +69,7 @@ function SettingsForm({ settings }: { settings: Schema<'Settings'> }) {
 
       <SectionHeader title="Venue" />
       <TextField label="Venue name" kind="name" {...getProps('venueName')} />
-      <TextField
-        label="Address"
-        icon="map-marker-outline"
-        autoComplete="street-address"
-        {...getProps('venueAddress')}
-      />
+      <TextField label="Address" autoComplete="street-address" {...getProps('venueAddress')} />
       <View className="gap-1.5">
         <View className="flex-row gap-3">
           <NumberField

@@ -1,3 +1,4 @@
+import { formatCount } from '../../../domain/text';
 import type { Messages } from './types';
 
 export const generalMessages = {
@@ -11,7 +12,8 @@ export const generalMessages = {
   email_unconfirmed: 'Confirm your email address first.',
   not_found: "This isn't available any more.",
   payload_too_large: "That's too large to send.",
-  rate_limited: 'Too many tries. Wait a little, then try again.',
+  rate_limited: ({ retryAfterMinutes }) =>
+    `Too many tries. Try again in ${formatCount(Number(retryAfterMinutes), 'minute')}.`,
   validation_failed: 'Check the details marked in red.',
   required: 'Please fill this in.',
   invalid: "That doesn't look right.",
