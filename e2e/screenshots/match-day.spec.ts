@@ -31,6 +31,8 @@ test.describe('with the seed', () => {
 
   test('matches that are not played', async ({ server, openApp }) => {
     const phone = await openApp('mei@example.com');
+    await expect(phone.getButton('Can play')).toBeVisible();
+    await phone.captureScreen('match-day-home-long-name');
     await phone.tapButton('Can play');
     await expect(phone.getText(/can play$/)).toBeVisible();
     await phone.captureScreen('match-day-home-replied');
