@@ -91,7 +91,3 @@ export async function lockOfferings(database: Database, references: OfferingRefe
     await lockOffering(database, reference);
   }
 }
-
-export async function countHeldCapacity(database: Database, reference: OfferingReference) {
-  return (await getOffering(database, reference)).heldCount;
-}

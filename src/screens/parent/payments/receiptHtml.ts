@@ -8,8 +8,7 @@ import { colors, tones } from '../../../theme/tokens';
 type Invoice = Schema<'InvoiceDetail'>;
 
 const STYLE_SHEET = `
-  @page { margin: 40px; }
-  body { margin: 0; color: ${colors.ink}; font: 14px/1.5 -apple-system, Roboto, Arial, sans-serif; }
+  body { margin: 40px; color: ${colors.ink}; font: 14px/1.5 -apple-system, Roboto, Arial, sans-serif; }
   header { border-bottom: 4px solid ${colors.accent}; padding-bottom: 16px; }
   h1 { margin: 0; color: ${tones.brand.text}; font-size: 28px; }
   h2 { margin: 24px 0 0; font-size: 20px; }
