@@ -18,7 +18,7 @@ create table notifications (
   read_at timestamptz,
   check ((subject_type is null) = (subject_id is null))
 );
-create index on notifications (user_id, sequence);
+create index on notifications (user_id, created_at, sequence);
 create index on notifications (user_id) where read_at is null;
 create index on notifications (subject_id);
 

@@ -42,6 +42,14 @@ test('the inbox is paged, newest first', async () => {
   expect(secondPage).toMatchObject({ items: [{ title: 'A' }], nextCursor: null });
 });
 
+test('the inbox is ordered by time, not by insertion', async () => {
+  const parent = await createParent(server);
+  await createNotification(server, parent, { title: 'Later' });
+  await createNotification(server, parent, { title: 'Earlier', createdAt: new Date('2027-01-01') });
+
+  expect(await loadInbox(server, parent)).toMatchObject([{ title: 'Later' }, { title: 'Earlier' }]);
+});
+
 test('marking one notification read leaves the others unread', async () => {
   const parent = await createParent(server);
   const notification = await createNotification(server, parent);

@@ -101,10 +101,11 @@ export async function seedInboxes(context: Context, posts: SeedPost[], events: S
       ...(await listPaymentMessages(context, userId)),
       ...(await listNoticeMessages(context, userId)),
     ];
-    // The inbox lists rows in insertion order.
-    const notifications = messages
-      .toSorted((a, b) => a.createdAt.getTime() - b.createdAt.getTime())
-      .map((message) => ({ ...message, userId, readAt: isRead(message.createdAt) ? now : null }));
+    const notifications = messages.map((message) => ({
+      ...message,
+      userId,
+      readAt: isRead(message.createdAt) ? now : null,
+    }));
     const reads = posts
       .filter((post) => isRead(post.publishedAt))
       .map((post) => ({ userId, postId: post.id, readAt: now }));

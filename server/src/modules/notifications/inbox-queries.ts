@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { PageQuery } from '../../http/pagination.ts';
 
@@ -7,11 +8,14 @@ export function listNotifications(database: Database, userId: string, page: Page
     .selectFrom('notifications')
     .select(['id', 'category', 'title', 'body', 'subjectType', 'subjectId', 'createdAt', 'readAt'])
     .where('userId', '=', userId)
+    .orderBy('createdAt', 'desc')
     .orderBy('sequence', 'desc')
     .limit(page.limit + 1);
   if (page.cursor) {
-    const cursorRow = database.selectFrom('notifications').where('id', '=', page.cursor);
-    query = query.where('sequence', '<', cursorRow.select('sequence'));
+    query = query.where(
+      sql<boolean>`(created_at, sequence) <
+        (select created_at, sequence from notifications where id = ${page.cursor})`,
+    );
   }
   return query.execute();
 }
