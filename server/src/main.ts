@@ -5,7 +5,7 @@ import type { Dependencies } from './context.ts';
 import { connectClient, createDatabase, createPool } from './database/connection.ts';
 import { createSmtpMailer } from './gateways/mailer.ts';
 import { closeHttpServer, getServerPort, openHttpServer } from './http/listen.ts';
-import { createLogger } from './logger.ts';
+import { createBufferedStandardOutput, createLogger } from './logger.ts';
 import { runCommand, stopOnSignal } from './run-command.ts';
 import { systemClock } from './time/clock.ts';
 
@@ -13,7 +13,7 @@ await runCommand(async () => {
   const config = parseConfig(process.env);
   await (await connectClient(config.DATABASE_URL)).end();
 
-  const logger = createLogger(config.LOG_LEVEL);
+  const logger = createLogger(config.LOG_LEVEL, createBufferedStandardOutput());
   const dependencies: Dependencies = {
     database: createDatabase(createPool(config.DATABASE_URL, logger)),
     clock: systemClock,

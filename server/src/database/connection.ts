@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type LogConfig } from 'kysely
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../config.ts';
+import { createPreparingPool } from './prepared-query.ts';
 import type { DB } from './tables.generated.ts';
 
 export type Database = Kysely<DB>;
@@ -33,7 +34,7 @@ export function createPool(databaseUrl: string, logger: Logger, maxSize = 10): p
 
 export function createDatabase(pool: pg.Pool, log?: LogConfig): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin()],
     log,
   });

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createContext, type Dependencies, type UserContext } from '../context.ts';
-import type { Database } from '../database/connection.ts';
+import { prepareQuery } from '../database/prepared-query.ts';
 import { DAY_MS, HOUR_MS } from '../time/clock.ts';
 import { httpProblems } from './problem.ts';
 import type { AccessRole } from './route.ts';
@@ -15,15 +15,14 @@ export function hashToken(token: string): string {
 }
 
 /** Also selects the venue's time zone, which saves each request a statement. */
-function findSession(database: Database, tokenHash: string) {
-  return database
+const listSessions = prepareQuery('list_sessions', (database, tokenHash: string) =>
+  database
     .selectFrom('authTokens')
     .innerJoin('userProfiles', 'userProfiles.id', 'authTokens.userId')
     .crossJoin('settings')
     .select(['userId', 'role', 'emailConfirmedAt', 'lastUsedAt', 'timeZone'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
-}
+    .where('tokenHash', '=', tokenHash),
+);
 
 function createUnauthenticatedProblem() {
   return httpProblems.create('unauthenticated', 'bearer token is missing, unknown or expired');
@@ -37,7 +36,7 @@ export async function authenticateRequest(
   if (!token) throw createUnauthenticatedProblem();
 
   const tokenHash = hashToken(token);
-  const session = await findSession(dependencies.database, tokenHash);
+  const [session] = await listSessions(dependencies.database, tokenHash);
   if (!session) throw createUnauthenticatedProblem();
 
   const context = createContext(dependencies, session.timeZone);

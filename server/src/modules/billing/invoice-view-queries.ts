@@ -1,6 +1,7 @@
 import type { ExpressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection.ts';
+import { prepareQuery } from '../../database/prepared-query.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { PageQuery } from '../../http/pagination.ts';
 
@@ -19,21 +20,28 @@ export const INVOICE_SUMMARY_COLUMNS = [
   'isCamp',
 ] as const;
 
-/** Newest first, with one row more than `limit`. */
-export function listInvoices(database: Database, parentId: string, { cursor, limit }: PageQuery) {
-  const query = database
+function selectInvoices(database: Database, parentId: string, rowCount: number) {
+  return database
     .selectFrom('invoices')
     .select(INVOICE_SUMMARY_COLUMNS)
     .where('parentId', '=', parentId)
     .orderBy('number', 'desc')
-    .limit(limit + 1);
-  if (!cursor) return query.execute();
+    .limit(rowCount);
+}
+
+const listNewestInvoices = prepareQuery('list_newest_invoices', selectInvoices);
+
+/** Newest first, with one row more than `limit`. */
+export function listInvoices(database: Database, parentId: string, { cursor, limit }: PageQuery) {
+  if (!cursor) return listNewestInvoices(database, parentId, limit + 1);
   const cursorNumber = database
     .selectFrom('invoices')
     .select('number')
     .where('id', '=', cursor)
     .where('parentId', '=', parentId);
-  return query.where('number', '<', cursorNumber).execute();
+  return selectInvoices(database, parentId, limit + 1)
+    .where('number', '<', cursorNumber)
+    .execute();
 }
 
 function selectFailureColumns(eb: ExpressionBuilder<DB, 'invoices'>) {
