@@ -45,6 +45,6 @@ export default defineConfig({
     url: `${previewUrl}/preview.html`,
     reuseExistingServer: true,
     timeout: 180_000,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: { EXPO_UNSTABLE_HEADLESS: '1' },
   },
 });

@@ -8,11 +8,11 @@ const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|test|e2e|server)\/|^\/?src\/.*\.tes
 
 for (const platform of ['ios', 'android']) {
   const directory = path.join(process.argv[2], '_expo/static/js', platform);
-  const bundleName = readdirSync(directory).find((name) => name.endsWith('.hbc'));
+  const bundleName = readdirSync(directory).find((name) => !name.endsWith('.map'));
   const bundlePath = path.join(directory, bundleName);
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   const { size } = statSync(bundlePath);
-  console.log(`${platform}: ${size} bytes of Hermes bytecode from ${sources.length} sources`);
+  console.log(`${platform}: ${size} bytes from ${sources.length} sources`);
 
   assert.ok(
     sources.some((source) => /^\/?src\/App\.tsx$/.test(source)),

@@ -20,6 +20,13 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(Number(timer)),
 });
 
+// FlatList renders further rows from a timer that a test has no reason to wait for.
+const { error } = console;
+console.error = (...values) => {
+  if (!(String(values[0]).includes('not wrapped in act') && values[1] === 'VirtualizedList'))
+    error(...values);
+};
+
 // react-native-toast-notifications imports React Native's deprecated SafeAreaView.
 const { warn } = console;
 console.warn = (...values) => {

@@ -37,9 +37,10 @@ export const browserDevice: Device = {
     openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
     openSettings: async () =>
       showBanner('Settings', 'Tumbleturn', 'A phone opens its settings here.'),
-    // `?link=tumbleturn://…` stands in for a link that launches the app.
+    // The sessionStorage key `launch-link` stands in for a link that launches the app.
     subscribeToLinks(listener) {
-      const link = new URLSearchParams(location.search).get('link');
+      const link = sessionStorage.getItem('launch-link');
+      sessionStorage.removeItem('launch-link');
       if (link) listener(link);
       return () => undefined;
     },

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmHost } from './confirm';
+import { FieldScrollView } from './fields/FieldScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -38,12 +39,9 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-gap px-gutter pb-3 pt-1"
-          >
+          <FieldScrollView contentContainerClassName="px-gutter pb-3 pt-1">
             {children}
-          </ScrollView>
+          </FieldScrollView>
           {footer ? <View className="gap-2.5 px-gutter pb-1 pt-2">{footer}</View> : null}
         </View>
       </Animated.View>

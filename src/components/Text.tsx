@@ -36,6 +36,8 @@ export function Text({ variant = 'body', weight, color, tone, style, ...props }:
       maxFontSizeMultiplier={getMaxFontScale(size)}
       style={[
         {
+          // Text in a row wraps, where React Native's default lets it overflow.
+          flexShrink: 1,
           fontSize: size,
           lineHeight,
           letterSpacing,

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useProfile } from '../services/api/profile';
+import { LinkListener } from './LinkListener';
 import { effects, listScreens } from './registry';
 import { TabBar } from './TabBar';
 import { TABS_BY_ROLE } from './tabs';
@@ -21,6 +22,7 @@ export function TabNavigator() {
           return component && <Tabs.Screen key={name} name={name} component={component} />;
         })}
       </Tabs.Navigator>
+      <LinkListener />
       {effects.map((Effect, index) => (
         <Effect key={index} />
       ))}

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { useRevealOnError } from './FieldScrollView';
 
 export interface FieldLabelProps {
   label: string;
@@ -22,8 +23,9 @@ export function getInputBoxClasses(hasError: boolean, isFocused = false): string
 
 /** A label above a control, and its error or hint below. */
 export function Field({ label, hint, errorMessage, className = '', children }: FieldFrameProps) {
+  const fieldRef = useRevealOnError(Boolean(errorMessage));
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View ref={fieldRef} collapsable={false} className={`gap-1.5 ${className}`}>
       <Text variant="caption" weight="bold" color="body">
         {label}
       </Text>

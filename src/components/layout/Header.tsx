@@ -24,7 +24,7 @@ export function Header({ eyebrow, title, actions }: HeaderProps) {
       )}
       <View className="flex-1">
         {eyebrow ? (
-          <Text variant="eyebrow" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="eyebrow" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {eyebrow}
           </Text>
         ) : null}

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import type { ScrollViewProps } from 'react-native';
+import { FieldScrollView } from '../fields/FieldScrollView';
 import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './ScreenFrame';
 
 export type ScreenLayoutProps = ScreenFrameProps & Pick<ScrollViewProps, 'refreshControl'>;
@@ -14,13 +14,9 @@ export function Screen({
   const padding = useContentPadding(Boolean(frame.footer));
   return (
     <ScreenFrame {...frame}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={{ ...padding, gap: spacing.gap }}
-      >
+      <FieldScrollView refreshControl={refreshControl} contentContainerStyle={padding}>
         {children}
-      </ScrollView>
+      </FieldScrollView>
     </ScreenFrame>
   );
 }

@@ -12,7 +12,8 @@ import { reportsMessages } from './messages/reports';
 import { scoringMessages } from './messages/scoring';
 import type { Messages } from './messages/types';
 
-const messages: Messages = {
+/** The type makes a code of the API without words here a compile error. */
+const messages: Required<Messages> = {
   ...generalMessages,
   ...accountsMessages,
   ...billingMessages,
