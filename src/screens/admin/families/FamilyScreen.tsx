@@ -1,3 +1,4 @@
+import { InvoiceRow } from '../../../components/cards/InvoiceRow';
 import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -8,7 +9,6 @@ import { formatPhone } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useFamilyQuery, useInvoiceReportQuery } from '../../../services/api/reports';
 import type { Schema } from '../../../services/api/types';
-import { InvoiceRow } from '../../parent/payments/InvoiceRow';
 import { CallButton } from '../reports/CallButton';
 import { FamilyChildren } from './FamilyChildren';
 
@@ -16,7 +16,11 @@ function FamilySummary({ family }: { family: Schema<'Family'> }) {
   const { children, enrolments, mandate } = family;
   return (
     <SummaryCard tone="neutral" watermark="account-group">
-      <SummaryHeader icon="card-account-phone-outline" title={formatPhone(family.mobile)} subtitle={family.email} />
+      <SummaryHeader
+        icon="card-account-phone-outline"
+        title={formatPhone(family.mobile)}
+        subtitle={family.email}
+      />
       <StatisticPanel
         statistics={[
           { label: children.length === 1 ? 'Child' : 'Children', value: children.length },
@@ -43,7 +47,9 @@ export function FamilyScreen({ navigation, route }: ScreenProps<'Family'>) {
         <ListScreen
           eyebrow="Family"
           title={family.fullName}
-          actions={family.mobile ? <CallButton name={family.fullName} phoneNumber={family.mobile} /> : null}
+          actions={
+            family.mobile ? <CallButton name={family.fullName} phoneNumber={family.mobile} /> : null
+          }
           query={{ ...invoicesQuery, refetch }}
           listHeader={
             <>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { InvoiceRow } from '../../../components/cards/InvoiceRow';
 import { ChipRow } from '../../../components/Chip';
 import { SearchField } from '../../../components/fields/SearchField';
 import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
@@ -6,7 +7,6 @@ import { INVOICE_STATUS_PILLS } from '../../../domain/invoices';
 import type { ScreenProps } from '../../../navigation/types';
 import { fetchInvoicesCsv, useInvoiceReportQuery } from '../../../services/api/reports';
 import type { Schema } from '../../../services/api/types';
-import { InvoiceRow } from '../../parent/payments/InvoiceRow';
 import { ExportButton } from '../reports/ExportButton';
 import { ReportFilter, TermFilter } from '../reports/ReportFilter';
 
@@ -28,7 +28,12 @@ export function AdminInvoicesScreen({ navigation }: ScreenProps<'AdminInvoices'>
           <SearchField label="Search by name or number" onSearch={setSearch} />
           <ChipRow>
             <TermFilter value={termId} onChange={setTermId} />
-            <ReportFilter label="Status" labelsByValue={INVOICE_STATUS_PILLS} value={status} onChange={setStatus} />
+            <ReportFilter
+              label="Status"
+              labelsByValue={INVOICE_STATUS_PILLS}
+              value={status}
+              onChange={setStatus}
+            />
           </ChipRow>
         </>
       }

@@ -4,11 +4,11 @@ import { IconSquare } from '../../../components/IconSquare';
 import { Meter } from '../../../components/Meter';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { formatAgeRange } from '../../../domain/ageRange';
 import { formatShortMoney } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
-import { formatAgeRange } from '../../parent/programs/offeringText';
 import { getStatusPill, isRunning } from './offerings';
 
 interface OfferingCardProps {

@@ -1,4 +1,5 @@
 import { RowGroup } from '../../../components/Card';
+import { InvoiceRow } from '../../../components/cards/InvoiceRow';
 import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
@@ -9,7 +10,6 @@ import { useBillingSummaryQuery, useInvoicesQuery } from '../../../services/api/
 import type { Schema } from '../../../services/api/types';
 import { BalanceCard } from './BalanceCard';
 import { FailedPaymentCard } from './FailedPaymentCard';
-import { InvoiceRow } from './InvoiceRow';
 
 /** Brings each term's invoices together, and keeps the terms in order of their newest invoice. */
 function groupByPeriod(invoices: Schema<'InvoiceSummary'>[]) {

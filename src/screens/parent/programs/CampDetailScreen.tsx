@@ -4,6 +4,7 @@ import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { DetailRow } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { formatAgeRange } from '../../../domain/ageRange';
 import { countDaysBetween, formatDate, formatDateRange, formatTime } from '../../../domain/dates';
 import { formatShortMoney } from '../../../domain/money';
 import { formatCount } from '../../../domain/text';
@@ -14,7 +15,6 @@ import { EnrolmentAction } from '../enrolment/EnrolmentAction';
 import { ChildPicker, selectChild } from './ChildPicker';
 import { ItemList } from './ItemList';
 import { OfferingSummary } from './OfferingSummary';
-import { formatAgeRange } from './offeringText';
 
 type CampProps = { camp: Schema<'CatalogueCampDetail'> };
 

@@ -4,6 +4,7 @@ import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { DetailRow } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { formatAgeRange } from '../../../domain/ageRange';
 import { formatDateRange, formatTime } from '../../../domain/dates';
 import { formatShortMoney } from '../../../domain/money';
 import type { ScreenProps } from '../../../navigation/types';
@@ -15,7 +16,6 @@ import { SessionDates } from '../enrolment/SessionDates';
 import { ChildPicker, selectChild } from './ChildPicker';
 import { ItemList } from './ItemList';
 import { OfferingSummary } from './OfferingSummary';
-import { formatAgeRange } from './offeringText';
 
 type ClassProps = { classDetail: Schema<'CatalogueClassDetail'> };
 

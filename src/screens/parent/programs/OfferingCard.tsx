@@ -5,12 +5,13 @@ import { IconSquare } from '../../../components/IconSquare';
 import { Meter } from '../../../components/Meter';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { formatAgeRange } from '../../../domain/ageRange';
 import { addMinutes, formatDateRange, formatTimeRange } from '../../../domain/dates';
 import { formatShortMoney } from '../../../domain/money';
 import { DISCIPLINE_NAMES, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
-import { describeAvailability, formatAgeRange } from './offeringText';
+import { describeAvailability } from './describeAvailability';
 
 export type CatalogueOffering = Schema<'CatalogueClass'> | Schema<'CatalogueCamp'>;
 

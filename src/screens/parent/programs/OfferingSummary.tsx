@@ -4,7 +4,7 @@ import { StatisticPanel, type Statistic } from '../../../components/StatisticPan
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
-import { describeAvailability } from './offeringText';
+import { describeAvailability } from './describeAvailability';
 
 interface OfferingSummaryProps {
   activity: keyof typeof activityIcons;

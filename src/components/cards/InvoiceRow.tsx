@@ -1,12 +1,12 @@
-import { Pill } from '../../../components/Pill';
-import { Row } from '../../../components/Row';
-import { Text } from '../../../components/Text';
-import { formatDate } from '../../../domain/dates';
-import { getInvoiceActivity, getInvoicePill } from '../../../domain/invoices';
-import { formatMoney } from '../../../domain/money';
-import { joinDetails } from '../../../domain/text';
-import type { Schema } from '../../../services/api/types';
-import { activityIcons } from '../../../theme/tokens';
+import { Pill } from '../Pill';
+import { Row } from '../Row';
+import { Text } from '../Text';
+import { formatDate } from '../../domain/dates';
+import { getInvoiceActivity, getInvoicePill } from '../../domain/invoices';
+import { formatMoney } from '../../domain/money';
+import { joinDetails } from '../../domain/text';
+import type { Schema } from '../../services/api/types';
+import { activityIcons } from '../../theme/tokens';
 
 interface InvoiceRowProps {
   invoice: Schema<'InvoiceSummary'>;

@@ -15,9 +15,3 @@ export function describeAvailability(availability: Schema<'CatalogueAvailability
     tone: remainingCapacity <= LOW_CAPACITY_THRESHOLD ? 'warning' : 'success',
   };
 }
-
-export function formatAgeRange({ minAge, maxAge }: Record<'minAge' | 'maxAge', number | null>) {
-  if (minAge === null) return maxAge === null ? 'All ages' : `Up to age ${maxAge}`;
-  if (maxAge === null) return `Ages ${minAge} and up`;
-  return minAge === maxAge ? `Age ${minAge}` : `Ages ${minAge}–${maxAge}`;
-}
