@@ -1,4 +1,4 @@
-import { test as base, expect, type BrowserContext } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import {
   createTemporaryDatabase,
   dropDatabase,
@@ -25,7 +25,7 @@ interface TestFixtures {
   dataSet: 'empty' | 'seed';
   /** The development server with a database of its own. The factories accept it. */
   server: DevelopmentServer;
-  /** Opens the app on a new phone, signed in as `user` or signed out. */
+  /** Opens the app on a new phone, signed in as `user` or signed out. Its last screen gets the accessibility check. */
   openApp(user?: User, options?: { sessionStorage?: Record<string, string> }): Promise<Phone>;
 }
 
@@ -76,21 +76,24 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
 
   openApp: async ({ browser, server }, use) => {
-    const contexts: BrowserContext[] = [];
+    const phones: Phone[] = [];
     const pageErrors: Error[] = [];
     await use(async (user, options) => {
       const context = await browser.newContext();
-      contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
       const phone = new Phone(page, server.url);
+      phones.push(phone);
       const credentials = user && {
         credentials: JSON.stringify(await getCredentials(server, user)),
       };
       await phone.launch({ ...credentials, ...options?.sessionStorage });
       return phone;
     });
-    for (const context of contexts) await context.close();
+    for (const phone of phones) {
+      await phone.expectAccessible();
+      await phone.page.context().close();
+    }
     expect(pageErrors).toEqual([]);
   },
 });

@@ -12,6 +12,7 @@ await runCommand(async () => {
 
   const databaseUrl = getDatabaseUrl(DATABASE_NAME);
   await createDatabaseIfMissing(DATABASE_NAME);
+  console.log('Preparing the development database');
   await prepareDatabase(databaseUrl, new Date());
 
   const server = await startDevelopmentServer({
