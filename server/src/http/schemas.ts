@@ -15,6 +15,14 @@ export const inputDateSchema = dateSchema.refine(
 /** HH:mm at the venue. */
 export const timeSchema = z.iso.time({ precision: -1 });
 
+/** An instant from the phone's clock in a request, within the bounds of `inputDateSchema`. */
+export const inputInstantSchema = z.iso
+  .datetime({ offset: true })
+  .refine(
+    (instant) => inputDateSchema.safeParse(instant.slice(0, 10)).success,
+    'instant must be between 1900-01-01 and 2100-12-31',
+  );
+
 /** An instant in a response. It is sent with the venue's offset. */
 export const instantSchema = z.coerce
   .date<Date | string>()

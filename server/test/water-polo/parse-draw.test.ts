@@ -152,9 +152,22 @@ test.each([
     Buffer.from(`${HEADER}\n5,6/3/27,9am,Lycée,B,`, 'latin1'),
     { code: 'not_utf8', column: 'home' },
   ],
+  [
+    'a required heading after column 100',
+    `Round,Date,Home,Away${','.repeat(97)}Time`,
+    { code: 'missing_column', column: 'time' },
+  ],
   ['too many rows', HEADER + `\n${LINES[1]}`.repeat(2001), { code: 'too_many_rows' }],
 ])('%s is reported', (_, file, expectedError) => {
   expect(parseText(file).errors).toMatchObject([expectedError]);
+});
+
+test('a heading in column 100 is read', () => {
+  const padding = ','.repeat(96);
+
+  const draw = parseText(`Round,Date,Home,Away${padding}Time\n5,6/3/27,A,B${padding}9am`);
+
+  expect(draw.matches).toMatchObject([{ startTime: '09:00' }]);
 });
 
 test('subheadings and finals without teams are listed as skipped', () => {

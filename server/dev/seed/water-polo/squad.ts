@@ -9,17 +9,13 @@ import {
   FEATURED_CAP_NUMBER,
   GOALKEEPER_CAP_NUMBERS,
 } from './event-log.ts';
+import { createLiveEventLog, LIVE_PERIOD } from './live-event-log.ts';
 import type { SeedMatch } from './schedule.ts';
 import { SCHOOL_TEAM_NAME, type SeasonDefinition } from './seasons.ts';
 
 const CAPTAIN_CAP_NUMBER = 3;
 /** The first reserve takes this cap in even rounds. */
 const ROTATED_CAP_NUMBER = 11;
-const LIVE_PERIOD_SCORES = [
-  { home: 2, away: 1 },
-  { home: 2, away: 3 },
-  { home: 1, away: 3 },
-];
 const UNAVAILABLE_REASONS = ['Away for a family wedding', 'Rowing regatta'];
 
 export interface Squad {
@@ -71,9 +67,12 @@ function createSheetPlayers(squad: Squad, match: SeedMatch, memberIds: string[])
 
 function createMatchEvents(random: SeededRandom, { rules }: Squad, match: SeedMatch) {
   const { id: matchId, score, shootoutWinner } = match;
-  const periodScores = score
-    ? distributeGoals(random, { home: score[0], away: score[1] }, rules.periodCount)
-    : LIVE_PERIOD_SCORES;
+  if (!score) return createLiveEventLog(matchId);
+  const periodScores = distributeGoals(
+    random,
+    { home: score[0], away: score[1] },
+    rules.periodCount,
+  );
   const shootoutWinnerSide = shootoutWinner && (shootoutWinner === match.home ? 'home' : 'away');
   return createEventLog(random, { ...rules, matchId, periodScores, shootoutWinnerSide });
 }
@@ -107,7 +106,7 @@ async function seedPlayedMatches(
       matchId: match.id,
       deviceId: randomUUID(),
       userId: squad.coachId,
-      currentPeriod: LIVE_PERIOD_SCORES.length,
+      currentPeriod: LIVE_PERIOD,
       updatedAt: now,
     }));
   await insertRows(database, 'teamSheets', sheets);

@@ -1,6 +1,7 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { Attendance, Discipline } from '../../database/tables.generated.ts';
+import { hasMedicalNotes } from '../children/has-medical-notes.ts';
 import { isOnRoster } from './roster-condition.ts';
 
 interface Session {
@@ -55,7 +56,7 @@ function selectRosterChildren(
   return database
     .selectFrom('children')
     .select(['children.id', 'firstName', 'lastName', 'dob'])
-    .select(sql<boolean>`medical_notes is not null`.as('hasMedicalNotes'))
+    .select(hasMedicalNotes.as('hasMedicalNotes'))
     .where('children.id', 'in', (eb) =>
       eb
         .selectFrom('enrolments')

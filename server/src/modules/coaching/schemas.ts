@@ -6,6 +6,7 @@ import {
   disciplineSchema,
   idSchema,
   inputDateSchema,
+  inputInstantSchema,
   timeSchema,
 } from '../../http/schemas.ts';
 import { childSchema } from '../children/schemas.ts';
@@ -108,13 +109,9 @@ export const attendanceMarkSchema = z
   .object({
     childId: idSchema,
     present: z.boolean().nullable().meta({ description: 'Null clears the mark' }),
-    markedAt: z.iso
-      .datetime({ offset: true })
-      .refine(
-        (text) => inputDateSchema.safeParse(text.slice(0, 10)).success,
-        'markedAt must be between 1900 and 2100',
-      )
-      .meta({ description: 'When the coach made the mark; the latest mark of a child wins' }),
+    markedAt: inputInstantSchema.meta({
+      description: 'When the coach made the mark; the latest mark of a child wins',
+    }),
   })
   .meta({ id: 'AttendanceMark' });
 

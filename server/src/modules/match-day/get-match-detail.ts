@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import type { UserContext } from '../../context.ts';
 import { addMilliseconds } from '../../time/clock.ts';
-import { requireMatchAccess } from '../water-polo/access.ts';
+import { requireMatchAccess, type MatchAccess } from '../water-polo/access.ts';
+import { getDisplayName } from '../water-polo/match-summary.ts';
 import { listOwnPlayers, toMatchChild } from './match-child.ts';
 import { getMatchWithSheets } from './match-queries.ts';
 import {
@@ -15,7 +16,6 @@ import type { matchDetailSchema, MatchSquad } from './match-schemas.ts';
 import { listMatchPlayers, type Player } from './player-queries.ts';
 
 type MatchDetail = z.input<typeof matchDetailSchema>;
-type MatchAccess = Awaited<ReturnType<typeof requireMatchAccess>>;
 
 /** A child booked on the bus is expected even when not selected, so that nobody is left behind. */
 function isExpected({ availability, selection, isSheetPublished, standDownEndDate }: Player) {
@@ -34,7 +34,7 @@ function listManagedSquads(
     .filter((team) => teams.some((access) => access.teamId === team.id && access.canManage))
     .map((team) => ({
       teamId: team.id,
-      squadName: team.squadName ?? team.name,
+      squadName: getDisplayName(team),
       side: getSide(match, team.id),
       sheetStatus: getSheetStatus(match.sheets, team.id),
       players: players

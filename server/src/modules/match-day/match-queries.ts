@@ -19,15 +19,6 @@ export function getMatchWithSheets(database: Database, matchId: string) {
     .executeTakeFirstOrThrow();
 }
 
-export async function lockMatch(database: Database, matchId: string): Promise<void> {
-  await database
-    .selectFrom('matches')
-    .select('id')
-    .where('id', '=', matchId)
-    .forNoKeyUpdate()
-    .execute();
-}
-
 export async function upsertAvailability(
   database: Database,
   key: { matchId: string; childId: string },

@@ -1,8 +1,17 @@
 import { z } from 'zod';
-import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.ts';
-import { matchStageSchema, matchSummarySchema } from '../water-polo/match-summary.ts';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  inputInstantSchema,
+  instantSchema,
+} from '../../http/schemas.ts';
+import {
+  matchSideSchema,
+  matchStageSchema,
+  matchSummarySchema,
+} from '../water-polo/match-summary.ts';
 
-const sideSchema = z.enum(['home', 'away']);
 const capColourSchema = z.enum(['white', 'blue', 'red']).meta({ id: 'CapColour' });
 
 /** A child without an availability has not replied. */
@@ -67,7 +76,7 @@ const matchSquadSchema = z
   .object({
     teamId: idSchema,
     squadName: z.string(),
-    side: sideSchema,
+    side: matchSideSchema,
     sheetStatus: z.enum(['none', 'draft', 'published']),
     players: z.array(
       z
@@ -88,7 +97,9 @@ export const matchDetailSchema = z
   .object({
     ...matchSummarySchema.shape,
     endsAt: instantSchema,
-    ownSide: sideSchema.nullable().meta({ description: 'Null in a match between other schools' }),
+    ownSide: matchSideSchema
+      .nullable()
+      .meta({ description: 'Null in a match between other schools' }),
     children: z.array(matchChildSchema),
     squads: z.array(matchSquadSchema).meta({ description: 'The teams that the user manages' }),
     actions: z.object({
@@ -105,10 +116,9 @@ const rollMarkSchema = z
   .object({
     childId: idSchema,
     isPresent: z.boolean().nullable(),
-    markedAt: z.iso
-      .datetime({ offset: true })
-      .refine((instant) => instant >= '2000' && instant < '2101', 'year must be 2000 to 2100')
-      .meta({ description: 'When the coach made the mark; the latest mark wins' }),
+    markedAt: inputInstantSchema.meta({
+      description: 'When the coach made the mark; the latest mark wins',
+    }),
   })
   .meta({ id: 'MatchRollMark' });
 

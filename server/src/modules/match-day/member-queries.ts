@@ -1,6 +1,8 @@
 import { expressionBuilder, sql, type Expression } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { containsWords } from '../../database/search.ts';
 import type { DB } from '../../database/tables.generated.ts';
+import { hasMedicalNotes } from '../children/has-medical-notes.ts';
 import type { CandidateQuery, StandDownInput } from './member-schemas.ts';
 
 export interface MemberKey {
@@ -43,8 +45,6 @@ export function countPlayedMatches(teamId: Expression<string>, childId: Expressi
     .$asScalar()
     .$notNull();
 }
-
-export const hasMedicalNotes = sql<boolean>`coalesce(children.medical_notes, '') <> ''`;
 
 export function getTeamRules(database: Database, teamId: string) {
   return database
@@ -128,9 +128,7 @@ export function listCandidates(
   return selectEnrolledChildren(database, pool)
     .where('children.id', 'not in', memberIds)
     .$if(search !== '', (children) =>
-      children.where(
-        sql<boolean>`strpos(lower(first_name || ' ' || last_name), lower(${search})) > 0`,
-      ),
+      children.where(containsWords(sql`first_name || ' ' || last_name`, search)),
     )
     .$if(cursor !== undefined, (children) =>
       children.where(

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection.ts';
-import { GOAL_EVENT_TYPES } from '../water-polo/match-summary.ts';
-import { hasMedicalNotes } from './member-queries.ts';
+import { hasMedicalNotes } from '../children/has-medical-notes.ts';
+import { countLoggedGoals } from '../water-polo/match-summary.ts';
 
 export interface MatchTeamKey {
   matchId: string;
@@ -92,14 +92,6 @@ export function listMatchPlayers(database: Database, timeZone: string, matchId: 
     .execute();
 }
 
-function countGoals(side: 'home' | 'away') {
-  return sql<number>`(
-    select count(*) from match_events
-    where match_id = matches.id and side = ${side} and not is_deleted
-      and type in (${sql.join(GOAL_EVENT_TYPES)})
-  )`;
-}
-
 /** For each child of `parentId`, the live match, if any, and the earliest scheduled one. */
 export function listNextMatchPlayers(
   database: Database,
@@ -110,7 +102,10 @@ export function listNextMatchPlayers(
     .innerJoin('competitions', 'competitions.id', 'matches.competitionId')
     .distinctOn(['children.id', 'matches.status'])
     .select(['matches.round', 'matches.stage', 'matches.arrivesAt'])
-    .select([countGoals('home').as('homeGoalCount'), countGoals('away').as('awayGoalCount')])
+    .select([
+      countLoggedGoals('home').as('homeGoalCount'),
+      countLoggedGoals('away').as('awayGoalCount'),
+    ])
     .where('parentId', '=', filter.parentId)
     .where('teamMembers.endedAt', 'is', null)
     .where('competitions.archivedAt', 'is', null)

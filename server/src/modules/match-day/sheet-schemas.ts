@@ -1,14 +1,13 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../../http/schemas.ts';
-import { playerFields } from './match-schemas.ts';
+import { capNumberSchema, matchSideSchema, MAX_CAP_NUMBER } from '../water-polo/match-summary.ts';
+import { playerFields, selectionSchema } from './match-schemas.ts';
 import { matchDayProblems } from './problems.ts';
-
-export const MAX_CAP_NUMBER = 20;
 
 const sheetEntrySchema = z
   .object({
     childId: idSchema.toLowerCase(),
-    capNumber: z.int().min(1).max(MAX_CAP_NUMBER),
+    capNumber: capNumberSchema,
     isGoalkeeper: z.boolean(),
     isCaptain: z.boolean(),
   })
@@ -59,7 +58,7 @@ export const teamSheetSchema = z
   .object({
     squadName: z.string(),
     opponentName: z.string(),
-    side: z.enum(['home', 'away']),
+    side: matchSideSchema,
     startsAt: instantSchema,
     status: z
       .enum(['none', 'draft', 'published'])
@@ -67,14 +66,7 @@ export const teamSheetSchema = z
     isEditable: z.boolean(),
     playerLimit: z.int(),
     maxCapNumber: z.int(),
-    entries: z.array(
-      z.object({
-        childId: idSchema,
-        capNumber: z.int(),
-        isGoalkeeper: z.boolean(),
-        isCaptain: z.boolean(),
-      }),
-    ),
+    entries: z.array(selectionSchema.extend({ childId: idSchema })),
     players: z.array(
       z
         .object(playerFields)

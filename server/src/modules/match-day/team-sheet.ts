@@ -1,9 +1,12 @@
 import type { z } from 'zod';
 import { runInTransaction, type UserContext } from '../../context.ts';
+import { requireFound } from '../../http/problem.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
+import { lockMatch } from '../water-polo/match-queries.ts';
+import { getDisplayName, MAX_CAP_NUMBER } from '../water-polo/match-summary.ts';
 import { requireManagedMatchTeam } from './access.ts';
 import { buildSelectionNotifications } from './match-notifications.ts';
-import { getMatchWithSheets, lockMatch } from './match-queries.ts';
+import { getMatchWithSheets } from './match-queries.ts';
 import { getSheetStatus, getSide, isSheetEditable } from './match-rules.ts';
 import type { MatchTeamKey } from './player-queries.ts';
 import { matchDayProblems } from './problems.ts';
@@ -14,12 +17,7 @@ import {
   replaceSheet,
 } from './sheet-queries.ts';
 import { getIneligibility, listSheetWarnings, requireValidEntries } from './sheet-rules.ts';
-import {
-  MAX_CAP_NUMBER,
-  type SheetEntry,
-  type SheetInput,
-  type teamSheetSchema,
-} from './sheet-schemas.ts';
+import type { SheetEntry, SheetInput, teamSheetSchema } from './sheet-schemas.ts';
 
 async function loadSheet(context: UserContext, key: MatchTeamKey) {
   const { database, timeZone } = context;
@@ -40,10 +38,6 @@ async function loadSheet(context: UserContext, key: MatchTeamKey) {
   };
 }
 
-function getDisplayName(team: { name: string; squadName: string | null } | null): string {
-  return team?.squadName ?? team?.name ?? '';
-}
-
 export async function getTeamSheet(
   context: UserContext,
   key: MatchTeamKey,
@@ -60,10 +54,11 @@ export async function getTeamSheet(
     .slice(0, match.sheetPlayerLimit);
 
   const side = getSide(match, key.teamId);
+  const awayTeam = requireFound(match.awayTeam, 'away team');
   const isEditable = isSheetEditable(match);
   return {
-    squadName: getDisplayName(side === 'home' ? match.homeTeam : match.awayTeam),
-    opponentName: getDisplayName(side === 'home' ? match.awayTeam : match.homeTeam),
+    squadName: getDisplayName(side === 'home' ? match.homeTeam : awayTeam),
+    opponentName: getDisplayName(side === 'home' ? awayTeam : match.homeTeam),
     side,
     startsAt: match.startsAt,
     status,

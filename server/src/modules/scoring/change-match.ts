@@ -2,8 +2,9 @@ import { runInTransaction, type UserContext } from '../../context.ts';
 import type { MatchStatus } from '../../database/tables.generated.ts';
 import { requireFound } from '../../http/problem.ts';
 import { requireMatchAccess } from '../water-polo/access.ts';
+import { lockMatch } from '../water-polo/match-queries.ts';
 import { scoringProblems } from './problems.ts';
-import { getScoredMatch, lockMatchRow, type ScoredMatch } from './queries.ts';
+import { getScoredMatch, type ScoredMatch } from './queries.ts';
 
 /** Calls `change` in a transaction, with the match locked, if the user manages it. */
 export async function changeMatch(
@@ -16,7 +17,7 @@ export async function changeMatch(
   requireFound(canManage || null, 'match');
 
   await runInTransaction(context, async (context) => {
-    await lockMatchRow(context.database, matchId);
+    await lockMatch(context.database, matchId);
     const match = await getScoredMatch(context.database, matchId);
     if (!allowedStatuses.includes(match.status)) {
       const detail = `match status "${match.status}" is not one of: ${allowedStatuses.join(', ')}`;

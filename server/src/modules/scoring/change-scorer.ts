@@ -1,7 +1,8 @@
 import type { UserContext } from '../../context.ts';
+import { updateMatchRow } from '../water-polo/match-queries.ts';
 import { changeMatch } from './change-match.ts';
 import { scoringProblems } from './problems.ts';
-import { deleteScorer, listEvents, updateMatchRow, upsertScorer } from './queries.ts';
+import { deleteScorer, listEvents, upsertScorer } from './queries.ts';
 
 export function takeOverScoring(context: UserContext, matchId: string, deviceId: string) {
   return changeMatch(context, matchId, ['live'], ({ database, user, now }) =>

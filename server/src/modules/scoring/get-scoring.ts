@@ -1,12 +1,11 @@
 import type { z } from 'zod';
 import type { UserContext } from '../../context.ts';
-import { requireMatchAccess } from '../water-polo/access.ts';
+import { requireMatchAccess, type MatchAccess } from '../water-polo/access.ts';
 import { getScoredMatch, listCorrections, listEvents, listSheetCaps } from './queries.ts';
 import { isShootoutRequired } from './result.ts';
 import type { scoringSchema } from './schemas.ts';
 
 type Scoring = z.input<typeof scoringSchema>;
-type MatchAccess = Awaited<ReturnType<typeof requireMatchAccess>>;
 
 /** A name is visible to the team's staff and to the child's parent. A draft sheet, to staff only. */
 async function listVisibleCaps({ database, user }: UserContext, { match, teams }: MatchAccess) {

@@ -1,4 +1,4 @@
-import type { Insertable, Updateable } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { selectMatchSummaries } from '../water-polo/match-summary.ts';
@@ -16,18 +16,6 @@ export function getScoredMatch(database: Database, matchId: string) {
 }
 
 export type ScoredMatch = Awaited<ReturnType<typeof getScoredMatch>>;
-
-export async function lockMatchRow(database: Database, matchId: string): Promise<void> {
-  await database.selectFrom('matches').select('id').where('id', '=', matchId).forNoKeyUpdate().execute();
-}
-
-export async function updateMatchRow(
-  database: Database,
-  matchId: string,
-  columns: Updateable<DB['matches']>,
-): Promise<void> {
-  await database.updateTable('matches').set(columns).where('id', '=', matchId).execute();
-}
 
 export function listEvents(database: Database, matchId: string) {
   return database

@@ -2,11 +2,12 @@ import type { UserContext } from '../../context.ts';
 import { httpProblems } from '../../http/problem.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
+import { updateMatchRow } from '../water-polo/match-queries.ts';
 import { formatMatchTitle, listSchoolTeamIds } from '../water-polo/match-summary.ts';
 import { listMemberParents } from '../water-polo/team-queries.ts';
 import { changeMatch } from './change-match.ts';
 import { scoringProblems } from './problems.ts';
-import { countShootoutGoals, deleteScorer, updateMatchRow, type ScoredMatch } from './queries.ts';
+import { countShootoutGoals, deleteScorer, type ScoredMatch } from './queries.ts';
 import {
   createForfeitResult,
   createPlayedResult,

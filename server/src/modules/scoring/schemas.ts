@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, instantSchema } from '../../http/schemas.ts';
-import { matchSummarySchema } from '../water-polo/match-summary.ts';
-
-const sideSchema = z.enum(['home', 'away']).meta({ id: 'MatchSide' });
+import {
+  capNumberSchema,
+  matchSideSchema,
+  matchSummarySchema,
+} from '../water-polo/match-summary.ts';
 
 /** Four quarters, and the shoot-out as a fifth period. */
 const periodSchema = z.int().min(1).max(5);
@@ -36,8 +38,8 @@ const eventFields = {
   revision: z.int().min(1).max(10_000).meta({ description: 'The highest revision of an ID wins' }),
   sequence: z.int().min(0).max(100_000),
   period: periodSchema,
-  side: sideSchema,
-  capNumber: z.int().min(1).max(20).nullable(),
+  side: matchSideSchema,
+  capNumber: capNumberSchema.nullable(),
   type: eventTypeSchema,
   clockSeconds: z.int().min(0).max(3600).nullable(),
   isDeleted: z.boolean(),
@@ -65,7 +67,7 @@ export const resultInputSchema = z
     outcome: z.enum(['played', 'home_forfeit', 'away_forfeit', 'unplayed']),
     homeGoals: goalCountSchema.nullable(),
     awayGoals: goalCountSchema.nullable(),
-    shootoutWinner: sideSchema.nullable(),
+    shootoutWinner: matchSideSchema.nullable(),
     reason: createTextSchema(500, 0).meta({ description: 'Required to change a locked result' }),
   })
   .meta({ id: 'MatchResultInput' });
@@ -93,7 +95,7 @@ export const scoringSchema = z
     caps: z.array(
       z
         .object({
-          side: sideSchema,
+          side: matchSideSchema,
           capNumber: z.int(),
           isGoalkeeper: z.boolean(),
           isOwnChild: z.boolean(),

@@ -1,7 +1,8 @@
 import type { UserContext } from '../../context.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
+import { updateMatchRow } from '../water-polo/match-queries.ts';
 import { changeMatch } from './change-match.ts';
-import { updateMatchRow, upsertEvents, upsertScorer } from './queries.ts';
+import { upsertEvents, upsertScorer } from './queries.ts';
 import type { EventUpload } from './schemas.ts';
 
 function keepLatestRevisions(events: EventUpload['events']): EventUpload['events'] {
@@ -24,13 +25,24 @@ export function uploadEvents(context: UserContext, matchId: string, upload: Even
       if (changedCount === 0) return;
       const summary = `Changed ${changedCount} ${changedCount === 1 ? 'event' : 'events'} in the match log`;
       const reason = 'Received after the match was finalised';
-      await recordAuditEntry(context, { action: 'correct_result', subjectId: matchId, summary, reason });
+      await recordAuditEntry(context, {
+        action: 'correct_result',
+        subjectId: matchId,
+        summary,
+        reason,
+      });
       return;
     }
 
     if (match.status === 'scheduled') await updateMatchRow(database, matchId, { status: 'live' });
     if (match.deviceId === null || match.deviceId === deviceId) {
-      await upsertScorer(database, { matchId, deviceId, currentPeriod, userId: user.id, updatedAt: now });
+      await upsertScorer(database, {
+        matchId,
+        deviceId,
+        currentPeriod,
+        userId: user.id,
+        updatedAt: now,
+      });
     }
   });
 }

@@ -90,3 +90,5 @@ export async function requireMatchAccess(context: UserContext, matchId: string) 
   const canManage = context.user.role === 'admin' || teams.some((team) => team.canManage);
   return requireFound(canManage || teams.length > 0 ? { match, teams, canManage } : null, 'match');
 }
+
+export type MatchAccess = Awaited<ReturnType<typeof requireMatchAccess>>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { httpProblems } from '../../http/problem.ts';
 import { createTextSchema, dateSchema, idSchema, inputDateSchema } from '../../http/schemas.ts';
-import { matchSummarySchema, matchTeamSchema } from './match-summary.ts';
+import { matchSummarySchema, matchTeamSchema, MAX_CAP_NUMBER } from './match-summary.ts';
 import { standingsSchema, tieBreakRuleSchema } from './standings-schemas.ts';
 
 const pointsSchema = z.int().min(0).max(20);
@@ -9,7 +9,7 @@ const pointsSchema = z.int().min(0).max(20);
 const ruleFields = {
   periodCount: z.literal([2, 4]),
   periodDurationMin: z.int().min(1).max(30),
-  sheetPlayerLimit: z.int().min(7).max(20),
+  sheetPlayerLimit: z.int().min(7).max(MAX_CAP_NUMBER),
   personalFoulLimit: z.int().min(1).max(10),
   timeoutLimit: z.int().min(0).max(10),
   /** Whether a level regular match goes to a shoot-out. A level final always does. */

@@ -1,7 +1,7 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { DB } from '../../database/tables.generated.ts';
-import { selectMatchSummaries, type MatchSummary } from './match-summary.ts';
+import { selectMatchSummaries } from './match-summary.ts';
 
 export type MatchColumns = Insertable<DB['matches']>;
 
@@ -53,13 +53,9 @@ export async function findMatchCompetitionId(database: Database, matchId: string
   return match?.competitionId;
 }
 
-/** Keeps the scorer from changing the status until the transaction ends. */
-export async function lockMatch(
-  database: Database,
-  matchId: string,
-): Promise<MatchSummary | undefined> {
+/** Serialises the changes to a match's status, sheets and events until the transaction ends. */
+export async function lockMatch(database: Database, matchId: string): Promise<void> {
   await database.selectFrom('matches').where('id', '=', matchId).forNoKeyUpdate().execute();
-  return selectMatchSummaries(database).where('matches.id', '=', matchId).executeTakeFirst();
 }
 
 /** True if one of the teams has a sheet for the match, or a member who has replied to it. */

@@ -13,6 +13,12 @@ import { idSchema, instantSchema } from '../../http/schemas.ts';
 /** The event types that add to the score. A shoot-out goal does not. */
 export const GOAL_EVENT_TYPES: MatchEventType[] = ['goal', 'extra_player_goal', 'penalty_goal'];
 
+export const MAX_CAP_NUMBER = 20;
+
+export const capNumberSchema = z.int().min(1).max(MAX_CAP_NUMBER);
+
+export const matchSideSchema = z.enum(['home', 'away']).meta({ id: 'MatchSide' });
+
 export const matchStageSchema = z
   .enum(['regular', 'semi_final', 'final'])
   .meta({ id: 'MatchStage' });
@@ -58,12 +64,18 @@ export const matchSummarySchema = z
 type MatchTeam = z.infer<typeof matchTeamSchema>;
 type MatchVenue = z.infer<typeof matchVenueSchema>;
 
-function selectGoalCount(side: MatchSide) {
-  return sql<number | null>`case when matches.status = 'live' then (
+/** The goals of `side` in the event log of the enclosing query's `matches` row. */
+export function countLoggedGoals(side: MatchSide) {
+  return sql<number>`(
     select count(*)::int from match_events
     where match_id = matches.id and side = ${side} and not is_deleted
       and type in (${sql.join(GOAL_EVENT_TYPES)})
-  ) else ${sql.ref(`matches.${side}_goals`)} end`;
+  )`;
+}
+
+function selectGoalCount(side: MatchSide) {
+  return sql<number | null>`case when matches.status = 'live' then ${countLoggedGoals(side)}
+    else ${sql.ref(`matches.${side}_goals`)} end`;
 }
 
 /**
@@ -110,14 +122,19 @@ export type MatchSummary = Awaited<
   ReturnType<ReturnType<typeof selectMatchSummaries>['execute']>
 >[number];
 
+/** The squad name of a school team, and the ladder name of an opponent. */
+export function getDisplayName({ name, squadName }: MatchTeam): string {
+  return squadName ?? name;
+}
+
 /** Such as "15A Girls v Kingsford", from the side of the school's team `teamId`. */
 export function formatMatchTitle(
   { homeTeam, awayTeam }: Pick<MatchSummary, 'homeTeam' | 'awayTeam'>,
   teamId: string,
 ): string {
-  if (!awayTeam) return `${homeTeam.squadName ?? homeTeam.name} bye`;
+  if (!awayTeam) return `${getDisplayName(homeTeam)} bye`;
   const [team, opponent] = homeTeam.id === teamId ? [homeTeam, awayTeam] : [awayTeam, homeTeam];
-  return `${team.squadName ?? team.name} v ${opponent.squadName ?? opponent.name}`;
+  return `${getDisplayName(team)} v ${getDisplayName(opponent)}`;
 }
 
 /** "Round 5", "Semi-final" or "Final". */
