@@ -2,11 +2,7 @@ import { createPlayer } from '../server/test/factories/match-day.ts';
 import { createSchoolMatch } from '../server/test/factories/water-polo.ts';
 import { expect, test } from './support/fixtures.ts';
 import type { Phone } from './support/phone.ts';
-
-async function recordEvent(phone: Phone, cap: string, type: string): Promise<void> {
-  await phone.tapButton(cap);
-  await phone.tapButton(type);
-}
+import { openKingsfordMatch, recordEvent } from './support/scoring.ts';
 
 async function expectScore(phone: Phone, home: number, away: number): Promise<void> {
   await expect(phone.getControl('group', `Wattle Bay ${home}`)).toBeVisible({ timeout: 10_000 });
@@ -32,8 +28,7 @@ test('a match goes from the reply to the ladder', async ({ server, openApp }) =>
   });
 
   await test.step('the coach sees the reply and publishes the sheet', async () => {
-    await coachPhone.tapTab('Teams');
-    await coachPhone.tapButton(/Kingsford/);
+    await openKingsfordMatch(coachPhone);
     await expectStatistic(coachPhone, 'No reply', 1);
     await coachPhone.tapButton('Team sheet');
     await coachPhone.tapButton('Select Anika Nair');
@@ -101,12 +96,11 @@ test('a roll marked offline survives a restart and reaches the server', async ({
   const { coach, team } = await createSchoolMatch(server, { startsAt, arrivesAt: null });
   const { child } = await createPlayer(server, team);
   const phone = await openApp(coach);
-  await phone.tapTab('Teams');
-  await phone.tapButton(/Kingsford/);
+  await openKingsfordMatch(phone);
   await phone.tapButton('Roll');
 
   await phone.goOffline();
-  await phone.tapButton('Mark all 1 present');
+  await phone.tapButton('Mark all present');
   await expect(phone.getText('1 mark will send when you reconnect')).toBeVisible();
   await phone.restart();
   await phone.goOnline();
@@ -123,8 +117,7 @@ test("a stand-down blocks selection, and its reason stays off the phone's storag
   const { coach, team } = await createSchoolMatch(server);
   await createPlayer(server, team);
   const phone = await openApp(coach);
-  await phone.tapTab('Teams');
-  await phone.tapButton(/Kingsford/);
+  await openKingsfordMatch(phone);
   await phone.tapButton('Players');
   await phone.tapButton('Anika Nair');
 
@@ -138,8 +131,7 @@ test("a stand-down blocks selection, and its reason stays off the phone's storag
   await phone.restart();
 
   expect(await phone.readAsyncStorage()).not.toMatch(/concussion|head knock/i);
-  await phone.tapTab('Teams');
-  await phone.tapButton(/Kingsford/);
+  await openKingsfordMatch(phone);
   await phone.tapButton('Team sheet');
   await expect(phone.getButton('Select Anika Nair')).toBeDisabled();
 });

@@ -1,10 +1,10 @@
-interface RosterChild {
+export interface MarkedChild {
   id: string;
   present: boolean | null;
 }
 
 /** `marks` are oldest first; the last mark of each child replaces the stored one. */
-export function applyMarks<Child extends RosterChild>(
+export function applyMarks<Child extends MarkedChild>(
   children: Child[],
   marks: { childId: string; present: boolean | null }[],
 ): Child[] {
@@ -15,13 +15,13 @@ export function applyMarks<Child extends RosterChild>(
   });
 }
 
-export function countMarks(children: RosterChild[], present: boolean | null): number {
+export function countMarks(children: MarkedChild[], present: boolean | null): number {
   return children.filter((child) => child.present === present).length;
 }
 
 /** The label of the button that marks every unmarked child; a reported absence is marked absent. */
 export function formatBulkMarkLabel(
-  children: (RosterChild & { isReportedAbsent: boolean })[],
+  children: (MarkedChild & { isReportedAbsent?: boolean })[],
 ): string {
   const unmarkedChildren = children.filter((child) => child.present === null);
   const absentCount = unmarkedChildren.filter((child) => child.isReportedAbsent).length;

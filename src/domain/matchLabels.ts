@@ -1,3 +1,4 @@
+import type { Schema } from '../services/api/types';
 import type { MatchEventType, MatchSide, SideCounts } from './matchState';
 
 export const EVENT_LABELS: Record<MatchEventType, string> = {
@@ -20,9 +21,29 @@ export const EVENT_LABELS: Record<MatchEventType, string> = {
   shootout_miss: 'Shoot-out miss',
 };
 
-export const CAP_COLOUR_NAMES: Record<MatchSide, string> = { home: 'White', away: 'Blue' };
+export const CAP_COLOUR_NAMES = { white: 'White', blue: 'Blue', red: 'Red' };
 
 const ORDINAL_WORDS = ['First', 'Second', 'Third', 'Fourth'];
+
+/** The squad name of a school team, and the ladder name of an opponent. */
+export function getDisplayName({ name, squadName }: Schema<'MatchTeam'>): string {
+  return squadName ?? name;
+}
+
+/** Such as "Kingsford v Wattle Bay" or "Bye for Ironbark". */
+export function formatFixture(homeName: string, awayName?: string | null): string {
+  return awayName ? `${homeName} v ${awayName}` : `Bye for ${homeName}`;
+}
+
+/** "Round 5", "Semi-final" or "Final". */
+export function formatRound({ round, stage }: { round: number; stage: Schema<'MatchStage'> }) {
+  return { regular: `Round ${round}`, semi_final: 'Semi-final', final: 'Final' }[stage];
+}
+
+/** The cap colour of the field players of `side`. */
+export function formatSideColour(side: MatchSide): string {
+  return CAP_COLOUR_NAMES[side === 'home' ? 'white' : 'blue'];
+}
 
 /** Such as "Third quarter". The period after the last is the shoot-out. */
 export function formatPeriod(period: number, periodCount: number): string {
@@ -47,5 +68,5 @@ export function formatScore({ home, away }: SideCounts): string {
 
 /** Such as "Blue 7" or "White bench". */
 export function formatCap(cap: { side: MatchSide; capNumber: number | null }): string {
-  return `${CAP_COLOUR_NAMES[cap.side]} ${cap.capNumber ?? 'bench'}`;
+  return `${formatSideColour(cap.side)} ${cap.capNumber ?? 'bench'}`;
 }

@@ -1,5 +1,7 @@
 import type { RequestBody, Schema } from '../services/api/types';
+import { hasResult } from './matches';
 import { computeMatchState, sortEvents, type MatchEvent, type MatchSide } from './matchState';
+import { listNumbers } from './numbers';
 
 type EventUpload = RequestBody<'put', '/matches/{matchId}/events'>;
 type Finalisation = RequestBody<'post', '/matches/{matchId}/finalise'>;
@@ -25,7 +27,8 @@ function applyChange(
     ...scoring,
     match: match.status === 'scheduled' ? { ...match, status: 'live' } : match,
     scorer,
-    currentPeriod: scorer.deviceId === change.deviceId ? change.currentPeriod : scoring.currentPeriod,
+    currentPeriod:
+      scorer.deviceId === change.deviceId ? change.currentPeriod : scoring.currentPeriod,
     events: [...scoring.events, ...change.events],
   };
 }
@@ -37,8 +40,8 @@ export function buildScoringLog(fetched: Schema<'MatchScoring'>, changes: Scorin
   const latestRevisions = [...new Map(revisions.map((event) => [event.id, event])).values()];
   const events = sortEvents(latestRevisions.filter((event) => !event.isDeleted));
   const state = computeMatchState(events, scoring.rules);
-  const { status, homeGoals, awayGoals } = scoring.match;
-  const isLocked = status === 'final' || status === 'forfeit';
+  const { homeGoals, awayGoals } = scoring.match;
+  const isLocked = hasResult(scoring.match);
   const score = isLocked ? { home: homeGoals ?? 0, away: awayGoals ?? 0 } : state.score;
 
   return {
@@ -73,7 +76,7 @@ export function describeCap({ caps }: Pick<ScoringLog, 'caps'>, { side, capNumbe
 /** The caps on the team sheet, or 1 to the sheet's limit, and any other cap that has an event. */
 export function listCapNumbers({ caps, rules, state }: ScoringLog, side: MatchSide): number[] {
   const sheetNumbers = caps.filter((cap) => cap.side === side).map((cap) => cap.capNumber);
-  const defaultNumbers = Array.from({ length: rules.sheetPlayerLimit }, (_, index) => index + 1);
+  const defaultNumbers = listNumbers(rules.sheetPlayerLimit);
   const loggedNumbers = state.players.flatMap((player) =>
     player.side === side ? player.capNumber : [],
   );

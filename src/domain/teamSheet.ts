@@ -1,15 +1,9 @@
-export interface SheetEntry {
-  childId: string;
-  capNumber: number;
-  isGoalkeeper: boolean;
-  isCaptain: boolean;
-}
+import type { Schema } from '../services/api/types';
+import { listNumbers } from './numbers';
+
+export type SheetEntry = Schema<'TeamSheetEntry'>;
 
 const GOALKEEPER_CAP_NUMBER = 1;
-
-export function listCapNumbers(maxCapNumber: number): number[] {
-  return Array.from({ length: maxCapNumber }, (_, index) => index + 1);
-}
 
 /** Gives the player their previous cap if it is free, and otherwise the lowest free field cap. */
 export function addEntry(
@@ -17,7 +11,7 @@ export function addEntry(
   player: { childId: string; previousCapNumber: number | null },
   maxCapNumber: number,
 ): SheetEntry[] {
-  const fieldCapNumbers = listCapNumbers(maxCapNumber).slice(1);
+  const fieldCapNumbers = listNumbers(maxCapNumber).slice(1);
   const capNumber = [player.previousCapNumber, ...fieldCapNumbers, GOALKEEPER_CAP_NUMBER].find(
     (number) => number !== null && !entries.some((entry) => entry.capNumber === number),
   );

@@ -9,6 +9,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+/** Such as "4 marks will send when you reconnect"; undefined if `count` is 0. */
+export function formatUnsentNote(count: number, singular: string): string | undefined {
+  return count > 0 ? `${formatCount(count, singular)} will send when you reconnect` : undefined;
+}
+
 /** 2 is "2nd". */
 export function formatOrdinal(rank: number): string {
   const isTeen = rank % 100 >= 11 && rank % 100 <= 13;

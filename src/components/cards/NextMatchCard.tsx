@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { formatRelativeDay, formatTime } from '../../domain/dates';
-import { formatCapColour, formatRound, formatStandDown } from '../../domain/matchDay';
+import { formatStandDown } from '../../domain/matchDay';
+import { CAP_COLOUR_NAMES, formatRound } from '../../domain/matchLabels';
 import { joinDetails } from '../../domain/text';
 import { useReplyMutation } from '../../services/api/matchDay';
 import type { Schema } from '../../services/api/types';
@@ -20,7 +21,7 @@ type Score = NonNullable<NextMatch['liveScore']>;
 
 function listStatistics(match: NextMatch): Statistic[] {
   const { selection, arrivesAt } = match;
-  const colourName = formatCapColour(match.capColour);
+  const colourName = CAP_COLOUR_NAMES[match.capColour];
   const cap = selection
     ? { label: 'Cap', value: `${colourName} ${selection.capNumber}` }
     : { label: 'Caps', value: colourName };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatTime } from '../../domain/dates';
-import { formatRound } from '../../domain/matchDay';
 import { getTeamScore } from '../../domain/matches';
+import { formatRound } from '../../domain/matchLabels';
 import { joinDetails } from '../../domain/text';
 import type { Schema } from '../../services/api/types';
 import { DateBadge } from '../DateBadge';

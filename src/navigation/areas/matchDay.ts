@@ -4,7 +4,7 @@ import { StandDownScreen } from '../../screens/coach/teamMembers/StandDownScreen
 import { TeamMemberScreen } from '../../screens/coach/teamMembers/TeamMemberScreen';
 import { TeamMembersScreen } from '../../screens/coach/teamMembers/TeamMembersScreen';
 import { TeamSheetScreen } from '../../screens/coach/teamSheet/TeamSheetScreen';
-import { MatchDetailScreen } from '../../screens/common/matchDetail/MatchDetailScreen';
+import { MatchDetailScreen } from '../../screens/common/match/MatchDetailScreen';
 import type { Area } from '../types';
 
 export type MatchDayParams = {

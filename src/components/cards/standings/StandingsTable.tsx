@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { formatGoalRatio, formatSigned } from '../../../domain/matches';
+import { formatGoalRatio, formatSigned } from '../../../domain/standings';
 import { formatCount, formatOrdinal } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { colors } from '../../../theme/tokens';

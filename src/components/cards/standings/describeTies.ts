@@ -1,4 +1,4 @@
-import { formatGoalRatio, formatSigned } from '../../../domain/matches';
+import { formatGoalRatio, formatSigned } from '../../../domain/standings';
 import { formatCount, formatList, formatOrdinal } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 

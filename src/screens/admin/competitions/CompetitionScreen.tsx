@@ -8,6 +8,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StatisticPanel } from '../../../components/StatisticPanel';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { formatDateRange } from '../../../domain/dates';
+import { hasResult } from '../../../domain/matches';
 import { joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useCompetitionQuery } from '../../../services/api/competitions';
@@ -30,7 +31,7 @@ function CompetitionSummaryCard({ competition }: { competition: Competition }) {
   const matches = competition.matches.filter(
     ({ status }) => status !== 'bye' && status !== 'cancelled',
   );
-  const playedMatches = matches.filter(({ status }) => status === 'final' || status === 'forfeit');
+  const playedMatches = matches.filter(hasResult);
   return (
     <SummaryCard tone={isArchived ? 'neutral' : 'water_polo'} watermark="trophy-outline">
       <SummaryHeader

@@ -8,7 +8,7 @@ import { FilterSelect } from '../../../components/fields/Select';
 import { IconButton } from '../../../components/IconButton';
 import { OnlineButton } from '../../../components/OnlineButton';
 import { formatDate } from '../../../domain/dates';
-import { formatRound } from '../../../domain/matchDay';
+import { formatRound } from '../../../domain/matchLabels';
 import type { Schema } from '../../../services/api/types';
 import { DrawMatchRow } from './DrawMatchRow';
 import { MatchActionsSheet } from './MatchActionsSheet';

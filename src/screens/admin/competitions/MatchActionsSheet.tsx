@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { RowGroup } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
+import { hasResult } from '../../../domain/matches';
+import { formatFixture } from '../../../domain/matchLabels';
 import type { Schema } from '../../../services/api/types';
 
 interface MatchActionsSheetProps {
@@ -12,7 +14,7 @@ interface MatchActionsSheetProps {
 export function MatchActionsSheet({ match, onClose }: MatchActionsSheetProps) {
   const navigation = useNavigation();
   const { id: matchId, competitionId, homeTeam, awayTeam, status } = match;
-  const hasResult = status === 'final' || status === 'forfeit';
+
   const isSchoolMatch = awayTeam !== null && Boolean(homeTeam.squadName ?? awayTeam.squadName);
 
   const closeBefore = (navigate: () => void) => () => {
@@ -21,16 +23,13 @@ export function MatchActionsSheet({ match, onClose }: MatchActionsSheetProps) {
   };
 
   return (
-    <Sheet
-      title={awayTeam ? `${homeTeam.name} v ${awayTeam.name}` : `Bye for ${homeTeam.name}`}
-      onClose={onClose}
-    >
+    <Sheet title={formatFixture(homeTeam.name, awayTeam?.name)} onClose={onClose}>
       <RowGroup>
-        {(hasResult || status === 'scheduled') && (
+        {(hasResult(match) || status === 'scheduled' || status === 'live') && (
           <Row
             icon="scoreboard-outline"
             tone="success"
-            title={hasResult ? 'Correct result' : 'Enter result'}
+            title={hasResult(match) ? 'Correct result' : 'Enter result'}
             subtitle="The score, or a forfeit"
             onPress={closeBefore(() => navigation.navigate('ResultEntry', { matchId }))}
           />
@@ -48,7 +47,7 @@ export function MatchActionsSheet({ match, onClose }: MatchActionsSheetProps) {
           icon="pencil-outline"
           title="Edit"
           subtitle={
-            hasResult || status === 'live'
+            hasResult(match) || status === 'live'
               ? 'Round, time or venue'
               : 'Change, postpone, cancel or delete'
           }

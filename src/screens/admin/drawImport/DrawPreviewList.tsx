@@ -4,7 +4,7 @@ import { RowGroupItem } from '../../../components/Card';
 import { useContentPadding } from '../../../components/layout/ScreenFrame';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { formatRound } from '../../../domain/matchDay';
+import { formatRound } from '../../../domain/matchLabels';
 import type { Schema } from '../../../services/api/types';
 import { describeDrawError } from './describeDrawError';
 import { DrawPreviewRow } from './DrawPreviewRow';

@@ -2,6 +2,7 @@ import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { formatDate, formatDateTime } from '../../../domain/dates';
+import { formatFixture } from '../../../domain/matchLabels';
 import { joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 
@@ -31,7 +32,7 @@ export function DrawPreviewRow({ match }: { match: PreviewMatch }) {
   const change = describeChange(match);
   return (
     <Row
-      title={awayTeamName ? `${homeTeamName} v ${awayTeamName}` : `Bye for ${homeTeamName}`}
+      title={formatFixture(homeTeamName, awayTeamName)}
       subtitle={
         <>
           <Text variant="caption">

@@ -1,7 +1,7 @@
 import { Banner } from '../../../components/Banner';
 import { StatisticPanel } from '../../../components/StatisticPanel';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
-import { formatRound } from '../../../domain/matchDay';
+import { formatRound } from '../../../domain/matchLabels';
 import { formatCount, formatList } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 

@@ -25,7 +25,7 @@ function renderRoll(serverTime: string, rollResponse: unknown = null) {
 test('one tap marks only the expected, unmarked players present', async () => {
   const { requests } = await renderRoll('2027-02-27T08:00:00+11:00');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Mark the other 1 present' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Mark the last one present' }));
 
   await waitFor(() =>
     expect(requests.find(({ operation }) => operation === ROLL_OPERATION)?.body).toMatchObject({

@@ -1,27 +1,26 @@
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ListScreen } from '../../../components/layout/ListScreen';
-import { StatisticPanel } from '../../../components/StatisticPanel';
 import { useToast } from '../../../components/Toast';
+import { applyMarks, formatBulkMarkLabel } from '../../../domain/attendance';
 import { formatDateTime, getDatePart } from '../../../domain/dates';
-import { formatCount } from '../../../domain/text';
+import { formatUnsentNote } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useMarkRoll, useMatchQuery, useQueuedRollMarks } from '../../../services/api/matchDay';
 import type { Schema } from '../../../services/api/types';
 import { useVenueClock } from '../../../services/api/useVenueClock';
-import { RollRow } from './RollRow';
-
-type Player = Schema<'MatchSquadPlayer'>;
+import { AttendanceTotals } from '../roster/AttendanceTotals';
+import { RollRow, type RollPlayer } from './RollRow';
 
 /** The expected players first, each with their latest queued mark. */
-function listRollPlayers(players: Player[], queuedMarks: Schema<'MatchRollMark'>[]): Player[] {
-  const markByChildId = new Map(queuedMarks.map((mark) => [mark.childId, mark]));
-  return players
-    .map((player) => ({
-      ...player,
-      isPresent: (markByChildId.get(player.childId) ?? player).isPresent,
-    }))
-    .sort((left, right) => Number(right.isExpected) - Number(left.isExpected));
+function listRollPlayers(
+  players: Schema<'MatchSquadPlayer'>[],
+  queuedMarks: Schema<'MatchRollMark'>[],
+): RollPlayer[] {
+  return applyMarks(
+    players.map((player) => ({ ...player, id: player.childId, present: player.isPresent })),
+    queuedMarks.map(({ childId, isPresent }) => ({ childId, present: isPresent })),
+  ).sort((left, right) => Number(right.isExpected) - Number(left.isExpected));
 }
 
 export function MatchRollScreen({ route }: ScreenProps<'MatchRoll'>) {
@@ -35,16 +34,12 @@ export function MatchRollScreen({ route }: ScreenProps<'MatchRoll'>) {
   const markRoll = useMarkRoll(route.params, `Match roll for ${squad?.squadName}`);
 
   const players = listRollPlayers(squad?.players ?? [], marks);
-  const countMarks = (isPresent: boolean) =>
-    players.filter((player) => player.isPresent === isPresent).length;
-  const unmarkedIds = players
-    .filter((player) => player.isExpected && player.isPresent === null)
-    .map((player) => player.childId);
+  const countedPlayers = players.filter((player) => player.isExpected || player.present !== null);
+  const unmarkedIds = countedPlayers.filter(({ present }) => present === null).map(({ id }) => id);
   // The clock opens a roll that was cached before the day of the match.
   const isOpen =
     match !== undefined &&
     (match.actions.canMarkRoll || getDatePart(match.startsAt) <= clock.getToday());
-  const isUntouched = countMarks(true) + countMarks(false) === 0;
 
   function markPlayers(childIds: string[], isPresent: boolean | null) {
     markRoll(childIds, isPresent).catch(toast.showError);
@@ -55,22 +50,11 @@ export function MatchRollScreen({ route }: ScreenProps<'MatchRoll'>) {
       query={query}
       eyebrow={match && formatDateTime(match.startsAt)}
       title={squad ? `${squad.squadName} roll` : 'Roll'}
-      offlineNote={
-        unsentCount > 0
-          ? `${formatCount(unsentCount, 'mark')} will send when you reconnect`
-          : undefined
-      }
+      offlineNote={formatUnsentNote(unsentCount, 'mark')}
       listHeader={
         players.length > 0 &&
         (isOpen ? (
-          <StatisticPanel
-            surface="page"
-            statistics={[
-              { label: 'Present', value: countMarks(true) },
-              { label: 'Absent', value: countMarks(false) },
-              { label: 'Not marked', value: unmarkedIds.length },
-            ]}
-          />
+          <AttendanceTotals marks={countedPlayers} />
         ) : (
           <Banner message="You can mark the roll on the day of the match, even with no reception." />
         ))
@@ -95,11 +79,7 @@ export function MatchRollScreen({ route }: ScreenProps<'MatchRoll'>) {
         unmarkedIds.length > 0 && (
           <Button
             icon="check-all"
-            label={
-              isUntouched
-                ? `Mark all ${unmarkedIds.length} present`
-                : `Mark the other ${unmarkedIds.length} present`
-            }
+            label={formatBulkMarkLabel(countedPlayers)}
             onPress={() => markPlayers(unmarkedIds, true)}
           />
         )

@@ -1,44 +1,38 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
+import { CapBadge } from '../../../components/cards/CapBadge';
 import { SafetyDetailsSheet } from '../../../components/cards/SafetyDetailsSheet';
-import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import type { MarkedChild } from '../../../domain/attendance';
 import { formatRoles, formatStandDown } from '../../../domain/matchDay';
 import { getFullName, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
-import { CapBadge } from '../../common/match/CapBadge';
 import { AttendanceToggles } from '../roster/AttendanceToggles';
+import { MedicalNoteFlag } from '../roster/MedicalNoteFlag';
 
-type Player = Schema<'MatchSquadPlayer'>;
+export type RollPlayer = Schema<'MatchSquadPlayer'> & MarkedChild;
 
-function describePlayer({ availability, selection, standDownEndDate }: Player): string {
+function describePlayer({ availability, selection, standDownEndDate }: RollPlayer): string {
   if (standDownEndDate) return formatStandDown(standDownEndDate);
   if (availability?.isAvailable === false) return "Parent says: can't play";
   return joinDetails(selection && formatRoles(selection), availability?.takesBus && 'On the bus');
 }
 
-function PlayerDetails({ player }: { player: Player }) {
+function PlayerDetails({ player }: { player: RollPlayer }) {
   const description = describePlayer(player);
   return (
     <>
       {description !== '' && <Text variant="caption">{description}</Text>}
-      {player.hasMedicalNotes && (
-        <View className="flex-row items-center gap-1">
-          <Icon name="medical-bag" size={15} color="danger" />
-          <Text variant="caption" weight="bold" color="danger" className="shrink">
-            Medical note
-          </Text>
-        </View>
-      )}
+      {player.hasMedicalNotes && <MedicalNoteFlag />}
     </>
   );
 }
 
 interface RollRowProps {
-  player: Player;
-  side: 'home' | 'away';
+  player: RollPlayer;
+  side: Schema<'MatchSide'>;
   /** Undefined until the roll opens. */
   onMark?(isPresent: boolean | null): void;
 }
@@ -63,17 +57,10 @@ export function RollRow({ player, side, onMark }: RollRowProps) {
         title={name}
         subtitle={<PlayerDetails player={player} />}
         onPress={() => setIsSafetySheetOpen(true)}
-        actions={
-          onMark && (
-            <AttendanceToggles child={{ ...player, present: player.isPresent }} onChange={onMark} />
-          )
-        }
+        actions={onMark && <AttendanceToggles child={player} onChange={onMark} />}
       />
       {isSafetySheetOpen && (
-        <SafetyDetailsSheet
-          child={{ ...player, id: player.childId }}
-          onClose={() => setIsSafetySheetOpen(false)}
-        />
+        <SafetyDetailsSheet child={player} onClose={() => setIsSafetySheetOpen(false)} />
       )}
     </>
   );

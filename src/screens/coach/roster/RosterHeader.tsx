@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { FilterSelect } from '../../../components/fields/Select';
-import { StatisticPanel } from '../../../components/StatisticPanel';
 import { Text } from '../../../components/Text';
-import { countMarks } from '../../../domain/attendance';
 import { formatDate } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
+import { AttendanceTotals } from './AttendanceTotals';
 
 interface RosterProps {
   roster: Schema<'SessionRoster'>;
@@ -20,16 +19,7 @@ function RosterSummary({ roster: { isCancelled, sessionDate, children }, today }
     return <Banner message={`Marking opens on ${formatDate(sessionDate, 'long')}.`} />;
   }
   if (children.length === 0) return null;
-  return (
-    <StatisticPanel
-      surface="page"
-      statistics={[
-        { label: 'Present', value: countMarks(children, true) },
-        { label: 'Absent', value: countMarks(children, false) },
-        { label: 'Not marked', value: countMarks(children, null) },
-      ]}
-    />
-  );
+  return <AttendanceTotals marks={children} />;
 }
 
 export function RosterHeader({

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
-import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { formatLevelSummary } from '../../../domain/progress';
 import { getFullName } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import type { Tone } from '../../../theme/tokens';
+import { MedicalNoteFlag } from './MedicalNoteFlag';
 
 interface RosterStatus {
   text: string;
@@ -49,14 +49,7 @@ export function RosterRow({ child, status, tone, actions, onPress }: RosterRowPr
           <Text variant="caption" weight={status.tone && 'bold'} tone={status.tone}>
             {status.text}
           </Text>
-          {child.hasMedicalNotes && (
-            <View className="flex-row items-center gap-1">
-              <Icon name="medical-bag" size={15} tone="danger" />
-              <Text variant="caption" weight="bold" tone="danger" className="shrink">
-                Medical note
-              </Text>
-            </View>
-          )}
+          {child.hasMedicalNotes && <MedicalNoteFlag />}
         </>
       }
       actions={actions}

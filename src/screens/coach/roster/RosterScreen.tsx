@@ -6,7 +6,7 @@ import { getVisibleData } from '../../../components/layout/screenQuery';
 import { useToast } from '../../../components/Toast';
 import { formatBulkMarkLabel } from '../../../domain/attendance';
 import { formatRelativeDay, formatTime } from '../../../domain/dates';
-import { formatCount, joinDetails } from '../../../domain/text';
+import { formatUnsentNote, joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useMarkAttendance, useRoster } from '../../../services/api/rosters';
 import type { Schema } from '../../../services/api/types';
@@ -103,11 +103,7 @@ export function RosterScreen({ route, navigation }: ScreenProps<'Roster'>) {
       items={children}
       getKey={(child) => child.id}
       renderItem={renderChild}
-      offlineNote={
-        unsentMarkCount > 0
-          ? `${formatCount(unsentMarkCount, 'mark')} will send when you reconnect`
-          : undefined
-      }
+      offlineNote={formatUnsentNote(unsentMarkCount, 'mark')}
       listHeader={
         roster && (
           <RosterHeader

@@ -1,10 +1,15 @@
 import { Pressable, View } from 'react-native';
+import { CapBadge } from '../../../components/cards/CapBadge';
 import { Text } from '../../../components/Text';
 import { formatCap } from '../../../domain/matchLabels';
 import { findPlayer, MATCH_SIDES } from '../../../domain/matchState';
-import { describeCap, listCapNumbers, type CapKey, type ScoringLog } from '../../../domain/scoringLog';
+import {
+  describeCap,
+  listCapNumbers,
+  type CapKey,
+  type ScoringLog,
+} from '../../../domain/scoringLog';
 import { formatCount, joinDetails } from '../../../domain/text';
-import { CapBadge } from '../../common/match/CapBadge';
 
 interface CapGridProps {
   log: ScoringLog;

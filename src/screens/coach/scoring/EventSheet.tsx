@@ -6,6 +6,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { EVENT_LABELS, formatPeriod } from '../../../domain/matchLabels';
 import { MATCH_SIDES, type MatchEventType } from '../../../domain/matchState';
+import { listNumbers } from '../../../domain/numbers';
 import { describeCap, getTeamName, type ScoringLog } from '../../../domain/scoringLog';
 import { joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
@@ -13,8 +14,6 @@ import { useScorer, type EventValues } from './useScorer';
 
 const MAX_CAP_NUMBER = 20;
 const SHOOTOUT_TYPES: MatchEventType[] = ['shootout_goal', 'shootout_miss'];
-
-const listNumbers = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
 
 interface EventSheetProps {
   log: ScoringLog;
@@ -77,7 +76,10 @@ export function EventSheet({ log, deviceId, event, onClose }: EventSheetProps) {
           label:
             capNumber === null
               ? 'Bench, or not seen'
-              : joinDetails(`Cap ${capNumber}`, describeCap(log, { ...values, capNumber }).fullName),
+              : joinDetails(
+                  `Cap ${capNumber}`,
+                  describeCap(log, { ...values, capNumber }).fullName,
+                ),
         }))}
         value={values.capNumber}
         onChange={(capNumber) => updateValues({ capNumber })}
@@ -99,7 +101,9 @@ export function EventSheet({ log, deviceId, event, onClose }: EventSheetProps) {
           onChange={(period) => updateValues({ period })}
         />
       )}
-      {event && <Button label="Delete event" variant="danger" onPress={() => void deleteEvent(event)} />}
+      {event && (
+        <Button label="Delete event" variant="danger" onPress={() => void deleteEvent(event)} />
+      )}
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
 import { formatPeriod, formatScore } from '../../../domain/matchLabels';
-import { formatCount } from '../../../domain/text';
+import { formatUnsentNote } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useScoringQuery } from '../../../services/api/scoring';
 import type { Schema } from '../../../services/api/types';
@@ -27,7 +27,7 @@ export function MatchLogScreen({ route }: ScreenProps<'MatchLog'>) {
             title="Match log"
             actions={<IconButton icon="plus" label="Add an event" onPress={addEvent} />}
             query={query}
-            offlineNote={`${formatCount(query.unsentCount, 'change')} will send when you reconnect`}
+            offlineNote={formatUnsentNote(query.unsentCount, 'change')}
             listHeader={
               log.isLocked && (
                 <Banner

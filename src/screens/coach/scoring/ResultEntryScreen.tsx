@@ -12,6 +12,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { useToast } from '../../../components/Toast';
 import { formatDateTime } from '../../../domain/dates';
+import { formatFixture } from '../../../domain/matchLabels';
 import { MATCH_SIDES } from '../../../domain/matchState';
 import { getTeamName, type ScoringLog } from '../../../domain/scoringLog';
 import { joinDetails } from '../../../domain/text';
@@ -68,11 +69,15 @@ function ResultForm({ log }: { log: ScoringLog }) {
       <SummaryCard tone="water_polo" watermark="water-polo">
         <SummaryHeader
           icon="scoreboard-outline"
-          title={`${getTeamName(log, 'home')} v ${getTeamName(log, 'away')}`}
+          title={formatFixture(match.homeTeam.name, match.awayTeam?.name)}
           subtitle={formatDateTime(match.startsAt)}
         />
       </SummaryCard>
-      <SelectField label="Outcome" options={listOutcomeOptions(log)} {...form.getFieldProps('outcome')} />
+      <SelectField
+        label="Outcome"
+        options={listOutcomeOptions(log)}
+        {...form.getFieldProps('outcome')}
+      />
       {isPlayed && (
         <View className="flex-row gap-3">
           {MATCH_SIDES.map((side) => (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ScreenFrame, useContentPadding } from '../../../components/layout/ScreenFrame';
 import { StatisticPanel } from '../../../components/StatisticPanel';
-import { CAP_COLOUR_NAMES } from '../../../domain/matchLabels';
+import { formatSideColour } from '../../../domain/matchLabels';
 import { MATCH_SIDES, type MatchEventType } from '../../../domain/matchState';
 import type { CapKey, ScoringLog } from '../../../domain/scoringLog';
 import { CapGrid } from './CapGrid';
@@ -61,7 +61,7 @@ export function ScoringPad({ log, scorer, syncStatus }: ScoringPadProps) {
             <StatisticPanel
               surface="page"
               statistics={MATCH_SIDES.map((side) => ({
-                label: `${CAP_COLOUR_NAMES[side]} timeouts left`,
+                label: `${formatSideColour(side)} timeouts left`,
                 value: log.state.remainingTimeouts[side],
               }))}
             />

@@ -7,7 +7,8 @@ import { QueryGate } from '../../../components/layout/QueryGate';
 import { Screen } from '../../../components/layout/Screen';
 import { OnlineButton } from '../../../components/OnlineButton';
 import { formatDate, getDatePart } from '../../../domain/dates';
-import { getTeamName, type ScoringLog } from '../../../domain/scoringLog';
+import { formatFixture } from '../../../domain/matchLabels';
+import { type ScoringLog } from '../../../domain/scoringLog';
 import type { ScreenProps } from '../../../navigation/types';
 import { useScoringQuery, useTakeOverScoring } from '../../../services/api/scoring';
 import { useVenueClock } from '../../../services/api/useVenueClock';
@@ -17,17 +18,19 @@ import { ScoringPad } from './ScoringPad';
 import { useScorer, useScoringDeviceId } from './useScorer';
 
 function StartPrompt({ log, onStart }: { log: ScoringLog; onStart(): void }) {
-  const { startsAt } = log.match;
+  const { startsAt, homeTeam, awayTeam } = log.match;
   const isToday = getDatePart(startsAt) === useVenueClock().getToday();
   return (
     <>
       <EmptyState
         icon="whistle"
-        title={`${getTeamName(log, 'home')} v ${getTeamName(log, 'away')}`}
+        title={formatFixture(homeTeam.name, awayTeam?.name)}
         message="Families can follow the score once you start. Scoring keeps working without reception."
         action={{ label: 'Start the match', onPress: onStart }}
       />
-      {!isToday && <Banner tone="warning" title={`This match is on ${formatDate(startsAt, 'long')}`} />}
+      {!isToday && (
+        <Banner tone="warning" title={`This match is on ${formatDate(startsAt, 'long')}`} />
+      )}
       {log.caps.length === 0 && (
         <Banner message="There's no team sheet yet, so goals won't count towards a player's season until you add one." />
       )}
@@ -88,7 +91,11 @@ function ScoringContent({ log, deviceId, unsentCount }: ScoringContentProps) {
       {status === 'live' && <TakeoverPrompt log={log} deviceId={deviceId} />}
       {log.isLocked && <LiveScoreCard log={log} />}
       {['postponed', 'cancelled', 'bye'].includes(status) && (
-        <EmptyState icon="whistle" title="Nothing to score" message="This match isn't being played." />
+        <EmptyState
+          icon="whistle"
+          title="Nothing to score"
+          message="This match isn't being played."
+        />
       )}
     </Screen>
   );
@@ -100,7 +107,9 @@ export function ScoringScreen({ route }: ScreenProps<'Scoring'>) {
   return (
     <QueryGate title="Scoring" query={query}>
       {(log) =>
-        deviceId ? <ScoringContent log={log} deviceId={deviceId} unsentCount={query.unsentCount} /> : null
+        deviceId ? (
+          <ScoringContent log={log} deviceId={deviceId} unsentCount={query.unsentCount} />
+        ) : null
       }
     </QueryGate>
   );

@@ -1,6 +1,7 @@
 import { useToast } from '../../../components/Toast';
 import { useDevice } from '../../../contexts/DeviceContext';
-import { getTeamName, type ScoringLog } from '../../../domain/scoringLog';
+import { formatFixture } from '../../../domain/matchLabels';
+import { type ScoringLog } from '../../../domain/scoringLog';
 import { useScoringQueue } from '../../../services/api/scoring';
 import type { Schema } from '../../../services/api/types';
 import { useStoredValue } from '../../../services/offline/useStoredValue';
@@ -19,7 +20,8 @@ export function useScoringDeviceId(): string | undefined {
 export function useScorer(log: ScoringLog, deviceId: string) {
   const { createUuid } = useDevice();
   const toast = useToast();
-  const label = `Scoring of ${getTeamName(log, 'home')} v ${getTeamName(log, 'away')}`;
+  const { homeTeam, awayTeam } = log.match;
+  const label = `Scoring of ${formatFixture(homeTeam.name, awayTeam?.name)}`;
   const queue = useScoringQueue(log.match.id, label);
 
   const reportStorageFailure = () =>

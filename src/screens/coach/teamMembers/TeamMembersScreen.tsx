@@ -12,6 +12,7 @@ import { formatCount, getFullName, joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useTeamMembersQuery } from '../../../services/api/teamMembers';
 import type { Schema } from '../../../services/api/types';
+import { MedicalNoteFlag } from '../roster/MedicalNoteFlag';
 
 function TeamSummary({ team }: { team: Schema<'TeamMembers'> }) {
   const { members } = team;
@@ -39,7 +40,6 @@ function MemberDetails({ member }: { member: Schema<'TeamMember'> }) {
   const flags = joinDetails(
     member.standDownEndDate && formatStandDown(member.standDownEndDate),
     member.isOverAge && 'Over the age limit',
-    member.hasMedicalNotes && 'Medical note',
   );
   return (
     <>
@@ -51,6 +51,7 @@ function MemberDetails({ member }: { member: Schema<'TeamMember'> }) {
           {flags}
         </Text>
       )}
+      {member.hasMedicalNotes && <MedicalNoteFlag />}
     </>
   );
 }

@@ -5,13 +5,8 @@ import { Field } from '../../../components/fields/Field';
 import { SwitchRow } from '../../../components/fields/SwitchRow';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import {
-  assignCap,
-  listCapNumbers,
-  setCaptain,
-  setGoalkeeper,
-  type SheetEntry,
-} from '../../../domain/teamSheet';
+import { listNumbers } from '../../../domain/numbers';
+import { assignCap, setCaptain, setGoalkeeper, type SheetEntry } from '../../../domain/teamSheet';
 import { getFullName, getInitials } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 
@@ -76,7 +71,7 @@ export function CapSheet({ sheet, player, entries, onChange, onClose }: CapSheet
     >
       <Field label="Cap number" hint="Choose a teammate's cap to swap with them.">
         <View role="radiogroup" aria-label="Cap number" className="-mx-1 flex-row flex-wrap">
-          {listCapNumbers(sheet.maxCapNumber).map((capNumber) => (
+          {listNumbers(sheet.maxCapNumber).map((capNumber) => (
             <CapOption
               key={capNumber}
               capNumber={capNumber}

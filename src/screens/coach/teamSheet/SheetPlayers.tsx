@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { Banner } from '../../../components/Banner';
 import { RowGroup } from '../../../components/Card';
+import { CapBadge } from '../../../components/cards/CapBadge';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -11,7 +12,6 @@ import { addEntry, removeEntry, type SheetEntry } from '../../../domain/teamShee
 import { getFullName, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import type { Tone } from '../../../theme/tokens';
-import { CapBadge } from '../../common/match/CapBadge';
 import { CapSheet } from './CapSheet';
 
 type Player = Schema<'TeamSheetPlayer'>;

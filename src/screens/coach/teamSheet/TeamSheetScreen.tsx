@@ -8,7 +8,7 @@ import { Pill } from '../../../components/Pill';
 import { StatisticPanel } from '../../../components/StatisticPanel';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { formatDateTime } from '../../../domain/dates';
-import { CAP_COLOUR_NAMES } from '../../../domain/matchLabels';
+import { formatSideColour } from '../../../domain/matchLabels';
 import type { SheetEntry } from '../../../domain/teamSheet';
 import type { ScreenProps } from '../../../navigation/types';
 import { useTeamSheetQuery } from '../../../services/api/matchDay';
@@ -40,7 +40,7 @@ function SheetSummary({ sheet, entries }: { sheet: TeamSheet; entries: SheetEntr
         statistics={[
           { label: 'Players', value: `${entries.length} of ${sheet.playerLimit}` },
           { label: goalkeeperCount === 1 ? 'Goalkeeper' : 'Goalkeepers', value: goalkeeperCount },
-          { label: 'Caps', value: CAP_COLOUR_NAMES[sheet.side] },
+          { label: 'Caps', value: formatSideColour(sheet.side) },
         ]}
       />
     </SummaryCard>

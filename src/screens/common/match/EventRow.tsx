@@ -1,10 +1,10 @@
+import { CapBadge } from '../../../components/cards/CapBadge';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { EVENT_LABELS, formatClock, formatScore } from '../../../domain/matchLabels';
 import { describeCap, getTeamName, type ScoringLog } from '../../../domain/scoringLog';
 import { getFirstName, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
-import { CapBadge } from './CapBadge';
 
 interface EventRowProps {
   log: ScoringLog;
@@ -18,7 +18,9 @@ export function EventRow({ log, event, onPress }: EventRowProps) {
   const score = log.state.scoresByGoalId[event.id];
   return (
     <Row
-      leading={<CapBadge side={event.side} capNumber={event.capNumber} isGoalkeeper={isGoalkeeper} />}
+      leading={
+        <CapBadge side={event.side} capNumber={event.capNumber} isGoalkeeper={isGoalkeeper} />
+      }
       title={fullName ? `${label}, ${getFirstName(fullName)}` : label}
       subtitle={joinDetails(
         getTeamName(log, event.side),

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
-import { CAP_COLOUR_NAMES } from '../../../domain/matchLabels';
+import { formatSideColour } from '../../../domain/matchLabels';
 import type { MatchSide } from '../../../domain/matchState';
 import { getTeamName, type ScoringLog } from '../../../domain/scoringLog';
 
@@ -33,7 +33,7 @@ function TeamScore({ log, side, isCompact }: ScorelineProps & { side: MatchSide 
       </Text>
       {!isCompact && (
         <Text variant="caption" color="white">
-          {CAP_COLOUR_NAMES[side]} caps
+          {formatSideColour(side)} caps
         </Text>
       )}
     </View>

@@ -8,8 +8,9 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useMatchQuery } from '../../../services/api/matchDay';
 import { useScoringPrefetch } from '../../../services/api/scoring';
 import type { Schema } from '../../../services/api/types';
-import { LiveMatch } from '../match/LiveMatch';
+
 import { ChildCard } from './ChildCard';
+import { LiveMatch } from './LiveMatch';
 import { MatchFacts } from './MatchFacts';
 import { getMatchHeading } from './matchHeading';
 import { MatchSummary } from './MatchSummary';

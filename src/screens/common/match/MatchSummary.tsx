@@ -4,7 +4,7 @@ import { StatisticPanel, type Statistic } from '../../../components/StatisticPan
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
 import { formatDate, formatDateTime, formatTime } from '../../../domain/dates';
-import { CAP_COLOUR_NAMES } from '../../../domain/matchLabels';
+import { formatSideColour, getDisplayName } from '../../../domain/matchLabels';
 import type { Schema } from '../../../services/api/types';
 import type { Tone } from '../../../theme/tokens';
 
@@ -14,7 +14,7 @@ function listStatistics({ arrivesAt, startsAt, ownSide }: Match): Statistic[] {
   return [
     ...(arrivesAt ? [{ label: 'Arrive', value: formatTime(arrivesAt) }] : []),
     { label: 'Start', value: formatTime(startsAt) },
-    ...(ownSide ? [{ label: 'Caps', value: CAP_COLOUR_NAMES[ownSide] }] : []),
+    ...(ownSide ? [{ label: 'Caps', value: formatSideColour(ownSide) }] : []),
   ];
 }
 
@@ -107,7 +107,7 @@ export function MatchSummary({ match }: { match: Match }) {
           icon="sleep"
           title="No match this round"
           subtitle={formatDate(match.startsAt, 'long')}
-          message={`${match.homeTeam.squadName ?? match.homeTeam.name} has the bye.`}
+          message={`${getDisplayName(match.homeTeam)} has the bye.`}
         />
       );
     default:

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import type { CapKey } from '../../../domain/scoringLog';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import type { CapKey } from '../../domain/scoringLog';
 
 const STYLES = {
   home: { classes: 'border-outline bg-white', color: 'ink' },

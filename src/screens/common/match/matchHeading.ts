@@ -1,4 +1,4 @@
-import { formatRound } from '../../../domain/matchDay';
+import { formatFixture, formatRound, getDisplayName } from '../../../domain/matchLabels';
 import { joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 
@@ -13,9 +13,9 @@ export function getOwnTeam({ ownSide, homeTeam, awayTeam }: Match) {
 /** Such as "v Kingsford"; both names in a match between other schools. */
 function formatTitle({ ownSide, homeTeam, awayTeam }: Match): string {
   if (awayTeam === null) return 'Bye';
-  if (ownSide === null) return `${homeTeam.name} v ${awayTeam.name}`;
+  if (ownSide === null) return formatFixture(homeTeam.name, awayTeam.name);
   const opponent = ownSide === 'home' ? awayTeam : homeTeam;
-  return `v ${opponent.squadName ?? opponent.name}`;
+  return `v ${getDisplayName(opponent)}`;
 }
 
 export function getMatchHeading(match: Match) {

@@ -2,11 +2,12 @@ import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
+import { CapBadge } from '../../../components/cards/CapBadge';
 import { Row } from '../../../components/Row';
-import { formatCapColour, formatRoles, formatStandDown } from '../../../domain/matchDay';
+import { formatRoles, formatStandDown } from '../../../domain/matchDay';
+import { CAP_COLOUR_NAMES } from '../../../domain/matchLabels';
 import { getFullName, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
-import { CapBadge } from '../match/CapBadge';
 import { ReplyControls } from './ReplyControls';
 
 type MatchChild = Schema<'MatchChild'>;
@@ -23,7 +24,7 @@ function describeChild(child: MatchChild): { title: string; subtitle: string } {
     return { title: `${firstName} can't play`, subtitle: 'The coach can see your reply' };
   }
   if (selection) {
-    const cap = `${formatCapColour(child.capColour)} cap ${selection.capNumber}`;
+    const cap = `${CAP_COLOUR_NAMES[child.capColour]} cap ${selection.capNumber}`;
     return {
       title: `${firstName} is selected`,
       subtitle: joinDetails(cap, formatRoles(selection)),
