@@ -25,7 +25,8 @@ create type payment_failure_reason as enum (
 
 -- The descriptive and seller columns are copies, so that later edits leave a receipt unchanged.
 -- refunded_cents counts pending and sent refunds. deferred_refund_cents is owed to the family on an
--- invoice that is not collected, and becomes a refund if it is.
+-- invoice that is not collected, and becomes a refund if it is. confirmed_session_count is the
+-- length of charged_dates at enrolment; it is null until a draft is repriced.
 create table invoices (
   id uuid primary key default gen_random_uuid(),
   number integer generated always as identity (start with 1001) unique,
@@ -45,6 +46,7 @@ create table invoices (
   is_camp boolean not null,
   unit_price_cents integer not null,
   charged_dates date[] not null,
+  confirmed_session_count integer,
   seller_name text,
   seller_abn text,
   provider_payment_id text,

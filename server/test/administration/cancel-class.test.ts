@@ -40,6 +40,15 @@ test('past sessions remain', async () => {
   expect(await listSessionDates(server, classRow.id)).toEqual(['2027-02-02', '2027-02-09']);
 });
 
+test("today's session remains if it has started", async () => {
+  server.clock.setVenueTime('2027-02-02', '18:00');
+  const classRow = await createClass(server);
+
+  await cancelClass(classRow);
+
+  expect(await listSessionDates(server, classRow.id)).toEqual(['2027-02-02']);
+});
+
 test('the reason is recorded', async () => {
   await cancelClass(await createClass(server));
 

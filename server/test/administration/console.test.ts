@@ -1,17 +1,12 @@
 import { describe, expect, test } from 'vitest';
+import { EnrolmentClient } from '../enrolments/support.ts';
 import { createClass, createTerm } from '../factories/catalogue.ts';
 import { createAdmin, createCoach } from '../factories/users.ts';
 import { useTestServer } from '../support/test-server.ts';
-import {
-  collectInvoices,
-  createAdminAgent,
-  createEnrolledFamily,
-  createPayingFamily,
-  createWaitingFamily,
-  getInvoice,
-} from './support.ts';
+import { createAdminAgent, createEnrolledFamily, createWaitingFamily } from './support.ts';
 
 const server = useTestServer();
+const client = new EnrolmentClient(server);
 
 async function getSummary() {
   const admin = await createAdminAgent(server);
@@ -73,25 +68,18 @@ test("the counts cover this term's live enrolments only", async () => {
 });
 
 describe('money', () => {
-  async function arrangePaidInvoice() {
-    const classRow = await createClass(server);
-    const parent = await createPayingFamily(server, { classId: classRow.id }, 25_000);
-    await collectInvoices(server, '2027-02-02');
-    return parent;
-  }
-
   test('a draft invoice is not collected', async () => {
-    await createPayingFamily(server, { classId: (await createClass(server)).id }, 25_000);
+    await client.enrolInNewClass();
 
     expect((await getSummary()).term.collectedCents).toBe(0);
   });
 
   test('a refund is subtracted from the amount collected', async () => {
-    const invoice = await getInvoice(server, await arrangePaidInvoice());
+    const { invoiceId } = await client.enrolAndPay();
     const admin = await createAdminAgent(server);
 
     await admin
-      .post(`/admin/invoices/${invoice.id}/refunds`)
+      .post(`/admin/invoices/${invoiceId}/refunds`)
       .send({ amountCents: 5000, reason: 'Pool closure' })
       .expect(204);
     await server.runBackgroundWork();
@@ -100,7 +88,7 @@ describe('money', () => {
   });
 
   test("a deleted account's payment stays collected", async () => {
-    const parent = await arrangePaidInvoice();
+    const { parent } = await client.enrolAndPay();
     server.clock.setVenueTime('2027-02-10');
 
     await server.request(parent).delete('/me').expect(204);
@@ -109,11 +97,7 @@ describe('money', () => {
   });
 
   test('a failed payment is listed with its deadline', async () => {
-    await arrangePaidInvoice();
-
-    await server.paymentGateway.failPayment(
-      server.paymentGateway.getLastPayment().providerPaymentId,
-    );
+    await client.enrolAndFailDebit();
 
     expect((await getSummary()).failedPayments).toEqual({
       count: 1,

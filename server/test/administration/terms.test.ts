@@ -4,6 +4,8 @@ import { useTestServer } from '../support/test-server.ts';
 import {
   createAdminAgent,
   createEnrolledFamily,
+  createWaitingFamily,
+  getEnrolment,
   listFieldErrors,
   listNotifications,
   listSessionDates,
@@ -139,4 +141,15 @@ describe('editing a term', () => {
     expect(listFieldErrors(response)).toEqual(['endDate: class_without_sessions']);
     expect(await listSessionDates(server, classRow.id)).toHaveLength(10);
   });
+});
+
+test('a later end offers the free capacity of a class whose last session had passed', async () => {
+  server.clock.setVenueTime('2027-04-06');
+  const classRow = await createClass(server, { weekday: 1 });
+  const { enrolment } = await createWaitingFamily(server, { classId: classRow.id });
+  const admin = await createAdminAgent(server);
+
+  await admin.put(`/admin/terms/${classRow.termId}`).send({ ...termInput, endDate: '2027-04-20' });
+
+  expect((await getEnrolment(server, enrolment)).pendingReason).toBe('waitlist_offer');
 });

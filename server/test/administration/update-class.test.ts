@@ -172,3 +172,13 @@ test('a cancelled class cannot be edited', async () => {
 
   expect((await updateClass(classRow, {})).body.code).toBe('offering_already_cancelled');
 });
+
+test("a new weekday keeps today's session if it has started", async () => {
+  server.clock.setVenueTime('2027-02-02', '18:00');
+  const classRow = await createClass(server);
+  await createEnrolledFamily(server, { classId: classRow.id });
+
+  await updateClass(classRow, { weekday: 1 });
+
+  expect(await listSessionDates(server, classRow.id)).toContain('2027-02-02');
+});

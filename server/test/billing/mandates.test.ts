@@ -54,6 +54,15 @@ test('a pending mandate is charged, and the payment activates the enrolment', as
   expect((await client.getEnrolment(booking)).status).toBe('active');
 });
 
+test('a paid debit activates a mandate whose own webhook never arrived', async () => {
+  const booking = await client.enrolWithPendingMandate();
+  await client.advanceDays(8);
+
+  await server.paymentGateway.settleProcessingPayments();
+
+  expect((await client.getMandate(booking.parent)).status).toBe('active');
+});
+
 test('a mandate that fails starts the 14 days of an enrolment that awaits it', async () => {
   const booking = await client.enrolWithPendingMandate();
 

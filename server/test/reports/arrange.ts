@@ -1,3 +1,4 @@
+import { createInvoice } from '../factories/billing.ts';
 import { createClass } from '../factories/catalogue.ts';
 import { createEnrolment } from '../factories/enrolments.ts';
 import type { Overrides } from '../factories/factory.ts';
@@ -21,28 +22,14 @@ export async function createInvoicedFamily(server: TestServer, options: Options 
     ...options.enrolment,
     childId: child.id,
   });
-  const invoice = await server.database
-    .insertInto('invoices')
-    .values({
-      parentId: parent.id,
-      enrolmentId: enrolment.id,
-      status: 'paid',
-      paymentMethod: 'direct_debit',
-      amountCents: 125_050,
-      gstCents: 11_368,
-      dueDate: '2027-02-02',
-      title: classRow.name,
-      childName: child.firstName,
-      periodName: 'Term 1, 2027',
-      discipline: 'water_polo',
-      isCamp: false,
-      unitPriceCents: 2500,
-      chargedDates: [],
-      createdAt: server.clock.getNow(),
-      ...options.invoice,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const invoice = await createInvoice(server, parent, {
+    enrolmentId: enrolment.id,
+    amountCents: 125_050,
+    gstCents: 11_368,
+    dueDate: '2027-02-02',
+    childName: child.firstName,
+    ...options.invoice,
+  });
   return { parent, child, classRow, enrolment, invoice };
 }
 

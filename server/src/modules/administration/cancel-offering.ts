@@ -1,6 +1,7 @@
 import { runInTransaction, type UserContext } from '../../context.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { cancelOfferingEnrolments } from '../enrolments/cancel-offering-enrolments.ts';
+import { getFirstUnstartedDate } from '../enrolments/offering.ts';
 import { updateCampRow } from './camp-queries.ts';
 import { notifyCoach } from './change-notifications.ts';
 import { updateClassRow } from './class-queries.ts';
@@ -24,7 +25,7 @@ export function cancelClass(context: UserContext, classId: string, reason: strin
 
     await updateClassRow(database, classId, { cancelledAt: now });
     await cancelOfferingEnrolments(context, { classId });
-    await cancelSessionsFrom(database, classId, today, now);
+    await cancelSessionsFrom(database, classId, getFirstUnstartedDate(context, classRow), now);
     await notifyCoach(context, classRow.coachId, {
       title: `${classRow.name} is cancelled`,
       body: reason,
@@ -45,11 +46,12 @@ export function cancelCamp(context: UserContext, campId: string, reason: string)
 
     await updateCampRow(context.database, campId, { cancelledAt: context.now });
     await cancelOfferingEnrolments(context, { campId });
-    if (camp.coachId)
+    if (camp.coachId) {
       await notifyCoach(context, camp.coachId, {
         title: `${camp.title} is cancelled`,
         body: reason,
       });
+    }
     await recordAuditEntry(context, {
       action: 'cancel_camp',
       subjectId: campId,

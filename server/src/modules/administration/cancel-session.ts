@@ -18,7 +18,7 @@ export function cancelSession(context: UserContext, sessionId: string, reason: s
     }
 
     await updateSessionRow(context.database, sessionId, { cancelledAt: context.now });
-    await repriceClassInvoices(context, classRow.id);
+    await repriceClassInvoices(context, [classRow.id]);
     const sessionName = `${classRow.name} on ${formatDate(session.sessionDate)}`;
     const message = { title: `${sessionName} is cancelled`, body: reason };
     await notifyClassFamilies(context, classRow.id, message);

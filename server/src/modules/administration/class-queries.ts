@@ -91,16 +91,17 @@ export function findClassWithoutSessions(database: Database, termId: string) {
     .executeTakeFirst();
 }
 
-export async function listClassIdsWithDraftInvoices(database: Database, termId: string) {
-  const rows = await database
-    .selectFrom('classes')
-    .innerJoin('enrolments', 'enrolments.classId', 'classes.id')
-    .innerJoin('invoices', 'invoices.enrolmentId', 'enrolments.id')
-    .select('classes.id')
-    .distinct()
-    .where('termId', '=', termId)
-    .where('invoices.status', '=', 'draft')
-    .orderBy('classes.id')
+/** Those of `classIds` that have both free capacity and a waitlist. */
+export function listClassesOwingOffers(database: Database, classIds: string[]) {
+  const classes = selectClasses(database).where(
+    'classes.id',
+    '=',
+    sql<string>`any(${classIds}::uuid[])`,
+  );
+  return database
+    .selectFrom(classes.as('counted'))
+    .select('id')
+    .where('waitlistCount', '>', 0)
+    .whereRef('heldCount', '<', 'capacity')
     .execute();
-  return rows.map((row) => row.id);
 }

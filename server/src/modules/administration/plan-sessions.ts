@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import { requireFound } from '../../http/problem.ts';
 import { listWeeklyDates } from '../../time/dates.ts';
+import { hasSessionStarted } from '../enrolments/offering.ts';
 import { findClass } from './class-queries.ts';
 import type { SessionPreviewQuery } from './class-schemas.ts';
 import { hasAnyEnrolment } from './offering-queries.ts';
@@ -10,14 +11,15 @@ import { findTerm } from './term-queries.ts';
 
 /**
  * The session dates that a class has once it is saved in `term` on `weekday`. When the weekday of
- * a class with enrolments changes, its past and marked sessions stay as they are.
+ * a class with enrolments changes, its started and marked sessions stay as they are.
  */
 export async function planSessionDates(
-  { database, today }: Context,
+  context: Context,
   term: TermCalendar & { id: string },
   weekday: number,
-  savedClass?: { id: string; termId: string; weekday: number },
+  savedClass?: { id: string; termId: string; weekday: number; startTime: string },
 ): Promise<string[]> {
+  const { database, today } = context;
   const termDates = listSessionDates(term, weekday);
   if (savedClass?.termId !== term.id) return termDates;
 
@@ -26,7 +28,9 @@ export async function planSessionDates(
   if (!(await hasAnyEnrolment(database, { classId: savedClass.id }))) return termDates;
 
   const keptDates = sessions
-    .filter((session) => session.sessionDate < today || session.isMarked)
+    .filter(
+      (session) => hasSessionStarted(context, savedClass, session.sessionDate) || session.isMarked,
+    )
     .map((session) => session.sessionDate);
   return [...new Set([...keptDates, ...termDates.filter((date) => date >= today)])].sort();
 }

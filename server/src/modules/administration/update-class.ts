@@ -53,7 +53,7 @@ export function updateClass(context: Context, classId: string, input: ClassInput
     await updateClassRow(database, classId, input);
     if (input.termId !== savedClass.termId || input.weekday !== savedClass.weekday) {
       await replaceSessions(context, savedClass, input);
-      await repriceClassInvoices(context, classId);
+      await repriceClassInvoices(context, [classId]);
     }
     const announcement = await announceNewTime(context, { classId }, oldOffering);
     await offerFreeCapacity(context, { classId });

@@ -1,7 +1,8 @@
 import { runInTransaction, type Context } from '../../context.ts';
 import { requireFound } from '../../http/problem.ts';
+import { offerFreeCapacity } from '../enrolments/offer-free-capacity.ts';
 import { repriceClassInvoices } from '../enrolments/reprice-class-invoices.ts';
-import { findClassWithoutSessions, listClassIdsWithDraftInvoices } from './class-queries.ts';
+import { findClassWithoutSessions, listClassesOwingOffers } from './class-queries.ts';
 import { requireUnusedTermName } from './create-term.ts';
 import { notifyTermDateChanges } from './change-notifications.ts';
 import { administrationProblems } from './problems.ts';
@@ -56,8 +57,14 @@ export function updateTerm(context: Context, termId: string, input: TermInput) {
     );
     await requireSessionInEveryClass(context, termId);
 
-    for (const classId of await listClassIdsWithDraftInvoices(database, termId)) {
-      await repriceClassInvoices(context, classId);
+    await repriceClassInvoices(
+      context,
+      classes.map(({ id }) => id),
+    );
+    // An added session reopens a class whose last session had passed.
+    const extendedClassIds = [...new Set(addedSessions.map(({ classId }) => classId))];
+    for (const { id } of await listClassesOwingOffers(database, extendedClassIds)) {
+      await offerFreeCapacity(context, { classId: id });
     }
     const lostSessions = removedSessions.filter((session) => !session.cancelledAt);
     await notifyTermDateChanges(context, addedSessions, lostSessions);

@@ -1,5 +1,6 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { HELD_STATUSES } from '../../database/enrolment-statuses.ts';
 import type { Invoices } from '../../database/tables.generated.ts';
 
 export type Invoice = Selectable<Invoices>;
@@ -32,7 +33,7 @@ export function lockEnrolmentInvoice(database: Database, enrolmentId: string) {
   return selectEnrolmentInvoice(database, enrolmentId).forNoKeyUpdate().executeTakeFirst();
 }
 
-export function lockUncollectedInvoices(database: Database, parentId: string) {
+export function lockDraftAndProcessingInvoices(database: Database, parentId: string) {
   return database
     .selectFrom('invoices')
     .selectAll()
@@ -42,13 +43,15 @@ export function lockUncollectedInvoices(database: Database, parentId: string) {
     .execute();
 }
 
-export function lockDraftClassInvoices(database: Database, classId: string) {
+export function lockDraftClassInvoices(database: Database, classIds: string[]) {
   return database
     .selectFrom('invoices')
     .innerJoin('enrolments', 'enrolments.id', 'invoices.enrolmentId')
-    .selectAll('invoices')
-    .where('classId', '=', classId)
-    .where('enrolments.status', 'in', ['active', 'pending_payment'])
+    .select(['invoices.id', 'invoices.createdAt', 'classId', 'unitPriceCents'])
+    .select(['chargedDates', 'confirmedSessionCount'])
+    .$narrowType<{ classId: string }>()
+    .where('classId', '=', sql<string>`any(${classIds}::uuid[])`)
+    .where('enrolments.status', 'in', HELD_STATUSES)
     .where('invoices.status', '=', 'draft')
     .forNoKeyUpdate('invoices')
     .execute();
@@ -77,6 +80,24 @@ export function updateInvoice(database: Database, invoiceId: string, values: Upd
     .where('id', '=', invoiceId)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+type InvoicePrice = Pick<
+  Invoice,
+  'id' | 'amountCents' | 'gstCents' | 'dueDate' | 'chargedDates' | 'confirmedSessionCount'
+>;
+
+/** One statement, because an edit of a term can reprice every family's draft. */
+export async function updateInvoicePrices(database: Database, prices: InvoicePrice[]) {
+  await sql`
+    update invoices
+    set (amount_cents, gst_cents, due_date, charged_dates, confirmed_session_count) =
+      ("amountCents", "gstCents", "dueDate", "chargedDates", "confirmedSessionCount")
+    from json_to_recordset(${JSON.stringify(prices)}::json) as prices (
+      id uuid, "amountCents" integer, "gstCents" integer, "dueDate" date,
+      "chargedDates" date[], "confirmedSessionCount" integer
+    )
+    where invoices.id = prices.id`.execute(database);
 }
 
 /** Copies the school's name and ABN to an invoice that does not have them yet. */

@@ -54,6 +54,17 @@ async function recordPayment(context: Context, records: LockedRecords, providerP
   if (paidInvoice.status === 'paid') await notifyPaymentReceived(context, paidInvoice);
 }
 
+/** The outcome of a debit also shows the status of its mandate, whose own webhook can be lost. */
+async function advanceAttemptMandate(
+  context: Context,
+  { mandateId }: PaymentAttempt,
+  status: 'active' | 'failed',
+) {
+  const mandate = mandateId && (await findMandate(context.database, 'id', mandateId));
+  const changedMandate = mandate && (await advanceMandate(context, mandate, status));
+  if (changedMandate) await applyMandateToEnrolments(context, changedMandate);
+}
+
 async function recordFailure(
   context: Context,
   records: LockedRecords,
@@ -64,10 +75,9 @@ async function recordFailure(
   if (attempt.paymentMethod === 'card' && attempt.status === 'open') return;
   await recordInvoiceFailure(context, records, failureReason);
 
-  if (!attempt.mandateId || !MANDATE_FAILURE_REASONS.includes(failureReason)) return;
-  const mandate = await findMandate(context.database, 'id', attempt.mandateId);
-  const failedMandate = mandate && (await advanceMandate(context, mandate, 'failed'));
-  if (failedMandate) await applyMandateToEnrolments(context, failedMandate);
+  if (MANDATE_FAILURE_REASONS.includes(failureReason)) {
+    await advanceAttemptMandate(context, attempt, 'failed');
+  }
 }
 
 /**
@@ -90,7 +100,11 @@ export async function applyPaymentOutcome(
 
     const nextCheckAt = getNextCheckAt({ ...attempt, status: outcome.status, settledAt: now }, now);
     await updateAttempt(database, attempt, { ...outcome, settledAt: now, nextCheckAt });
-    if (outcome.status === 'paid') await recordPayment(context, records, outcome.providerPaymentId);
-    else await recordFailure(context, records, attempt, outcome.failureReason);
+    if (outcome.status === 'paid') {
+      await recordPayment(context, records, outcome.providerPaymentId);
+      await advanceAttemptMandate(context, attempt, 'active');
+    } else {
+      await recordFailure(context, records, attempt, outcome.failureReason);
+    }
   });
 }

@@ -1,7 +1,6 @@
 import { runInTransaction, type Context, type UserContext } from '../../context.ts';
 import type { CancellationReason } from '../../database/tables.generated.ts';
 import { requireFound } from '../../http/problem.ts';
-import { addDays } from '../../time/dates.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { lockEnrolmentInvoice } from '../billing/invoice-queries.ts';
 import { creditInvoice } from '../billing/invoice-transitions.ts';
@@ -10,7 +9,7 @@ import { notifyCancelledByAdmin } from './enrolment-notifications.ts';
 import { findEnrolment, updateEnrolment, type Enrolment } from './enrolment-queries.ts';
 import { lockEnrolment, lockOwnEnrolment } from './locks.ts';
 import { offerFreeCapacity } from './offer-free-capacity.ts';
-import { hasSessionStarted } from './offering.ts';
+import { getFirstUnstartedDate } from './offering.ts';
 import { enrolmentProblems } from './problems.ts';
 
 /** Changes only the enrolment row. A child stays on the roster of a session that has started. */
@@ -19,9 +18,8 @@ export async function markCancelled(
   enrolment: Enrolment,
   cancellationReason: CancellationReason,
 ) {
-  const { database, today } = context;
-  const endDate = hasSessionStarted(context, enrolment.offering, today) ? addDays(today, 1) : today;
-  return updateEnrolment(database, enrolment.id, {
+  const endDate = getFirstUnstartedDate(context, enrolment.offering);
+  return updateEnrolment(context.database, enrolment.id, {
     status: 'cancelled',
     cancellationReason,
     pendingReason: null,

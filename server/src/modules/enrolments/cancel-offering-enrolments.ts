@@ -7,20 +7,30 @@ import { notifyOfferingCancelled } from './enrolment-notifications.ts';
 import { lockLiveOfferingEnrolments, type Enrolment } from './enrolment-queries.ts';
 import { getOffering, lockOffering } from './offering-queries.ts';
 import { hasSessionStarted, type OfferingReference, type OfferingState } from './offering.ts';
+import { listCoveredDates } from './pricing.ts';
 
-/** The share of the invoice that pays for sessions, or camp days, that have not started. */
+/**
+ * The share of the invoice for sessions, or camp days, that the child will not get. Earlier refunds
+ * count towards sessions that were cancelled singly, so that none is refunded twice.
+ */
 function computeUnusedCents(
   context: Context,
   offering: OfferingState,
-  enrolment: Enrolment,
+  { startDate, pendingReason }: Enrolment,
   invoice: Invoice,
 ): number {
-  const { amountCents } = invoice;
-  // A camp is sold whole, and its days can move after the invoice's dates are frozen.
-  const chargedDates = offering.kind === 'camp' ? offering.sessionDates : invoice.chargedDates;
-  if (enrolment.pendingReason === 'awaiting_card' || chargedDates.length === 0) return amountCents;
-  const unusedDates = chargedDates.filter((date) => !hasSessionStarted(context, offering, date));
-  return Math.round((amountCents * unusedDates.length) / chargedDates.length);
+  const { amountCents, chargedDates } = invoice;
+  const dates = listCoveredDates(offering, { chargedDates, startDate });
+  // A camp is sold whole, and its days can change after the invoice's dates are frozen.
+  const chargedCount = offering.kind === 'camp' ? dates.length : chargedDates.length;
+  if (pendingReason === 'awaiting_card' || chargedCount === 0) return amountCents;
+
+  const usedCount = dates.filter((date) => hasSessionStarted(context, offering, date)).length;
+  const unusedCount = Math.max(0, chargedCount - usedCount);
+  const scheduledCount = Math.min(unusedCount, dates.length - usedCount);
+  const toCents = (count: number) => Math.round((amountCents * count) / chargedCount);
+  const earlierRefundCents = amountCents - getNetCents(invoice);
+  return Math.max(toCents(scheduledCount), toCents(unusedCount) - earlierRefundCents);
 }
 
 /** Returns the credited amount in cents. */
@@ -35,11 +45,11 @@ async function creditUnusedSessions(
   return getNetCents(invoice) - getNetCents(await creditInvoice(context, invoice, unusedCents));
 }
 
-/** Call it in the transaction that cancels a class or camp. Returns the count of enrolments. */
+/** Call it in the transaction that cancels a class or camp.  */
 export async function cancelOfferingEnrolments(
   context: Context,
   reference: OfferingReference,
-): Promise<number> {
+): Promise<void> {
   await lockOffering(context.database, reference);
   const offering = await getOffering(context.database, reference);
   const cancellations = [];
@@ -51,5 +61,4 @@ export async function cancelOfferingEnrolments(
     });
   }
   await notifyOfferingCancelled(context, cancellations);
-  return cancellations.length;
 }

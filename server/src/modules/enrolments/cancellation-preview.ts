@@ -34,9 +34,10 @@ export async function computeCancellationPreview(
   if (!invoice) return { effect: 'none', amountCents: 0, isFree: true };
 
   const offering = await getOffering(context.database, enrolment);
+  const charge = { chargedDates: invoice.chargedDates, startDate: enrolment.startDate };
   const isFree =
     enrolment.pendingReason === 'awaiting_card' ||
-    getFreeCancellationDeadline(context, offering, invoice.chargedDates) !== null;
+    getFreeCancellationDeadline(context, offering, charge) !== null;
   const netCents = getNetCents(invoice);
 
   // A refund of a debit that was later returned is owed whenever the enrolment is cancelled.

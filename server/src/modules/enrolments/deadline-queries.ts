@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
-import { LIVE_STATUSES } from './enrolment-queries.ts';
+import { LIVE_STATUSES } from '../../database/enrolment-statuses.ts';
 
 export function listOverdueEnrolments(database: Database, now: Date) {
   return database

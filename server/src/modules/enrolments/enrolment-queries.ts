@@ -1,11 +1,10 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection.ts';
-import type { Enrolments, EnrolmentStatus } from '../../database/tables.generated.ts';
+import { LIVE_STATUSES } from '../../database/enrolment-statuses.ts';
+import type { Enrolments } from '../../database/tables.generated.ts';
 import { enrolmentOffering, matchOffering } from './offering-queries.ts';
 import type { OfferingReference } from './offering.ts';
-
-export const LIVE_STATUSES: EnrolmentStatus[] = ['pending_payment', 'active', 'waitlisted'];
 
 const MAX_LISTED_ENROLMENTS = 50;
 

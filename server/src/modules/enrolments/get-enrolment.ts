@@ -1,13 +1,9 @@
 import type { Context, UserContext } from '../../context.ts';
+import { LIVE_STATUSES } from '../../database/enrolment-statuses.ts';
 import { requireFound } from '../../http/problem.ts';
 import { findEnrolmentInvoice } from '../billing/invoice-queries.ts';
 import { listChildSessions } from './absence-queries.ts';
-import {
-  findCandidate,
-  listChildEnrolments,
-  LIVE_STATUSES,
-  type Enrolment,
-} from './enrolment-queries.ts';
+import { findCandidate, listChildEnrolments, type Enrolment } from './enrolment-queries.ts';
 import { requireOwnEnrolment } from './locks.ts';
 import { getOffering } from './offering-queries.ts';
 import { hasSessionStarted } from './offering.ts';
@@ -42,7 +38,10 @@ export async function getEnrolment(context: UserContext, enrolmentId: string) {
     canCancel,
     freeCancellationUntil:
       canCancel && invoice
-        ? getFreeCancellationDeadline(context, offering, invoice.chargedDates)
+        ? getFreeCancellationDeadline(context, offering, {
+            chargedDates: invoice.chargedDates,
+            startDate: enrolment.startDate,
+          })
         : null,
   };
 }

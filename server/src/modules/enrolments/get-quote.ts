@@ -36,7 +36,10 @@ export async function getQuote(
     waitlistCount: offering.waitlistCount,
     pastDates: offering.sessionDates.filter((date) => date < today),
     isDueToday: price.dueDate === today,
-    freeCancellationUntil: getFreeCancellationDeadline(context, offering, price.chargedDates),
+    freeCancellationUntil: getFreeCancellationDeadline(context, offering, {
+      ...price,
+      startDate: today,
+    }),
     paymentMethods: price.amountCents === 0 ? [] : PAYMENT_METHODS[offering.kind],
     mandate: await getMandate(context),
   };

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { runInTransaction, type Context, type UserContext } from '../../context.ts';
+import { HELD_STATUSES } from '../../database/enrolment-statuses.ts';
 import { requireFound } from '../../http/problem.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { lockEnrolmentInvoice, updateInvoice } from '../billing/invoice-queries.ts';
@@ -22,8 +23,7 @@ import type { moveRequestSchema } from './schemas.ts';
 async function assertMovable(context: Context, enrolment: Enrolment, target: OfferingState) {
   const { parentId, childId } = enrolment;
   const values = { className: target.name };
-  const isOnRoster =
-    enrolment.startDate && ['active', 'pending_payment'].includes(enrolment.status);
+  const isOnRoster = enrolment.startDate && HELD_STATUSES.includes(enrolment.status);
   if (!enrolment.classId || !isOnRoster) {
     const detail = 'only a confirmed, live class enrolment can be moved';
     throw enrolmentProblems.create('enrolment_not_movable', detail);

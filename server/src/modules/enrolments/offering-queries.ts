@@ -1,7 +1,8 @@
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { HELD_STATUSES } from '../../database/enrolment-statuses.ts';
 import { requireFound } from '../../http/problem.ts';
-import type { Offering, OfferingReference, OfferingState } from './offering.ts';
+import type { Offering, OfferingReference, OfferingState, ScheduledOffering } from './offering.ts';
 
 /** The class or camp as a JSON object; null if neither ID matches. */
 function selectOffering(classId: Expression<unknown>, campId: Expression<unknown>) {
@@ -42,12 +43,14 @@ export function matchOffering({ classId, campId }: OfferingReference) {
   return classId ? sql<boolean>`class_id = ${classId}` : sql<boolean>`camp_id = ${campId}`;
 }
 
+function selectClassDates(classId: Expression<unknown>) {
+  return sql<string[]>`array(
+    select session_date from class_sessions
+    where class_id = ${classId} and cancelled_at is null order by session_date)`;
+}
+
 function selectSessionDates({ classId, campId }: OfferingReference) {
-  if (classId) {
-    return sql<string[]>`array(
-      select session_date from class_sessions
-      where class_id = ${classId} and cancelled_at is null order by session_date)`;
-  }
+  if (classId) return selectClassDates(sql.val(classId));
   return sql<string[]>`array(
     select start_date + generate_series(0, end_date - start_date) from camps where id = ${campId})`;
 }
@@ -63,12 +66,26 @@ export async function getOffering(
     .select([
       selectOffering(sql.val(classId), sql.val(campId)).as('offering'),
       selectSessionDates(reference).as('sessionDates'),
-      sql<number>`count(*) filter (where status in ('active', 'pending_payment'))`.as('heldCount'),
+      sql<number>`count(*) filter (where status = any(${HELD_STATUSES}))`.as('heldCount'),
       sql<number>`count(*) filter (where status = 'waitlisted')`.as('waitlistCount'),
     ])
     .where(matchOffering(reference))
     .executeTakeFirstOrThrow();
   return { ...requireFound(offering, classId ? 'class' : 'camp'), ...state };
+}
+
+export async function listScheduledClasses(
+  database: Database,
+  classIds: string[],
+): Promise<ScheduledOffering[]> {
+  const classId = sql.ref('listed.id');
+  const rows = await database
+    .selectFrom('classes as listed')
+    .select(selectOffering(classId, sql.lit(null)).as('offering'))
+    .select(selectClassDates(classId).as('sessionDates'))
+    .where('listed.id', '=', sql<string>`any(${classIds}::uuid[])`)
+    .execute();
+  return rows.map(({ offering, sessionDates }) => ({ ...offering, sessionDates }));
 }
 
 /**

@@ -1,5 +1,6 @@
 import type { Context } from '../../context.ts';
 import type { Discipline } from '../../database/tables.generated.ts';
+import { addDays } from '../../time/dates.ts';
 import { getVenueTime } from '../../time/venue-time.ts';
 
 /** Names one class or one camp. An enrolment row qualifies. */
@@ -35,9 +36,12 @@ export interface Offering {
   isWithdrawn: boolean;
 }
 
-export interface OfferingState extends Offering {
+export interface ScheduledOffering extends Offering {
   /** The sessions of a class that are not cancelled, or the days of a camp. */
   sessionDates: string[];
+}
+
+export interface OfferingState extends ScheduledOffering {
   heldCount: number;
   waitlistCount: number;
 }
@@ -47,7 +51,7 @@ export function toOfferingReference({ id, kind }: Offering): OfferingReference {
 }
 
 /** The dates that an enrolment on `date` pays for. A camp is sold whole, up to its first day. */
-export function listRemainingDates(offering: OfferingState, date: string): string[] {
+export function listRemainingDates(offering: ScheduledOffering, date: string): string[] {
   if (offering.kind === 'camp') return date <= offering.startDate ? offering.sessionDates : [];
   return offering.sessionDates.filter((sessionDate) => sessionDate >= date);
 }
@@ -62,7 +66,20 @@ export function hasFreeCapacity(offering: OfferingState): boolean {
   return offering.heldCount + offering.waitlistCount < offering.capacity;
 }
 
-export function hasSessionStarted(context: Context, offering: Offering, date: string): boolean {
+export function hasSessionStarted(
+  context: Context,
+  offering: Pick<Offering, 'startTime'>,
+  date: string,
+): boolean {
   if (date !== context.today) return date < context.today;
   return getVenueTime(context.now, context.timeZone) >= offering.startTime;
+}
+
+/** Today, or tomorrow once the start time has passed. */
+export function getFirstUnstartedDate(
+  context: Context,
+  offering: Pick<Offering, 'startTime'>,
+): string {
+  const { today } = context;
+  return hasSessionStarted(context, offering, today) ? addDays(today, 1) : today;
 }

@@ -16,6 +16,8 @@ export async function processEach(
     );
   }
   if (errors.length > 0) {
-    throw new AggregateError(errors, `${errors.length} of ${records.length} records failed`);
+    throw new AggregateError(errors, `${errors.length} of ${records.length} records failed`, {
+      cause: errors[0],
+    });
   }
 }
