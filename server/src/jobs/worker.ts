@@ -1,7 +1,9 @@
 import { Logger as WorkerLogger, run, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type pg from 'pg';
+import type { Logger } from 'pino';
 import { loadContext, type Dependencies } from '../context.ts';
 import { createPool } from '../database/connection.ts';
+import { isTransientDatabaseError } from '../database/errors.ts';
 import type { Task } from './task.ts';
 
 const JOB_CONCURRENCY = 6;
@@ -37,13 +39,27 @@ export function createWorkerOptions(
   };
 }
 
+/**
+ * graphile-worker does not await the statement that stores a job's outcome, so during a database
+ * outage its rejection would end the process. The job stays locked until `unlockStaleJobsScan`.
+ */
+function createRejectionListener(logger: Logger) {
+  return (err: unknown) => {
+    if (!isTransientDatabaseError(err)) throw err;
+    logger.error({ err }, 'job outcome was not stored');
+  };
+}
+
 /** Returns the function that stops the worker once its running jobs have finished. */
 export async function startWorker(tasks: Task[], dependencies: Dependencies) {
   const pool = createPool(dependencies.config.DATABASE_URL, dependencies.logger, WORKER_POOL_SIZE);
   const options = createWorkerOptions(tasks, dependencies, pool);
+  const rejectionListener = createRejectionListener(dependencies.logger);
+  process.on('unhandledRejection', rejectionListener);
   const runner = await run({ ...options, concurrency: JOB_CONCURRENCY });
   return async () => {
     await runner.stop();
     await pool.end();
+    process.off('unhandledRejection', rejectionListener);
   };
 }
