@@ -1,5 +1,6 @@
 import { healthRoute } from './http/health-route.ts';
 import { httpProblems } from './http/problem.ts';
+import { unlockStaleJobsScan } from './jobs/unlock-stale-jobs.ts';
 import type { Module } from './module.ts';
 import { accountsModule } from './modules/accounts/module.ts';
 import { administrationModule } from './modules/administration/module.ts';
@@ -23,7 +24,7 @@ import { staffModule } from './modules/staff/module.ts';
 import { waterPoloModule } from './modules/water-polo/module.ts';
 
 const modules: Module[] = [
-  { routes: [healthRoute], problemCodes: httpProblems.codes },
+  { routes: [healthRoute], problemCodes: httpProblems.codes, scans: [unlockStaleJobsScan] },
   settingsModule,
   notificationsModule,
   authModule,
