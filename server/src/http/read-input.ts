@@ -31,7 +31,7 @@ function parsePathParameters(request: Request): Record<string, string> {
   for (const [name, value] of Object.entries(request.params)) {
     const result = idSchema.safeParse(value);
     if (!result.success) throw httpProblems.create('not_found', `${name} is not a UUID`);
-    params[name] = result.data.toLowerCase();
+    params[name] = result.data;
   }
   return params;
 }

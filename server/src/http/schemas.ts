@@ -2,7 +2,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { httpProblems } from './problem.ts';
 
-export const idSchema = z.uuid();
+/** Parses to lower case, as PostgreSQL returns it, so that IDs compare as strings. */
+export const idSchema = z.uuid().toLowerCase();
 
 export const dateSchema = z.iso.date();
 

@@ -6,7 +6,7 @@ import { matchDayProblems } from './problems.ts';
 
 const sheetEntrySchema = z
   .object({
-    childId: idSchema.toLowerCase(),
+    childId: idSchema,
     capNumber: capNumberSchema,
     isGoalkeeper: z.boolean(),
     isCaptain: z.boolean(),

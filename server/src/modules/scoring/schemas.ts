@@ -34,7 +34,7 @@ const eventTypeSchema = z
   .meta({ id: 'MatchEventType' });
 
 const eventFields = {
-  id: idSchema.toLowerCase(),
+  id: idSchema,
   revision: z.int().min(1).max(10_000).meta({ description: 'The highest revision of an ID wins' }),
   sequence: z.int().min(0).max(100_000),
   period: periodSchema,
@@ -45,7 +45,7 @@ const eventFields = {
   isDeleted: z.boolean(),
 };
 
-export const scorerInputSchema = z.object({ deviceId: idSchema.toLowerCase() });
+export const scorerInputSchema = z.object({ deviceId: idSchema });
 
 export const eventUploadSchema = z.object({
   ...scorerInputSchema.shape,
