@@ -45,7 +45,6 @@ export async function startDevelopmentServer(options: DevelopmentServerOptions) 
   const mailCatcher = new MailCatcher();
   const config = createDevelopmentConfig({
     DATABASE_URL: options.databaseUrl,
-    PUBLIC_URL: url,
     SMTP_URL: await mailCatcher.start(),
     SCAN_INTERVAL_MS: '5000',
   });

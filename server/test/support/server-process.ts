@@ -28,6 +28,16 @@ async function waitUntilHealthy(url: string, child: ChildProcess): Promise<void>
   throw new Error(`${child.spawnargs.join(' ')} did not answer ${url}/health`);
 }
 
+/** The variables that the production server requires, apart from DATABASE_URL. */
+export async function createProductionEnvironment() {
+  return {
+    NODE_ENV: 'production',
+    CODE_SECRET: 'a-secret-of-at-least-32-characters',
+    SMTP_URL: `smtp://127.0.0.1:${await findFreePort()}`,
+    MAIL_FROM: 'aquatics@example.com',
+  };
+}
+
 /** Runs Node with `nodeArguments` and a complete production environment, on a loopback port. */
 export async function startServerProcess(
   nodeArguments: string[],
@@ -36,15 +46,7 @@ export async function startServerProcess(
   const port = environment.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, nodeArguments, {
-    env: {
-      NODE_ENV: 'production',
-      PORT: port,
-      PUBLIC_URL: url,
-      CODE_SECRET: 'a-secret-of-at-least-32-characters',
-      SMTP_URL: `smtp://127.0.0.1:${await findFreePort()}`,
-      MAIL_FROM: 'aquatics@example.com',
-      ...environment,
-    },
+    env: { ...(await createProductionEnvironment()), PORT: port, ...environment },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exit = once(child, 'exit');

@@ -68,7 +68,7 @@ export class TestServer {
       mailer: this.mailer,
       paymentGateway: this.paymentGateway,
       pushGateway: this.pushGateway,
-      config: createDevelopmentConfig({ DATABASE_URL: this.databaseUrl, PUBLIC_URL: this.url }),
+      config: createDevelopmentConfig({ DATABASE_URL: this.databaseUrl }),
       logger: createLogger('info', { write: (line) => this.recordLogLine(line) }),
       ...overrides,
     };
