@@ -22,9 +22,10 @@ export class WebhookSender {
   /** Every event that was emitted, including the queued and the dropped ones. */
   readonly events: WebhookEvent[] = [];
 
-  private readonly secret = randomBytes(32);
-
-  constructor(private readonly webhookUrl: string) {}
+  constructor(
+    private readonly webhookUrl: string,
+    readonly secret = randomBytes(32).toString('hex'),
+  ) {}
 
   async emit(event: WebhookEvent): Promise<void> {
     this.events.push(event);

@@ -103,7 +103,7 @@ export async function lockOffering(database: Database, reference: OfferingRefere
 
 /** Locks in ID order, so that two transactions with the same offerings cannot deadlock. */
 export async function lockOfferings(database: Database, references: OfferingReference[]) {
-  const getId = ({ classId, campId }: OfferingReference) => `${classId ?? campId}`.toLowerCase();
+  const getId = ({ classId, campId }: OfferingReference) => `${classId ?? campId}`;
   for (const reference of references.toSorted((a, b) => getId(a).localeCompare(getId(b)))) {
     await lockOffering(database, reference);
   }

@@ -56,12 +56,13 @@ export function createForfeitResult(match: ScoredMatch, forfeitingSide: MatchSid
   };
 }
 
-/** Such as "Kingsford 5, Wattle Bay 7". */
+/** Such as "Northbridge 5, Southgate 7". */
 export function describeResult({ homeTeam, awayTeam }: ScoredMatch, result: Result): string {
   if (!awayTeam || !hasLockedResult(result)) return 'No result';
   const getName = (teamId: string) => (teamId === homeTeam.id ? homeTeam : awayTeam).name;
   const score = `${homeTeam.name} ${result.homeGoals}, ${awayTeam.name} ${result.awayGoals}`;
   if (result.forfeitTeamId) return `${score} (${getName(result.forfeitTeamId)} forfeited)`;
-  if (result.shootoutWinnerId) return `${score} (${getName(result.shootoutWinnerId)} won the shoot-out)`;
+  if (result.shootoutWinnerId)
+    return `${score} (${getName(result.shootoutWinnerId)} won the shoot-out)`;
   return score;
 }
