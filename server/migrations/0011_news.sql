@@ -46,3 +46,6 @@ create table news_reads (
   primary key (user_id, post_id)
 );
 create index on news_reads (post_id);
+
+-- A hash of each notice request that had a requestId, so that a repeat sends nothing.
+create table notice_requests (request_hash text primary key);

@@ -14,6 +14,11 @@ export function formatDate(date: string): string {
   return moment.utc(date).format('ddd D MMM');
 }
 
+/** Weekday 1 is "Monday". */
+export function formatWeekday(weekday: number): string {
+  return moment.weekdays(weekday % 7);
+}
+
 /** 16:15 is "4:15 pm". */
 export function formatTime(time: string): string {
   return moment.utc(time, 'HH:mm').format('h:mm a');

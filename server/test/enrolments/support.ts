@@ -1,4 +1,3 @@
-import { loadContext, runInTransaction, type Context } from '../../src/context.ts';
 import { DAY_MS } from '../../src/time/clock.ts';
 import { createPayingFamily } from '../factories/billing.ts';
 import { createClass } from '../factories/catalogue.ts';
@@ -150,10 +149,5 @@ export class EnrolmentClient {
 
   advanceDays(dayCount: number): Promise<void> {
     return this.advanceTime(dayCount * DAY_MS);
-  }
-
-  /** Calls a function that the enrolments module exports, as another module would. */
-  async callInTransaction<Result>(work: (context: Context) => Promise<Result>): Promise<Result> {
-    return runInTransaction(await loadContext(this.server.dependencies), work);
   }
 }

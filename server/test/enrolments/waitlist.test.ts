@@ -1,6 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { closeFamilyEnrolments } from '../../src/modules/enrolments/close-family-enrolments.ts';
-import { offerFreeCapacity } from '../../src/modules/enrolments/offer-free-capacity.ts';
 import { HOUR_MS } from '../../src/time/clock.ts';
 import { createClass } from '../factories/catalogue.ts';
 import { createAdmin, createFamily } from '../factories/users.ts';
@@ -82,16 +80,15 @@ describe.each([
       await client.advanceDays(14);
     },
   ],
-  [
-    'account deletion',
-    ({ holder }) =>
-      client.callInTransaction((context) => closeFamilyEnrolments(context, holder.parent.id)),
-  ],
+  ['account deletion', ({ holder }) => server.request(holder.parent).delete('/me').expect(204)],
   [
     'a capacity increase',
-    async ({ target }) => {
-      await updateClass(target, { capacity: 2 });
-      await client.callInTransaction((context) => offerFreeCapacity(context, target));
+    async ({ holder: { classRow } }) => {
+      await server
+        .request(await createAdmin(server))
+        .put(`/admin/classes/${classRow.id}`)
+        .send({ ...classRow, capacity: 2 })
+        .expect(200);
     },
   ],
 ])('after %s', (_cause, freeCapacity) => {

@@ -175,3 +175,13 @@ test.each([
 ])('an invalid event is refused at its field (case %#)', async (overrides, expectedError) => {
   expect((await publishEvent(overrides)).body.errors).toMatchObject([expectedError]);
 });
+
+test('a request that repeats its id publishes and alerts once', async () => {
+  const parent = await createParent(server);
+  const id = randomUUID();
+
+  const responses = await Promise.all([publishEvent({ id }), publishEvent({ id })]);
+
+  expect(responses.map((response) => response.body.id)).toEqual([id, id]);
+  expect(await loadInbox(server, parent)).toHaveLength(1);
+});

@@ -139,3 +139,13 @@ test.each([
 
   expect(response.body.errors).toMatchObject([expectedError]);
 });
+
+test('a request that repeats its id publishes and notifies once', async () => {
+  const parent = await createParent(server);
+  const id = randomUUID();
+
+  const responses = await Promise.all([publishPost({ id }), publishPost({ id })]);
+
+  expect(responses.map((response) => response.body.id)).toEqual([id, id]);
+  expect(await loadInbox(server, parent)).toHaveLength(1);
+});

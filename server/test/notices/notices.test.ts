@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createCamp, createClass, createTerm } from '../factories/catalogue.ts';
 import { createEnrolment } from '../factories/enrolments.ts';
@@ -176,3 +177,22 @@ test('a program is captioned with its discipline', async () => {
     { caption: 'Water polo' },
   ]);
 });
+
+test.each([
+  { repeatedBody: 'Bring both.', expectedCount: 1 },
+  { repeatedBody: 'Bring the blue one.', expectedCount: 2 },
+])(
+  'repeating a requestId with $repeatedBody gives $expectedCount in the inbox',
+  async ({ repeatedBody, expectedCount }) => {
+    const { coach, classRow, parent } = await createEnrolledClass();
+    const requestId = randomUUID();
+    await sendNotice(coach, 'class', classRow.id).send({ requestId });
+    await server.runJobs();
+
+    await sendNotice(coach, 'class', classRow.id)
+      .send({ requestId, body: repeatedBody })
+      .expect(200);
+
+    expect(await loadInbox(server, parent)).toHaveLength(expectedCount);
+  },
+);

@@ -1,7 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { loadContext } from '../../src/context.ts';
 import { createNotifications } from '../../src/modules/notifications/create-notifications.ts';
 import { createParent } from '../factories/users.ts';
+import { dumpDatabase } from '../support/dump-database.ts';
 import { loadInbox } from '../support/inbox.ts';
 import { useTestServer } from '../support/test-server.ts';
 
@@ -76,4 +77,15 @@ test('queued pushes do not delay a later job', async () => {
   await server.runJobs();
 
   expect(mailCountsAtPush).toEqual([1]);
+});
+
+test("a rejected email leaves no copy of the recipient's address in the job queue", async () => {
+  const parent = await createParent(server);
+  vi.spyOn(server.mailer, 'send').mockRejectedValue(new Error(`550 <${parent.email}> is unknown`));
+  await notifyUser(parent, { isEmailed: true });
+
+  await server.runJobs();
+
+  const lines = (await dumpDatabase(server.database)).filter((line) => line.includes(parent.email));
+  expect(lines).toEqual([expect.stringMatching(/^user_profiles:/)]);
 });

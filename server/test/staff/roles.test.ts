@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
+import { findActiveStaffMember } from '../../src/modules/administration/reference-queries.ts';
 import { createUserWithPassword, signIn } from '../auth/support.ts';
 import { createCamp, createClass, createTerm } from '../factories/catalogue.ts';
 import { createAdmin, createChild, createCoach, createParent } from '../factories/users.ts';
@@ -16,6 +18,13 @@ const deactivate = (admin, user) =>
 const reactivate = (admin, user) =>
   server.request(admin).post(`/admin/staff/${user.id}/reactivate`).send({ reason });
 const listAuditEntries = () => server.database.selectFrom('auditEntries').selectAll().execute();
+
+async function countBlockedSessions() {
+  const { rows } = await sql`
+    select pid from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`.execute(server.database);
+  return rows.length;
+}
 
 describe('changing a role', () => {
   test('it revokes the tokens, and the next sign-in has the new role', async () => {
@@ -151,4 +160,18 @@ describe('the last administrator', () => {
 
     expect(responses.map((response) => response.status).sort()).toEqual([204, 204, 204, 204, 409]);
   });
+});
+
+test('a deactivation waits for a class that is being assigned, and is refused', async () => {
+  const admin = await createAdmin(server);
+  const coach = await createCoach(server);
+  const transaction = await server.database.startTransaction().execute();
+  await findActiveStaffMember(transaction, coach.id);
+  await createClass({ database: transaction, clock: server.clock }, { coachId: coach.id });
+
+  const problemCode = deactivate(admin, coach).then((response) => response.body.code);
+  await expect.poll(countBlockedSessions, { timeout: 5000 }).toBe(1);
+  await transaction.commit().execute();
+
+  expect(await problemCode).toBe('staff_has_assignments');
 });

@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { PAGED, UNCACHED } from './queryClient';
 import type { Schema } from './types';
+import { useRequestId } from './useRequestId';
 
 export type CalendarPeriod = 'upcoming' | 'past';
 
@@ -42,11 +43,12 @@ export function useEditableEventQuery(eventId: string) {
 
 /** Publishes a new event when `eventId` is undefined. */
 export function useSaveEventMutation(eventId: string | undefined) {
+  const requestId = useRequestId();
   return useMutation({
     mutationFn: (body: Schema<'SchoolEventInput'>) =>
       eventId
         ? api.put('/admin/events/{eventId}', { params: { eventId }, body })
-        : api.post('/admin/events', { body }),
+        : api.post('/admin/events', { body: { ...body, id: requestId } }),
   });
 }
 

@@ -11,6 +11,7 @@ import { api, getServerUrl } from './client';
 import { homeQueryOptions } from './home';
 import { PAGED, UNCACHED } from './queryClient';
 import type { Schema } from './types';
+import { useRequestId } from './useRequestId';
 
 const postsQueryOptions = infiniteQueryOptions({
   ...PAGED,
@@ -71,11 +72,12 @@ export function useMarkPostReadMutation() {
 
 /** Publishes a new post when `postId` is undefined. */
 export function useSavePostMutation(postId: string | undefined) {
+  const requestId = useRequestId();
   return useMutation({
     mutationFn: (body: Schema<'NewsPostInput'>) =>
       postId
         ? api.put('/admin/news/{postId}', { params: { postId }, body })
-        : api.post('/admin/news', { body }),
+        : api.post('/admin/news', { body: { ...body, id: requestId } }),
   });
 }
 

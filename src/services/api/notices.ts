@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { MEMORY_ONLY } from './queryClient';
 import type { Schema } from './types';
+import { useRequestId } from './useRequestId';
 
 export type NoticeGroupType = Exclude<Schema<'AudienceType'>, 'everyone'>;
 
@@ -27,8 +28,10 @@ export function useAudienceQuery(
 }
 
 export function useSendNoticeMutation() {
+  const requestId = useRequestId();
   return useMutation({
-    mutationFn: (body: Schema<'NoticeInput'>) => api.post('/notices', { body }),
+    mutationFn: (body: Schema<'NoticeInput'>) =>
+      api.post('/notices', { body: { ...body, requestId } }),
     meta: { skipsInvalidation: true },
   });
 }

@@ -4,9 +4,26 @@ import { REDACTION } from '../children/redaction-queries.ts';
 export function findContactDetails(database: Database, userId: string) {
   return database
     .selectFrom('userProfiles')
-    .select(['email', 'fullName', 'mobile', 'emergencyName', 'emergencyPhone'])
+    .select(['email', 'fullName', 'mobile', 'emergencyName', 'emergencyPhone', 'createdAt'])
     .where('id', '=', userId)
     .executeTakeFirst();
+}
+
+/** True if a user other than `userId` has `fullName` or `mobile`. */
+export async function hasOtherAccount(
+  database: Database,
+  userId: string,
+  fullName: string,
+  mobile: string,
+) {
+  const account = await database
+    .selectFrom('userProfiles')
+    .select('id')
+    .where('id', '<>', userId)
+    .where((eb) => eb.or({ fullName, mobile }))
+    .limit(1)
+    .executeTakeFirst();
+  return account !== undefined;
 }
 
 export function listChildren(database: Database, parentId: string) {

@@ -1,7 +1,6 @@
-import moment from 'moment-timezone';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
-import { formatDate, formatTime } from '../../display-format.ts';
+import { formatDate, formatTime, formatWeekday } from '../../display-format.ts';
 import { isOverlapping } from '../enrolments/eligibility.ts';
 import { getOffering } from '../enrolments/offering-queries.ts';
 import type { Offering } from '../enrolments/offering.ts';
@@ -11,7 +10,7 @@ import { listHeldOfferings, listLiveParentIds, type OfferingId } from './offerin
 /** Such as "Tuesdays, 4:00 pm to 5:00 pm" or "Mon 12 Apr to Wed 14 Apr, 9:00 am to 3:00 pm". */
 function formatSchedule({ weekday, startDate, endDate, startTime, endTime }: Offering): string {
   const days = weekday
-    ? `${moment.weekdays(weekday % 7)}s`
+    ? `${formatWeekday(weekday)}s`
     : [...new Set([startDate, endDate])].map(formatDate).join(' to ');
   return `${days}, ${formatTime(startTime)} to ${formatTime(endTime)}`;
 }

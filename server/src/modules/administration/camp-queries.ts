@@ -1,8 +1,9 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { containsWords } from '../../database/search.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { CampListQuery } from './camp-schemas.ts';
-import { matchSearch, selectEnrolmentCounts } from './offering-queries.ts';
+import { selectEnrolmentCounts } from './offering-queries.ts';
 
 function selectCamps(database: Database) {
   return database
@@ -30,7 +31,7 @@ export function listCampRows(database: Database, filter: CampListQuery) {
     .limit(limit + 1);
   if (search) {
     const text = sql<string>`concat_ws(' ', camps.title, programs.name, coaches.full_name)`;
-    query = query.where(matchSearch(text, search));
+    query = query.where(containsWords(text, search));
   }
   if (cursor) {
     query = query.where(

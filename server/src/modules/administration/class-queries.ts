@@ -1,8 +1,9 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { containsWords } from '../../database/search.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { ClassListQuery } from './class-schemas.ts';
-import { matchSearch, selectEnrolmentCounts } from './offering-queries.ts';
+import { selectEnrolmentCounts } from './offering-queries.ts';
 
 function selectClasses(database: Database) {
   return database
@@ -38,7 +39,7 @@ export function listClassRows(database: Database, filter: ClassListQuery, today:
   if (discipline) query = query.where('discipline', '=', discipline);
   if (search) {
     const text = sql<string>`concat_ws(' ', classes.name, programs.name, levels.name, coaches.full_name)`;
-    query = query.where(matchSearch(text, search));
+    query = query.where(containsWords(text, search));
   }
   if (cursor) {
     query = query.where(sql<boolean>`(classes.weekday, classes.start_time, classes.id)

@@ -1,11 +1,9 @@
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { HELD_STATUSES, LIVE_STATUSES } from '../../database/enrolment-statuses.ts';
 import { enrolmentOffering } from '../enrolments/offering-queries.ts';
 
 export type OfferingId = { classId: string } | { campId: string };
-
-const HELD_STATUSES = ['active', 'pending_payment'] as const;
-const LIVE_STATUSES = [...HELD_STATUSES, 'waitlisted'] as const;
 
 const childName = sql<string>`first_name || ' ' || last_name`.as('childName');
 
@@ -20,12 +18,6 @@ export function selectEnrolmentCounts(table: 'classes' | 'camps') {
     countEnrolments(HELD_STATUSES).as('heldCount'),
     countEnrolments(['waitlisted']).as('waitlistCount'),
   ] as const;
-}
-
-/** True if `text` contains every word of `search`, in any case and order. */
-export function matchSearch(text: Expression<string>, search: string) {
-  const patterns = search.split(/\s+/).map((word) => `%${word.replaceAll(/[\\%_]/g, '\\$&')}%`);
-  return sql<boolean>`${text} ilike all (${patterns}::text[])`;
 }
 
 function selectEnrolments(database: Database, offering: OfferingId) {

@@ -7,6 +7,7 @@ import {
   instantSchema,
   reasonSchema,
 } from '../../http/schemas.ts';
+import { enrolmentStatusSchema, pendingReasonSchema } from '../enrolments/schemas.ts';
 
 export const nameSchema = createTextSchema(120);
 export const capacitySchema = z.int().min(1).max(60);
@@ -50,10 +51,8 @@ const offeringEnrolmentSchema = z
     parentName: z.string(),
     childName: z.string(),
     age: z.int(),
-    status: z.enum(['pending_payment', 'active', 'waitlisted', 'cancelled', 'completed']),
-    pendingReason: z
-      .enum(['awaiting_mandate', 'waitlist_offer', 'payment_failed', 'awaiting_card'])
-      .nullable(),
+    status: enrolmentStatusSchema,
+    pendingReason: pendingReasonSchema.nullable(),
     pendingUntil: instantSchema.nullable(),
     createdAt: instantSchema,
   })

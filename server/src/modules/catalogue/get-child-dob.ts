@@ -1,9 +1,7 @@
 import type { UserContext } from '../../context.ts';
-import { requireFound } from '../../http/problem.ts';
-import { findOwnChild } from './queries.ts';
+import { requireOwnChild } from '../children/get-child.ts';
 
 /** The date of birth for a `childId` filter, or undefined without that filter. */
-export async function getChildDob({ database, user }: UserContext, childId: string | undefined) {
-  if (!childId) return undefined;
-  return requireFound(await findOwnChild(database, user.id, childId), 'child').dob;
+export async function getChildDob(context: UserContext, childId: string | undefined) {
+  return childId ? (await requireOwnChild(context, childId)).dob : undefined;
 }

@@ -1,8 +1,7 @@
 import { expressionBuilder, type Expression } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { HELD_STATUSES, LIVE_STATUSES } from '../../database/enrolment-statuses.ts';
 import type { DB, EnrolmentStatus } from '../../database/tables.generated.ts';
-
-const HOLDING_STATUSES: EnrolmentStatus[] = ['active', 'pending_payment'];
 
 /** Subqueries for the class or camp whose ID is `offeringId`. `parentId` is the caller. */
 export function selectOccupancy(
@@ -25,11 +24,11 @@ export function selectOccupancy(
       eb('enrolments.status', '=', 'waitlisted').$castTo<boolean>().as('isWaitlisted'),
     )
     .where('children.parentId', '=', parentId)
-    .where('enrolments.status', 'in', [...HOLDING_STATUSES, 'waitlisted'])
+    .where('enrolments.status', 'in', LIVE_STATUSES)
     .orderBy('children.dob');
 
   return [
-    countEnrolments(HOLDING_STATUSES).as('heldCount'),
+    countEnrolments(HELD_STATUSES).as('heldCount'),
     countEnrolments(['waitlisted']).as('waitlistCount'),
     jsonArrayFrom(familyEnrolments).as('familyEnrolments'),
   ] as const;

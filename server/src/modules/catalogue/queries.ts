@@ -20,12 +20,3 @@ export function listPrograms(database: Database) {
     .orderBy('name')
     .execute();
 }
-
-export function findOwnChild(database: Database, parentId: string, childId: string) {
-  return database
-    .selectFrom('children')
-    .select('dob')
-    .where('id', '=', childId)
-    .where('parentId', '=', parentId)
-    .executeTakeFirst();
-}

@@ -1,5 +1,6 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { LIVE_STATUSES } from '../../database/enrolment-statuses.ts';
 import type { Children } from '../../database/tables.generated.ts';
 import type { ChildInput } from './schemas.ts';
 
@@ -49,7 +50,7 @@ export function findLiveEnrolment(database: Database, childId: string) {
     .select(['enrolments.id', 'status'])
     .select(sql<string>`coalesce(classes.name, camps.title)`.as('className'))
     .where('childId', '=', childId)
-    .where('status', 'in', ['active', 'pending_payment', 'waitlisted'])
+    .where('status', 'in', LIVE_STATUSES)
     .orderBy('enrolments.createdAt')
     .limit(1)
     .executeTakeFirst();

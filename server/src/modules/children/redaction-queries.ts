@@ -4,19 +4,24 @@ import type { Database } from '../../database/connection.ts';
 export const REDACTION = '(removed)';
 
 const REDACTED_COLUMNS = {
+  broadcasts: ['title', 'body'],
   notifications: ['title', 'body'],
-  auditEntries: ['summary', 'reason'],
+  auditEntries: ['reason'],
 };
 
-/** The PostgreSQL regular expression that matches exactly `text`. */
-export function escapePattern(text: string): string {
-  return text.replaceAll(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+interface RedactionScope {
+  parentId: string;
+  childIds: string[];
+  /** When the account or child was added; older text cannot be about them. */
+  since: Date;
 }
 
-/** The enrolments of `childIds`, with their classes, sessions, camps, teams and matches. */
+/** The confirmed enrolments of `childIds`, with their classes, sessions, camps, teams and matches. */
 async function listRelatedIds(database: Database, childIds: string[]): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
-    with own_enrolments as (select * from enrolments where child_id = any(${childIds}::uuid[])),
+    with own_enrolments as (
+      select * from enrolments where child_id = any(${childIds}::uuid[]) and start_date is not null
+    ),
     own_teams as (select team_id as id from team_members where child_id = any(${childIds}::uuid[]))
     select id from own_enrolments
     union select coalesce(class_id, camp_id) from own_enrolments
@@ -43,27 +48,35 @@ async function redactRows(
     where (${condition}) and concat_ws(' ', ${sql.join(columns)}) ~* ${pattern}`.execute(database);
 }
 
-/** Replaces each match of `patterns` in every notification and audit entry. */
+/** Call it first: it waits for a batch in progress, whose notifications are then visible. */
+function redactBroadcasts(database: Database, patterns: string[]): Promise<void> {
+  return redactRows(database, 'broadcasts', patterns, sql`true`);
+}
+
+/** Replaces each match of `patterns` in every notification and audit reason. */
 export async function redactAllText(database: Database, patterns: string[]): Promise<void> {
+  await redactBroadcasts(database, patterns);
   await redactRows(database, 'notifications', patterns, sql`true`);
   await redactRows(database, 'auditEntries', patterns, sql`true`);
 }
 
 /**
  * Replaces each match of `patterns` in text about the classes, camps and teams of `childIds`. The
- * scope is narrow because a parent can enter any word as a name.
+ * scope is narrow because a parent can enter any words as a name.
  */
 export async function redactRelatedText(
   database: Database,
   patterns: string[],
-  { parentId, childIds }: { parentId: string; childIds: string[] },
+  { parentId, childIds, since }: RedactionScope,
 ): Promise<void> {
   const relatedIds = await listRelatedIds(database, childIds);
   if (relatedIds.length === 0) return;
-  const isRelated = sql`subject_id = any(${relatedIds}::uuid[])`;
+  const isRelated = sql`created_at >= ${since} and subject_id = any(${relatedIds}::uuid[])`;
   // A notice has no subject; it is recognised by the parent's own copy.
   const isReceivedNotice = sql`subject_id is null and (title, body) in (
-    select title, body from notifications where user_id = ${parentId} and subject_id is null)`;
+    select title, body from notifications
+    where user_id = ${parentId} and subject_id is null and created_at >= ${since})`;
+  await redactBroadcasts(database, patterns);
   await redactRows(database, 'notifications', patterns, sql`${isRelated} or ${isReceivedNotice}`);
   await redactRows(database, 'auditEntries', patterns, isRelated);
 }

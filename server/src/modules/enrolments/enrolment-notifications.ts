@@ -1,5 +1,5 @@
 import type { Context } from '../../context.ts';
-import { formatDateTime, formatMoney, formatTime } from '../../display-format.ts';
+import { formatDateTime, formatMoney, formatTime, formatWeekday } from '../../display-format.ts';
 import {
   createNotifications,
   type NewNotification,
@@ -10,16 +10,6 @@ import type { Offering } from './offering.ts';
 
 type Recipient = Pick<Enrolment, 'id' | 'parentId' | 'firstName'>;
 type Message = Pick<NewNotification, 'title' | 'body' | 'isEmailed'>;
-
-const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
 
 function formatEffect({ effect, amountCents }: CancellationPreview): string {
   const amount = formatMoney(amountCents);
@@ -101,7 +91,7 @@ export function notifyCancelledByAdmin(
 }
 
 export function notifyMoved(context: Context, enrolment: Enrolment, target: Offering) {
-  const weekdayName = WEEKDAY_NAMES[(target.weekday ?? 1) - 1];
+  const weekdayName = formatWeekday(target.weekday ?? 1);
   return notifyParent(context, enrolment, {
     title: `${enrolment.firstName} has moved to ${target.name}`,
     body: `Classes are now on ${weekdayName}s at ${formatTime(target.startTime)}. Your fees are unchanged.`,

@@ -27,11 +27,21 @@ export function lockEvent(database: Database, eventId: string) {
 }
 
 export function findProgram(database: Database, programId: string) {
-  return database.selectFrom('programs').select('id').where('id', '=', programId).executeTakeFirst();
+  return database
+    .selectFrom('programs')
+    .select('id')
+    .where('id', '=', programId)
+    .executeTakeFirst();
 }
 
+/** Returns undefined if an event has `values.id`. */
 export function insertEvent(database: Database, values: EventValues) {
-  return database.insertInto('events').values(values).returningAll().executeTakeFirstOrThrow();
+  return database
+    .insertInto('events')
+    .values(values)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
 }
 
 export function updateEventRow(database: Database, eventId: string, values: EventValues) {

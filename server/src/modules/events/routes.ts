@@ -5,7 +5,13 @@ import { deleteEvent } from './delete-event.ts';
 import { getEvent } from './get-event.ts';
 import { listCalendar } from './list-calendar.ts';
 import { createEvent, updateEvent } from './save-event.ts';
-import { calendarEntrySchema, calendarQuerySchema, eventInputSchema, eventSchema } from './schemas.ts';
+import {
+  calendarEntrySchema,
+  calendarQuerySchema,
+  eventInputSchema,
+  eventSchema,
+  newEventSchema,
+} from './schemas.ts';
 
 export const eventRoutes = [
   defineRoute({
@@ -30,7 +36,7 @@ export const eventRoutes = [
     path: '/admin/events',
     summary: 'Publish an event and alert its audience',
     roles: ADMIN_ROLES,
-    body: eventInputSchema,
+    body: newEventSchema,
     response: eventSchema,
     handle: (context, { body }) => createEvent(context, body),
   }),

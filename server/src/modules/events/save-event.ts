@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { runInTransaction, type UserContext } from '../../context.ts';
 import { httpProblems, requireFound } from '../../http/problem.ts';
 import { addDays } from '../../time/dates.ts';
@@ -5,7 +6,7 @@ import { toVenueInstant } from '../../time/venue-time.ts';
 import { alertChange, alertPublication } from './alerts.ts';
 import { getEvent } from './get-event.ts';
 import { findProgram, insertEvent, lockEvent, updateEventRow } from './queries.ts';
-import type { EventInput } from './schemas.ts';
+import type { EventInput, NewEvent } from './schemas.ts';
 
 async function createEventValues({ database, timeZone, today }: UserContext, input: EventInput) {
   const { startDate, startTime, endDate, endTime, ...fields } = input;
@@ -22,9 +23,13 @@ async function createEventValues({ database, timeZone, today }: UserContext, inp
   return { ...fields, startsAt, endsAt, needsReminder: startDate > addDays(today, 1) };
 }
 
-export function createEvent(context: UserContext, input: EventInput) {
+/** A repeat of `id` edits the event. */
+export function createEvent(context: UserContext, { id = randomUUID(), ...input }: NewEvent) {
   return runInTransaction(context, async (context) => {
-    const event = await insertEvent(context.database, await createEventValues(context, input));
+    const values = await createEventValues(context, input);
+    const event = await insertEvent(context.database, { ...values, id });
+    if (!event) return updateEvent(context, id, input);
+
     await alertPublication(context, event);
     return getEvent(context, event.id);
   });

@@ -35,6 +35,14 @@ export const eventInputSchema = z
   })
   .meta({ id: 'SchoolEventInput' });
 
+export const newEventSchema = eventInputSchema.extend({
+  id: idSchema
+    .optional()
+    .meta({ description: 'Chosen by the client, so that a repeated request publishes once' }),
+});
+
+export type NewEvent = z.infer<typeof newEventSchema>;
+
 export type EventInput = z.infer<typeof eventInputSchema>;
 
 export const calendarEntrySchema = z

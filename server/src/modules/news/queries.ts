@@ -6,13 +6,19 @@ import type { PageQuery } from '../../http/pagination.ts';
 import { selectEvents } from '../events/queries.ts';
 
 function selectPosts(database: Database, readerId: string) {
-  const attachedEvent = selectEvents(database).where('events.id', '=', sql.ref<string>('newsPosts.eventId'));
+  const attachedEvent = selectEvents(database).where(
+    'events.id',
+    '=',
+    sql.ref<string>('newsPosts.eventId'),
+  );
   return database
     .selectFrom('newsPosts')
     .select(['id', 'title', 'excerpt', 'bodyHtml', 'imageId', 'pinned', 'publishedAt'])
     .select(({ exists, selectFrom }) => [
       exists(
-        selectFrom('newsReads').where('userId', '=', readerId).whereRef('postId', '=', 'newsPosts.id'),
+        selectFrom('newsReads')
+          .where('userId', '=', readerId)
+          .whereRef('postId', '=', 'newsPosts.id'),
       )
         .$castTo<boolean>()
         .as('isRead'),
@@ -55,11 +61,22 @@ export function lockReferencedRow(
   table: 'events' | 'newsImages' | 'newsPosts',
   id: string,
 ) {
-  return database.selectFrom(table).select('id').where('id', '=', id).forKeyShare().executeTakeFirst();
+  return database
+    .selectFrom(table)
+    .select('id')
+    .where('id', '=', id)
+    .forKeyShare()
+    .executeTakeFirst();
 }
 
+/** Returns undefined if a post has `values.id`. */
 export function insertPost(database: Database, values: Insertable<DB['newsPosts']>) {
-  return database.insertInto('newsPosts').values(values).returning('id').executeTakeFirstOrThrow();
+  return database
+    .insertInto('newsPosts')
+    .values(values)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
 }
 
 export async function updatePostRow(
@@ -71,7 +88,11 @@ export async function updatePostRow(
 }
 
 export function deletePostRow(database: Database, postId: string) {
-  return database.deleteFrom('newsPosts').where('id', '=', postId).returning('id').executeTakeFirst();
+  return database
+    .deleteFrom('newsPosts')
+    .where('id', '=', postId)
+    .returning('id')
+    .executeTakeFirst();
 }
 
 export async function insertRead(database: Database, values: Insertable<DB['newsReads']>) {

@@ -1,12 +1,26 @@
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
-import { ADMIN_ROLES, ALL_ROLES, definePublicRoute, defineRoute, fileResponseSchema } from '../../http/route.ts';
+import {
+  ADMIN_ROLES,
+  ALL_ROLES,
+  definePublicRoute,
+  defineRoute,
+  fileResponseSchema,
+} from '../../http/route.ts';
 import { noContentSchema } from '../../http/schemas.ts';
 import { deletePost } from './delete-post.ts';
 import { getImageFile, MAX_UPLOAD_SIZE, uploadImage } from './images.ts';
 import { renderBody } from './markdown.ts';
 import { getPost, listPosts, markPostRead } from './read-posts.ts';
 import { publishPost, updatePost } from './save-post.ts';
-import { editablePostSchema, imageSchema, postInputSchema, postSchema, previewInputSchema, previewSchema } from './schemas.ts';
+import {
+  editablePostSchema,
+  imageSchema,
+  newPostSchema,
+  postInputSchema,
+  postSchema,
+  previewInputSchema,
+  previewSchema,
+} from './schemas.ts';
 
 export const newsRoutes = [
   defineRoute({
@@ -46,7 +60,7 @@ export const newsRoutes = [
     path: '/admin/news',
     summary: 'Publish a news post and notify everyone',
     roles: ADMIN_ROLES,
-    body: postInputSchema,
+    body: newPostSchema,
     response: postSchema,
     handle: (context, { body }) => publishPost(context, body),
   }),

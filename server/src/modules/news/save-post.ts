@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { runInTransaction, type UserContext } from '../../context.ts';
 import { createBroadcast } from '../notifications/create-broadcast.ts';
 import { renderBody } from './markdown.ts';
 import { newsProblems } from './problems.ts';
 import { insertPost, insertRead, lockReferencedRow, updatePostRow } from './queries.ts';
 import { getPost } from './read-posts.ts';
-import type { PostInput } from './schemas.ts';
+import type { NewPost, PostInput } from './schemas.ts';
 
 async function createPostValues({ database }: UserContext, input: PostInput) {
   if (input.imageId && !(await lockReferencedRow(database, 'newsImages', input.imageId))) {
@@ -16,16 +17,24 @@ async function createPostValues({ database }: UserContext, input: PostInput) {
   return { ...input, ...renderBody(input.body) };
 }
 
-export function publishPost(context: UserContext, input: PostInput) {
+/** A repeat of `id` edits the post. */
+export function publishPost(context: UserContext, { id = randomUUID(), ...input }: NewPost) {
   return runInTransaction(context, async (context) => {
     const { database, user, now } = context;
     const values = await createPostValues(context, input);
-    const { id } = await insertPost(database, { ...values, publishedAt: now });
+    const post = await insertPost(database, { ...values, id, publishedAt: now });
+    if (!post) return updatePost(context, id, input);
+
     await insertRead(database, { userId: user.id, postId: id, readAt: now });
     await createBroadcast(
       context,
       { audienceType: 'everyone', audienceId: null, senderId: user.id },
-      { category: 'news', title: values.title, body: values.excerpt, subject: { type: 'news_post', id } },
+      {
+        category: 'news',
+        title: values.title,
+        body: values.excerpt,
+        subject: { type: 'news_post', id },
+      },
     );
     return getPost(context, id);
   });

@@ -34,6 +34,14 @@ export const postInputSchema = z
   })
   .meta({ id: 'NewsPostInput' });
 
+export const newPostSchema = postInputSchema.extend({
+  id: idSchema
+    .optional()
+    .meta({ description: 'Chosen by the client, so that a repeated request publishes once' }),
+});
+
+export type NewPost = z.infer<typeof newPostSchema>;
+
 export type PostInput = z.infer<typeof postInputSchema>;
 
 export const previewInputSchema = z.object({ body: createTextSchema(MAX_BODY_LENGTH, 0) });

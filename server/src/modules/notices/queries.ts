@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { UserContext } from '../../context.ts';
+import { containsWords } from '../../database/search.ts';
 import type { GroupQuery, GroupType } from './schemas.ts';
 
 interface Group {
@@ -56,7 +57,7 @@ export async function searchGroups(
 ) {
   const { rows } = await sql<Group>`
     select id, name, caption from (${GROUP_SELECTS[type](context)}) as groups
-    where is_current ${search ? sql`and strpos(lower(name || ' ' || caption), lower(${search})) > 0` : sql``}
+    where is_current and ${containsWords(sql`name || ' ' || caption`, search)}
     order by name, caption, id limit ${limit}`.execute(context.database);
   return rows;
 }
@@ -67,4 +68,15 @@ export function getSender({ database, user }: UserContext) {
     .select('fullName')
     .where('id', '=', user.id)
     .executeTakeFirstOrThrow();
+}
+
+/** Returns false if `requestHash` was stored before. */
+export async function insertNoticeRequest({ database }: UserContext, requestHash: string) {
+  const request = await database
+    .insertInto('noticeRequests')
+    .values({ requestHash })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('requestHash')
+    .executeTakeFirst();
+  return request !== undefined;
 }

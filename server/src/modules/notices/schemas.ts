@@ -13,7 +13,13 @@ export const audienceInputSchema = z.object({
 export type AudienceInput = z.infer<typeof audienceInputSchema>;
 
 export const noticeInputSchema = audienceInputSchema
-  .extend({ title: createTextSchema(120), body: createTextSchema(1000) })
+  .extend({
+    title: createTextSchema(120),
+    body: createTextSchema(1000),
+    requestId: idSchema
+      .optional()
+      .meta({ description: 'Chosen by the client, so that a repeated request is sent once' }),
+  })
   .meta({ id: 'NoticeInput' });
 
 export type NoticeInput = z.infer<typeof noticeInputSchema>;

@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connection.ts';
+import { HELD_STATUSES } from '../../database/enrolment-statuses.ts';
 import type { AudienceType } from '../../database/tables.generated.ts';
 
 export interface Audience {
@@ -15,7 +16,7 @@ function selectEnrolledParents(database: Database) {
     .selectFrom('enrolments')
     .innerJoin('children', 'children.id', 'enrolments.childId')
     .select('parentId')
-    .where('status', 'in', ['active', 'pending_payment'])
+    .where('status', 'in', HELD_STATUSES)
     .where('enrolments.startDate', 'is not', null);
 }
 

@@ -8,6 +8,7 @@ import {
   setLastRecipient,
 } from './broadcast-queries.ts';
 import { createNotifications, type NewNotification } from './create-notifications.ts';
+import { getSubject } from './subject.ts';
 
 export type BroadcastMessage = Omit<NewNotification, 'userId' | 'isEmailed'>;
 
@@ -19,15 +20,20 @@ async function sendNextBatch(context: Context, broadcastId: string): Promise<{ i
   const broadcast = await lockBroadcast(database, broadcastId);
   if (!broadcast) return { isDone: true };
 
-  const { category, title, body, subjectType, subjectId, lastRecipientId } = broadcast;
-  const userIds = await lockRecipientIds(database, broadcast, lastRecipientId, RECIPIENT_BATCH_SIZE);
+  const { category, title, body, lastRecipientId } = broadcast;
+  const userIds = await lockRecipientIds(
+    database,
+    broadcast,
+    lastRecipientId,
+    RECIPIENT_BATCH_SIZE,
+  );
   const lastUserId = userIds.at(-1);
   if (!lastUserId) {
     await deleteBroadcast(database, broadcastId);
     return { isDone: true };
   }
 
-  const subject = subjectType && subjectId ? { type: subjectType, id: subjectId } : undefined;
+  const subject = getSubject(broadcast) ?? undefined;
   await createNotifications(
     context,
     userIds.map((userId) => ({ userId, category, title, body, subject })),

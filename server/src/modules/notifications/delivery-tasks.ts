@@ -1,5 +1,6 @@
 import type { Task } from '../../jobs/task.ts';
 import { findDelivery, listDeviceTokens } from './delivery-queries.ts';
+import { getSubject } from './subject.ts';
 
 type DeliveryTask = Task<{ notificationId: string }>;
 
@@ -20,11 +21,11 @@ export const sendPushTask: DeliveryTask = {
     const delivery = await findDelivery(database, notificationId);
     if (!delivery?.[PREFERENCE_COLUMNS[delivery.category]]) return;
 
-    const { userId, title, body, category, subjectType, subjectId } = delivery;
+    const { userId, title, body, category } = delivery;
     const deviceTokens = await listDeviceTokens(database, userId, now);
     if (deviceTokens.length === 0) return;
 
-    const subject = subjectType && subjectId ? { type: subjectType, id: subjectId } : null;
+    const subject = getSubject(delivery);
     await pushGateway.send(userId, title, body, {
       deviceTokens,
       category,

@@ -7,12 +7,13 @@ import {
   listNotifications,
   markNotificationsRead,
 } from './inbox-queries.ts';
+import { getSubject } from './subject.ts';
 
 export async function listInbox({ database, user }: UserContext, page: PageQuery) {
   const rows = await listNotifications(database, user.id, page);
-  const notifications = rows.map(({ subjectType, subjectId, readAt, ...row }) => ({
+  const notifications = rows.map(({ readAt, ...row }) => ({
     ...row,
-    subject: subjectType && subjectId ? { type: subjectType, id: subjectId } : null,
+    subject: getSubject(row),
     isRead: readAt !== null,
   }));
   return createPage(notifications, page.limit);

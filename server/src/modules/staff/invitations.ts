@@ -1,11 +1,11 @@
 import { runInTransaction, type Context, type UserContext } from '../../context.ts';
 import { discardUnconfirmedCredentials, lockOrCreateAccount } from '../auth/account-state.ts';
 import { deleteCode } from '../auth/code-queries.ts';
-import { deleteAccountRow, lockAccount, updateAccount, type Account } from '../auth/queries.ts';
+import { deleteAccountRow, updateAccount, type Account } from '../auth/queries.ts';
 import { requestCode } from '../auth/send-code.ts';
 import { revokeUserTokens } from '../auth/tokens.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
-import { requireStaffMember } from './get-staff-member.ts';
+import { lockStaffMember, requireStaffMember } from './get-staff-member.ts';
 import { staffProblems } from './problems.ts';
 import { lockStaffChanges, transferToFormerCoach } from './queries.ts';
 import { assertCanLeaveStaff } from './removal-checks.ts';
@@ -65,10 +65,7 @@ export function createAdministrator(context: Context, invitation: Omit<Invitatio
 }
 
 async function lockInvitedMember(context: Context, userId: string) {
-  await lockStaffChanges(context.database);
-  // Accepting the invitation takes this lock, so the status below stays current.
-  await lockAccount(context.database, userId);
-  const member = await requireStaffMember(context, userId);
+  const member = await lockStaffMember(context, userId);
   if (member.status === 'invited') return member;
   throw staffProblems.create('invitation_not_pending', `staff member is ${member.status}`);
 }

@@ -2,8 +2,11 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { StaffMember } from './schemas.ts';
 
-/** The deactivated profile that past classes, camps and teams name once their coach is deleted. */
-const FORMER_COACH_EMAIL = 'former-coach@deleted.invalid';
+/**
+ * The deactivated profile that past classes, camps and teams name once their coach is deleted. It
+ * is not a valid address, so nobody can sign up with it.
+ */
+const FORMER_COACH_EMAIL = 'former-coach';
 
 function selectStaff(database: Database) {
   const status = sql<StaffMember['status']>`case

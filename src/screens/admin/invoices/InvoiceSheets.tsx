@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { FormSheet } from '../../../components/fields/FormSheet';
 import { MoneyField } from '../../../components/fields/NumberField';
 import { TextField } from '../../../components/fields/TextField';
 import { useForm } from '../../../components/fields/useForm';
 import { useToast } from '../../../components/Toast';
-import { useDevice } from '../../../contexts/DeviceContext';
 import { formatMoney } from '../../../domain/money';
 import {
   useRefundMutation,
@@ -13,6 +11,7 @@ import {
   type RefundInput,
 } from '../../../services/api/adminInvoices';
 import type { Schema } from '../../../services/api/types';
+import { useRequestId } from '../../../services/api/useRequestId';
 
 interface InvoiceSheetProps {
   invoice: Schema<'AdminInvoiceDetail'>;
@@ -21,8 +20,7 @@ interface InvoiceSheetProps {
 
 export function RefundSheet({ invoice, onClose }: InvoiceSheetProps) {
   const toast = useToast();
-  // One ID for every try from this sheet, so that a retry after a lost response refunds once.
-  const [refundId] = useState(useDevice().createUuid);
+  const refundId = useRequestId();
   const form = useForm<RefundInput>({
     initialValues: { amountCents: invoice.refundableCents, reason: '', refundId },
     submit: useRefundMutation(invoice.id).mutateAsync,
@@ -32,7 +30,12 @@ export function RefundSheet({ invoice, onClose }: InvoiceSheetProps) {
     },
   });
   return (
-    <FormSheet title={`Refund invoice ${invoice.number}`} form={form} submitLabel="Send refund" onClose={onClose}>
+    <FormSheet
+      title={`Refund invoice ${invoice.number}`}
+      form={form}
+      submitLabel="Send refund"
+      onClose={onClose}
+    >
       <MoneyField
         label="Amount"
         hint={`Up to ${formatMoney(invoice.refundableCents)}. A refund can't be undone.`}
