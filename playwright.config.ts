@@ -26,7 +26,8 @@ export default defineConfig({
   reporter: 'list',
   globalSetup: './e2e/support/build-preview.ts',
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testIgnore: ['screenshots/**', 'benchmark/**'] },
+    { name: 'benchmark', testMatch: 'benchmark/*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots/*.spec.ts' },
   ],
   use: {

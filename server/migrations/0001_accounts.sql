@@ -46,6 +46,7 @@ create table auth_tokens (
   last_used_at timestamptz not null
 );
 create index on auth_tokens (user_id);
+create index on auth_tokens (last_used_at);
 
 create type swimming_ability as enum ('none', 'beginner', 'intermediate', 'advanced');
 

@@ -100,3 +100,4 @@ create table camps (
   archived_at timestamptz
 );
 create index on camps (end_date);
+create index on camps (coach_id, end_date);

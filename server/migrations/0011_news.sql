@@ -11,6 +11,7 @@ create table events (
   program_id uuid references programs,
   needs_reminder boolean not null
 );
+create index on events (starts_at);
 create index on events (ends_at);
 create index on events (starts_at) where needs_reminder;
 

@@ -17,12 +17,19 @@ typeParsers.setTypeParser(DATE_ARRAY_TYPE_ID, (dates) => dates.match(/[\d-]+/g) 
 typeParsers.setTypeParser(builtins.TIME, (time) => time.slice(0, 5));
 typeParsers.setTypeParser(builtins.INT8, Number);
 
+/**
+ * JIT compilation takes 100 ms or more, which is longer than the statements that it would speed up.
+ * The default page cost assumes a spinning disk, and makes the planner scan tables that have an index.
+ */
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
+
 export function createPool(databaseUrl: string, logger: Logger, maxSize = 10): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxSize,
     connectionTimeoutMillis: 10_000,
     lock_timeout: 10_000,
+    options: PLANNER_OPTIONS,
     types: typeParsers,
   });
   // Without these listeners, a PostgreSQL restart is an unhandled 'error' event.

@@ -1,4 +1,4 @@
-import type { Express, RequestHandler } from 'express';
+import { Router, type Express, type RequestHandler } from 'express';
 import { loadContext, type Dependencies } from '../context.ts';
 import { assertRoleAllowed, authenticateRequest } from './authenticate.ts';
 import { createInputReader } from './read-input.ts';
@@ -23,13 +23,18 @@ function createRequestHandler(route: Route, dependencies: Dependencies): Request
   };
 }
 
+/** Mounts a router for each first path segment, because Express tries a router's paths one by one. */
 export function registerRoutes(app: Express, routes: Route[], dependencies: Dependencies): void {
   // Express takes the first match, so /news/preview must precede /news/{postId}.
   const sortedRoutes = routes.toSorted(
     (a, b) => listPathParameterNames(a.path).length - listPathParameterNames(b.path).length,
   );
+  const routers = new Map<string, Router>();
   for (const route of sortedRoutes) {
-    const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ':$1');
-    app[route.method](expressPath, createRequestHandler(route, dependencies));
+    const [, prefix = '', ...segments] = route.path.replaceAll(/\{(\w+)\}/g, ':$1').split('/');
+    const router = routers.get(prefix) ?? Router();
+    router[route.method](`/${segments.join('/')}`, createRequestHandler(route, dependencies));
+    routers.set(prefix, router);
   }
+  for (const [prefix, router] of routers) app.use(`/${prefix}`, router);
 }

@@ -162,6 +162,15 @@ test('an administrator searches classes by name', async () => {
   ).toMatchObject([{ name: 'Dolphins' }]);
 });
 
+test('an administrator searches classes by day', async () => {
+  await createClass(server, { name: 'Dolphins', weekday: 3 });
+  await createClass(server, { name: 'Sharks', weekday: 4 });
+
+  expect(
+    await listGroups(await createAdmin(server), { type: 'class', search: 'thursday' }),
+  ).toMatchObject([{ name: 'Sharks' }]);
+});
+
 test("an administrator chooses among the school's teams, not its opponents", async () => {
   await createSchoolMatch(server);
 

@@ -38,7 +38,7 @@ test('an invitation outlives its code', async () => {
   expect((await acceptInvitation(await obtainCode(server))).role).toBe('coach');
 });
 
-test('the list has each member by name with a status, and no parent', async () => {
+test('the list has invited, active and then deactivated members, and no parent', async () => {
   const admin = await createAdmin(server);
   await createCoach(server, { fullName: 'Eva Kovacs', deactivatedAt: server.clock.getNow() });
   await createParent(server);
@@ -47,10 +47,35 @@ test('the list has each member by name with a status, and no parent', async () =
   const response = await server.request(admin).get('/admin/staff');
 
   expect(response.body.items).toMatchObject([
-    { fullName: 'Eva Kovacs', status: 'deactivated' },
-    { fullName: 'Jo Mitchell', status: 'active' },
     { fullName: 'Sam Okafor', status: 'invited' },
+    { fullName: 'Jo Mitchell', status: 'active' },
+    { fullName: 'Eva Kovacs', status: 'deactivated' },
   ]);
+});
+
+test('the next page of the list continues after its cursor', async () => {
+  const admin = await createAdmin(server);
+  await inviteCoach(admin);
+  const firstPage = await server.request(admin).get('/admin/staff').query({ limit: 1 });
+
+  const response = await server
+    .request(admin)
+    .get('/admin/staff')
+    .query({ cursor: firstPage.body.nextCursor });
+
+  expect(response.body).toMatchObject({ items: [{ fullName: 'Jo Mitchell' }], nextCursor: null });
+});
+
+test('a search narrows the list and not its counts', async () => {
+  const admin = await createAdmin(server);
+  await inviteCoach(admin);
+
+  const response = await server.request(admin).get('/admin/staff').query({ search: 'okaf' });
+
+  expect(response.body).toMatchObject({
+    items: [{ fullName: 'Sam Okafor' }],
+    counts: { coaches: 0, administrators: 1, invited: 1 },
+  });
 });
 
 test('inviting an unconfirmed account discards its password and tokens', async () => {

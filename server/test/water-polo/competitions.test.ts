@@ -145,19 +145,31 @@ describe('teams', () => {
     expect(response.body.errors).toMatchObject([{ field: 'classIds' }]);
   });
 
-  test('the options are staff and water polo classes', async () => {
+  test('the options are water polo classes', async () => {
     const competition = await createCompetition(server);
     const program = await createProgram(server, { discipline: 'swimming' });
     const { coachId } = await createClass(server);
     await createClass(server, { name: 'Dolphins', programId: program.id, coachId });
-    await createParent(server);
 
     const { body } = await request.get(`/admin/competitions/${competition.id}/team-options`);
 
-    expect(body).toMatchObject({
-      coaches: [{ fullName: 'Jo Mitchell' }, { fullName: 'Sam Okafor' }],
-      classes: [{ name: '15A Girls squad' }],
-    });
+    expect(body).toMatchObject({ classes: [{ name: '15A Girls squad' }], hasMore: false });
+  });
+
+  test('a search of the options keeps the classes that a team already trains in', async () => {
+    const competition = await createCompetition(server);
+    const { id, coachId } = await createClass(server, { name: 'Seniors' });
+    await createClass(server, { name: 'Juniors' });
+    await createClass(server, { name: 'Minis' });
+    await request
+      .post(`/admin/competitions/${competition.id}/teams`)
+      .send({ name: 'Wattle Bay', isSchoolTeam: true, squadName: '15A', coachId, classIds: [id] });
+
+    const { body } = await request
+      .get(`/admin/competitions/${competition.id}/team-options`)
+      .query({ search: 'jun' });
+
+    expect(body.classes).toMatchObject([{ name: 'Seniors' }, { name: 'Juniors' }]);
   });
 
   test('a name is unique in its competition, whatever its case', async () => {

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { PAGED, UNCACHED } from './queryClient';
 import type { Schema } from './types';
@@ -52,13 +52,19 @@ export function useTeamEditorQuery(competitionId: string) {
   return useQuery({
     ...UNCACHED,
     queryKey: ['teamEditor', competitionId],
-    queryFn: async () => {
-      const [competition, options] = await Promise.all([
-        getCompetition(competitionId),
-        api.get('/admin/competitions/{competitionId}/team-options', { params: { competitionId } }),
-      ]);
-      return { competition, options };
-    },
+    queryFn: () => getCompetition(competitionId),
+  });
+}
+
+export function useTrainingClassesQuery(competitionId: string, search: string) {
+  return useQuery({
+    queryKey: ['trainingClasses', competitionId, search],
+    queryFn: () =>
+      api.get('/admin/competitions/{competitionId}/team-options', {
+        params: { competitionId },
+        query: { search },
+      }),
+    placeholderData: keepPreviousData,
   });
 }
 

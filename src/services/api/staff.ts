@@ -1,18 +1,31 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
 import { api } from './client';
+import { PAGED } from './queryClient';
 import type { RequestBody } from './types';
 
 export type StaffInvitation = RequestBody<'post', '/admin/staff'>;
 export type RoleChange = RequestBody<'put', '/admin/staff/{userId}/role'>;
 
-export function useStaffQuery() {
-  return useQuery({ queryKey: ['staff'], queryFn: () => api.get('/admin/staff') });
+export function useStaffQuery(search = '') {
+  return useInfiniteQuery({
+    ...PAGED,
+    queryKey: ['staff', 'list', search],
+    queryFn: ({ pageParam }) => api.get('/admin/staff', { query: { search, cursor: pageParam } }),
+    placeholderData: keepPreviousData,
+  });
 }
 
-export function useStaffMemberQuery(userId: string) {
+/** Idle while `userId` is null. */
+export function useStaffMemberQuery(userId: string | null) {
   return useQuery({
     queryKey: ['staff', userId],
-    queryFn: () => api.get('/admin/staff/{userId}', { params: { userId } }),
+    queryFn: userId ? () => api.get('/admin/staff/{userId}', { params: { userId } }) : skipToken,
   });
 }
 

@@ -17,68 +17,21 @@ export function findConsoleTerm(database: Database, today: string) {
     .executeTakeFirst();
 }
 
-export function getTermClassTotals(database: Database, termId: string) {
-  return database
-    .selectFrom('classes')
-    .select([
-      sql<number>`count(*)`.as('classCount'),
-      sql<number>`coalesce(sum(capacity), 0)`.as('capacity'),
-    ])
-    .where('termId', '=', termId)
-    .where('cancelledAt', 'is', null)
-    .where('archivedAt', 'is', null)
-    .executeTakeFirstOrThrow();
-}
-
-/** An unaccepted offer holds capacity, but the child still counts as waiting. */
-export function getTermEnrolmentTotals(database: Database, termId: string) {
-  return database
-    .selectFrom('enrolments')
-    .innerJoin('classes', 'classes.id', 'enrolments.classId')
-    .select([
-      sql<number>`count(*) filter (where start_date is not null)`.as('enrolledCount'),
-      sql<number>`count(*) filter (where start_date is null)`.as('waitingCount'),
-      sql<number>`count(*) filter (where status <> 'waitlisted')`.as('heldCount'),
-    ])
-    .where('termId', '=', termId)
-    .where('status', '!=', 'cancelled')
-    .executeTakeFirstOrThrow();
-}
-
-/** Paid less refunded. The invoice of a deleted account has no enrolment, so its due date selects its term. */
-export async function getCollectedCents(
-  database: Database,
-  term: { id: string; startDate: string; endDate: string },
-) {
-  const paidInvoices = database
-    .selectFrom('invoices')
-    .select(sql<number>`amount_cents - refunded_cents`.as('netCents'))
-    .where('invoices.status', '=', 'paid');
-  const termInvoices = paidInvoices
-    .innerJoin('enrolments', 'enrolments.id', 'invoices.enrolmentId')
-    .innerJoin('classes', 'classes.id', 'enrolments.classId')
-    .where('classes.termId', '=', term.id);
-  const anonymisedInvoices = paidInvoices
-    .where('enrolmentId', 'is', null)
-    .where('isCamp', '=', false)
-    .where((eb) => eb.between('dueDate', term.startDate, term.endDate));
-  const { collectedCents } = await database
-    .selectFrom(termInvoices.unionAll(anonymisedInvoices).as('collected'))
-    .select(sql<number>`coalesce(sum(net_cents), 0)`.as('collectedCents'))
-    .executeTakeFirstOrThrow();
-  return collectedCents;
-}
-
 export function getFailedPaymentTotals(database: Database) {
+  const firstDeadline = sql<Date | null>`(
+    select pending_until from enrolments
+    where pending_until is not null
+      and (select bool_or(status = 'failed') from invoices where enrolment_id = enrolments.id)
+    order by pending_until limit 1
+  )`;
   return database
     .selectFrom('invoices')
-    .leftJoin('enrolments', 'enrolments.id', 'invoices.enrolmentId')
     .select([
       sql<number>`count(*)`.as('count'),
       sql<number>`coalesce(sum(amount_cents), 0)`.as('amountCents'),
-      sql<Date | null>`min(pending_until)`.as('firstDeadline'),
+      firstDeadline.as('firstDeadline'),
     ])
-    .where('invoices.status', '=', 'failed')
+    .where('status', '=', 'failed')
     .executeTakeFirstOrThrow();
 }
 

@@ -1,15 +1,9 @@
 import type { z } from 'zod';
 import type { Context } from '../../context.ts';
-import {
-  findConsoleTerm,
-  getCollectedCents,
-  getFailedPaymentTotals,
-  getRecordCounts,
-  getTermClassTotals,
-  getTermEnrolmentTotals,
-} from './console-queries.ts';
+import { findConsoleTerm, getFailedPaymentTotals, getRecordCounts } from './console-queries.ts';
 import type { consoleSummarySchema } from './schemas.ts';
 import { getWeekNumber } from './term-calendar.ts';
+import { selectTermTotals } from './term-totals.ts';
 
 type ConsoleSummary = z.input<typeof consoleSummarySchema>;
 type RecordCounts = Awaited<ReturnType<typeof getRecordCounts>>;
@@ -29,22 +23,16 @@ function listMissingSetupSteps(counts: RecordCounts): ConsoleSummary['missingSet
 async function getTermSummary({ database, today }: Context): Promise<ConsoleSummary['term']> {
   const term = await findConsoleTerm(database, today);
   if (!term) return null;
-  const [classTotals, enrolmentTotals, collectedCents] = await Promise.all([
-    getTermClassTotals(database, term.id),
-    getTermEnrolmentTotals(database, term.id),
-    getCollectedCents(database, term),
-  ]);
-  const { classCount, capacity } = classTotals;
+  const totals = await selectTermTotals(database, term.id).executeTakeFirstOrThrow();
+  const { heldCount, capacity } = totals;
   const hasEnded = term.endDate < today;
   return {
     ...term,
-    ...enrolmentTotals,
-    classCount,
-    collectedCents,
+    ...totals,
     hasEnded,
     weekNumber: hasEnded || today < term.startDate ? null : getWeekNumber(term.startDate, today),
     weekCount: getWeekNumber(term.startDate, term.endDate),
-    percentFull: capacity > 0 ? Math.round((100 * enrolmentTotals.heldCount) / capacity) : null,
+    percentFull: capacity > 0 ? Math.round((100 * heldCount) / capacity) : null,
   };
 }
 

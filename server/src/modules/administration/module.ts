@@ -6,6 +6,7 @@ import { administrationProblems } from './problems.ts';
 import { programRoutes } from './program-routes.ts';
 import { sessionRoutes } from './session-routes.ts';
 import { termRoutes } from './term-routes.ts';
+import { mergeTermTotalsScan } from './term-totals.ts';
 
 export const administrationModule: Module = {
   routes: [
@@ -17,4 +18,5 @@ export const administrationModule: Module = {
     ...campRoutes,
   ],
   problemCodes: administrationProblems.codes,
+  scans: [mergeTermTotalsScan],
 };

@@ -1,6 +1,7 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { DB } from '../../database/tables.generated.ts';
+import { selectTermTotals } from './term-totals.ts';
 
 const closureDates = sql<string[]>`array(
   select closure_date from term_closures where term_id = terms.id order by closure_date
@@ -9,19 +10,9 @@ const closureDates = sql<string[]>`array(
 export function listTermRows(database: Database) {
   return database
     .selectFrom('terms')
-    .selectAll()
-    .select((eb) => [
-      closureDates,
-      eb
-        .selectFrom('classes')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('termId', '=', 'terms.id')
-        .where('cancelledAt', 'is', null)
-        .where('classes.archivedAt', 'is', null)
-        .$asScalar()
-        .$notNull()
-        .as('classCount'),
-    ])
+    .crossJoinLateral(selectTermTotals(database, sql.ref('terms.id')).as('totals'))
+    .selectAll('terms')
+    .select([closureDates, 'classCount'])
     .orderBy('startDate', 'desc')
     .execute();
 }

@@ -48,6 +48,7 @@ export async function listCalendarEntries(
   const sources = [EVENT_ENTRIES, selectTermEntries(timeZone)];
   if (includesMatches) sources.push(selectMatchEntries(user.id));
   const isUpcoming = period === 'upcoming';
+  const direction = isUpcoming ? sql`asc` : sql`desc`;
   const cursorCondition = isUpcoming ? sql`sort_key > ${cursor}` : sql`sort_key < ${cursor}`;
 
   const { rows } = await sql<CalendarEntry & { sortKey: string }>`
@@ -57,7 +58,7 @@ export async function listCalendarEntries(
     ) as sort_keys (sort_key)
     where ${isUpcoming ? sql`ends_at > ${now}` : sql`ends_at <= ${now}`}
       and ${cursor ? cursorCondition : sql`true`}
-    order by sort_key ${isUpcoming ? sql`asc` : sql`desc`}
+    order by starts_at ${direction}, sort_key ${direction}
     limit ${limit}`.execute(database);
   return rows;
 }

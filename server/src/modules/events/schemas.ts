@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.ts';
 import {
   createTextSchema,
   disciplineSchema,
@@ -61,7 +62,7 @@ export type CalendarEntry = z.infer<typeof calendarEntrySchema>;
 export const calendarQuerySchema = z.object({
   period: z.enum(['upcoming', 'past']).default('upcoming'),
   cursor: createTextSchema(100).optional(),
-  limit: z.coerce.number().int().min(1).max(100).default(40),
+  limit: pageQuerySchema.shape.limit,
 });
 
 export type CalendarQuery = z.infer<typeof calendarQuerySchema>;

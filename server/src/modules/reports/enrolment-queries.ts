@@ -33,7 +33,7 @@ export function listEnrolmentRows(database: Database, filter: EnrolmentFilter & 
   let query = selectEnrolmentRows(database);
   if (search) query = query.where('childId', 'in', selectMatchingChildIds(database, search));
   if (status) query = query.where('status', '=', status);
-  if (termId) query = query.where('termId', '=', termId);
+  if (termId) query = query.where('classTermId', '=', termId);
   if (discipline) query = query.where('discipline', '=', discipline);
   if (cursor) {
     query = query.where(sql<boolean>`

@@ -24,13 +24,17 @@ export function selectMatchingChildIds(database: Database, search: string) {
 /** The parents whose own name or one of whose children's names matches `search`. */
 export function selectMatchingParentIds(database: Database, search: string) {
   return selectParentIdsByOwnName(database, search).union(
-    database.selectFrom('children').select('parentId as id').where(containsWords(CHILD_NAME, search)),
+    database
+      .selectFrom('children')
+      .select('parentId as id')
+      .where(containsWords(CHILD_NAME, search)),
   );
 }
 
 /** By name. A staff member is a family if they have a child. */
 export function listFamilies(database: Database, page: PageQuery & { search?: string }) {
-  let query = database
+  let query = // Under an OR, PostgreSQL answers an EXISTS by hashing the whole table.
+  database
     .selectFrom('userProfiles')
     .select(['id', 'fullName'])
     .select(
@@ -38,9 +42,8 @@ export function listFamilies(database: Database, page: PageQuery & { search?: st
         select ${CHILD_NAME} from children where parent_id = user_profiles.id order by dob
       )`.as('childNames'),
     )
-    .where('fullName', '!=', '')
-    .where(sql<boolean>`(
-      role = 'parent' or exists (select from children where parent_id = user_profiles.id)
+    .where('fullName', '!=', '').where(sql<boolean>`(
+      role = 'parent' or (select count(*) from children where parent_id = user_profiles.id) > 0
     )`);
   if (page.search) query = query.where('id', 'in', selectMatchingParentIds(database, page.search));
   if (page.cursor) {

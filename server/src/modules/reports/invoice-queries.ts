@@ -24,10 +24,7 @@ export function listInvoiceRows(
   if (status) query = query.where('invoices.status', '=', status);
   if (failureReason) query = query.where('failureReason', '=', failureReason);
   if (parentId) query = query.where('parentId', '=', parentId);
-  if (termId) {
-    const classIds = database.selectFrom('classes').select('id').where('termId', '=', termId);
-    query = query.where('classId', 'in', classIds);
-  }
+  if (termId) query = query.where('billedTermId', '=', termId);
   if (cursor) {
     const cursorNumber = database.selectFrom('invoices').select('number').where('id', '=', cursor);
     query = query.where('number', '<', cursorNumber);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
-import type { StaffMember } from './schemas.ts';
+import { containsWords } from '../../database/search.ts';
+import type { StaffListQuery, StaffMember } from './schemas.ts';
 
 /**
  * The deactivated profile that past classes, camps and teams name once their coach is deleted. It
@@ -8,21 +9,48 @@ import type { StaffMember } from './schemas.ts';
  */
 const FORMER_COACH_EMAIL = 'former-coach';
 
+const STATUS = sql<StaffMember['status']>`case
+  when deactivated_at is not null then 'deactivated'
+  when email_confirmed_at is null then 'invited'
+  else 'active' end`;
+
+const SORT_KEY = sql`array_position(array['invited', 'active', 'deactivated'], ${STATUS}), full_name, id`;
+
 function selectStaff(database: Database) {
-  const status = sql<StaffMember['status']>`case
-    when deactivated_at is not null then 'deactivated'
-    when email_confirmed_at is null then 'invited'
-    else 'active' end`;
   return database
     .selectFrom('userProfiles')
-    .select(['id', 'role', 'fullName', 'email', 'mobile', status.as('status')])
+    .select(['id', 'role', 'fullName', 'email', 'mobile', STATUS.as('status')])
     .where('role', '<>', 'parent')
     .where('email', '<>', FORMER_COACH_EMAIL)
     .$narrowType<{ role: StaffMember['role'] }>();
 }
 
-export function listStaff(database: Database) {
-  return selectStaff(database).orderBy('fullName').orderBy('id').execute();
+/** Up to `limit + 1` members: invited, active, then deactivated ones, each by name. */
+export function listStaffRows(database: Database, { search, cursor, limit }: StaffListQuery) {
+  let query = selectStaff(database);
+  if (search) query = query.where(containsWords(sql`full_name`, search));
+  if (cursor) {
+    query = query.where(
+      sql<boolean>`(${SORT_KEY}) > (select ${SORT_KEY} from user_profiles where id = ${cursor})`,
+    );
+  }
+  return query
+    .orderBy(SORT_KEY)
+    .limit(limit + 1)
+    .execute();
+}
+
+export function countStaff(database: Database) {
+  return database
+    .selectFrom(selectStaff(database).as('staff'))
+    .select([
+      sql<number>`count(*) filter (where status = 'active' and role = 'coach')`.as('coaches'),
+      sql<number>`count(*) filter (where status = 'active' and role = 'admin')`.as(
+        'administrators',
+      ),
+      sql<number>`count(*) filter (where status = 'invited')`.as('invited'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 export function findStaffMember(database: Database, userId: string) {

@@ -4,11 +4,12 @@ import { changeRole } from './change-role.ts';
 import { deactivateStaffMember, reactivateStaffMember } from './change-status.ts';
 import { getStaffDetail } from './get-staff-member.ts';
 import { cancelInvitation, inviteStaffMember, resendInvitation } from './invitations.ts';
-import { listStaff } from './queries.ts';
+import { listStaff } from './list-staff.ts';
 import {
   invitationSchema,
   roleChangeSchema,
   staffDetailSchema,
+  staffListQuerySchema,
   staffListSchema,
   staffMemberSchema,
   statusChangeSchema,
@@ -18,10 +19,11 @@ export const staffRoutes = [
   defineRoute({
     method: 'get',
     path: '/admin/staff',
-    summary: 'List coaches and administrators by name, including invited and deactivated ones',
+    summary: 'List invited, active and deactivated staff, in that order and then by name',
     roles: ADMIN_ROLES,
+    query: staffListQuerySchema,
     response: staffListSchema,
-    handle: async ({ database }) => ({ items: await listStaff(database) }),
+    handle: (context, { query }) => listStaff(context, query),
   }),
   defineRoute({
     method: 'post',

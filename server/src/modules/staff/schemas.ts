@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { createTextSchema, emailSchema, idSchema, reasonSchema } from '../../http/schemas.ts';
 
 const staffRoleSchema = z.enum(['coach', 'admin']).meta({ id: 'StaffRole' });
@@ -14,7 +15,15 @@ export const staffMemberSchema = z
   })
   .meta({ id: 'StaffMember' });
 
-export const staffListSchema = z.object({ items: z.array(staffMemberSchema) });
+export const staffListQuerySchema = pageQuerySchema.extend({
+  search: createTextSchema(100, 0).default(''),
+});
+
+export const staffListSchema = createPageSchema(staffMemberSchema).extend({
+  counts: z
+    .object({ coaches: z.int(), administrators: z.int(), invited: z.int() })
+    .meta({ id: 'StaffCounts', description: 'Of all staff, whatever the search' }),
+});
 
 const staffAssignmentSchema = z
   .object({
@@ -42,6 +51,7 @@ export const roleChangeSchema = z.object({
 
 export const statusChangeSchema = z.object({ reason: reasonSchema });
 
+export type StaffListQuery = z.infer<typeof staffListQuerySchema>;
 export type StaffMember = z.infer<typeof staffMemberSchema>;
 export type StaffAssignment = z.infer<typeof staffAssignmentSchema>;
 export type Invitation = z.infer<typeof invitationSchema>;

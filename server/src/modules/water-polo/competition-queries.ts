@@ -38,6 +38,14 @@ export function listCompetitions(database: Database, { cursor, limit }: PageQuer
     .execute();
 }
 
+export function findSeasonStart(database: Database, competitionId: string) {
+  return database
+    .selectFrom('competitions')
+    .select('startDate')
+    .where('id', '=', competitionId)
+    .executeTakeFirst();
+}
+
 /** Serialises the changes to one competition's teams and draw. */
 export function lockCompetition(database: Database, competitionId: string) {
   return database

@@ -6,8 +6,8 @@ import { lockCompetition } from './competition-queries.ts';
 import { waterPoloProblems } from './problems.ts';
 import {
   countWaterPoloClasses,
+  findActiveStaffMember,
   insertTeam,
-  listCoaches,
   lockTeam,
   replaceTeamClasses,
   updateTeamRow,
@@ -16,8 +16,7 @@ import type { TeamInput } from './team-schemas.ts';
 
 async function assertSquadValid(database: Database, input: TeamInput): Promise<void> {
   if (!input.isSchoolTeam) return;
-  const coaches = await listCoaches(database);
-  if (!coaches.some((coach) => coach.id === input.coachId)) {
+  if (!(await findActiveStaffMember(database, input.coachId))) {
     throw httpProblems.createForField('coachId', 'invalid', 'coachId is not active staff');
   }
   if ((await countWaterPoloClasses(database, input.classIds)) !== input.classIds.length) {

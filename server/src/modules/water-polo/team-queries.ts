@@ -97,32 +97,15 @@ export function lockTeam(database: Database, teamId: string) {
     .executeTakeFirst();
 }
 
-export function listCoaches(database: Database) {
+export function findActiveStaffMember(database: Database, userId: string) {
   return database
     .selectFrom('userProfiles')
-    .select(['id', 'fullName'])
+    .select('id')
+    .where('id', '=', userId)
     .where('role', '<>', 'parent')
     .where('deactivatedAt', 'is', null)
     .where('fullName', '<>', '')
-    .orderBy('fullName')
-    .execute();
-}
-
-/** The water polo classes of the terms that overlap the competition's season or follow it. */
-export function listTrainingClasses(database: Database, competitionId: string) {
-  return database
-    .selectFrom('classes')
-    .innerJoin('programs', 'programs.id', 'classes.programId')
-    .innerJoin('terms', 'terms.id', 'classes.termId')
-    .innerJoin('competitions', (join) => join.on('competitions.id', '=', competitionId))
-    .select(['classes.id', 'classes.name', 'terms.name as termName', 'weekday', 'startTime'])
-    .where('discipline', '=', 'water_polo')
-    .where('classes.cancelledAt', 'is', null)
-    .where('classes.archivedAt', 'is', null)
-    .whereRef('terms.endDate', '>=', 'competitions.startDate')
-    .orderBy('terms.startDate')
-    .orderBy('classes.name')
-    .execute();
+    .executeTakeFirst();
 }
 
 export async function countWaterPoloClasses(database: Database, classIds: string[]) {

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { ADMIN_ROLES, ALL_ROLES, defineRoute, STAFF_ROLES } from '../../http/route.ts';
-import { noContentSchema } from '../../http/schemas.ts';
+import { createTextSchema, noContentSchema } from '../../http/schemas.ts';
 import { adjustPoints } from './adjust-points.ts';
 import { createdRecordSchema } from './competition-schemas.ts';
 import { deleteTeam } from './delete-team.ts';
 import { getSeasonStatistics } from './get-season-statistics.ts';
 import { getTeam } from './get-team.ts';
 import { listChildTeams, listManagedTeams } from './list-teams.ts';
+import { listTrainingClasses } from './list-training-classes.ts';
 import { createTeam, updateTeam } from './save-team.ts';
 import { seasonStatisticsSchema } from './statistics-schemas.ts';
-import { listCoaches, listTrainingClasses } from './team-queries.ts';
 import {
   adjustmentInputSchema,
   childTeamSchema,
@@ -57,13 +57,12 @@ export const teamRoutes = [
   defineRoute({
     method: 'get',
     path: '/admin/competitions/{competitionId}/team-options',
-    summary: 'List the coaches and training classes that a school team can have',
+    summary: 'Search the training classes that a school team can have',
     roles: ADMIN_ROLES,
+    query: z.object({ search: createTextSchema(100, 0).default('') }),
     response: teamOptionsSchema,
-    handle: async ({ database }, { params }) => ({
-      coaches: await listCoaches(database),
-      classes: await listTrainingClasses(database, params.competitionId),
-    }),
+    handle: (context, { params, query }) =>
+      listTrainingClasses(context, params.competitionId, query.search),
   }),
   defineRoute({
     method: 'post',

@@ -63,7 +63,9 @@ export type TeamInput = z.infer<typeof teamInputSchema>;
 
 export const teamOptionsSchema = z
   .object({
-    coaches: z.array(z.object({ id: idSchema, fullName: z.string() })),
+    hasMore: z
+      .boolean()
+      .meta({ description: 'True if a narrower search would find other classes' }),
     classes: z.array(
       z.object({
         id: idSchema,

@@ -1,16 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Banner } from '../../../components/Banner';
 import { RowGroup } from '../../../components/Card';
-import { CheckRow } from '../../../components/fields/CheckRow';
-import { Field } from '../../../components/fields/Field';
-import { SelectField } from '../../../components/fields/Select';
 import { SwitchRow } from '../../../components/fields/SwitchRow';
 import { TextField } from '../../../components/fields/TextField';
-import { useForm, type Form } from '../../../components/fields/useForm';
+import { useForm } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
 import { useToast } from '../../../components/Toast';
-import { formatTime, formatWeekday } from '../../../domain/dates';
 import type { ScreenProps } from '../../../navigation/types';
 import {
   useDeleteTeamMutation,
@@ -18,7 +13,9 @@ import {
   useTeamEditorQuery,
 } from '../../../services/api/competitions';
 import type { Schema } from '../../../services/api/types';
+import { CoachField } from '../offerings/ReferenceFields';
 import { DeleteButton } from './DeleteButton';
+import { TrainingClassesField } from './TrainingClassesField';
 
 interface Values {
   name: string;
@@ -40,63 +37,13 @@ function toInput({
     : { name, isSchoolTeam };
 }
 
-function SquadFields({ form, options }: { form: Form<Values>; options: Schema<'TeamOptions'> }) {
-  const classIds = form.values.classIds ?? [];
-  const toggleClass = (classId: string) =>
-    form.setValue(
-      'classIds',
-      classIds.includes(classId) ? classIds.filter((id) => id !== classId) : [...classIds, classId],
-    );
-
-  return (
-    <>
-      <TextField
-        label="Name in the app"
-        kind="name"
-        placeholder="15A Girls"
-        {...form.getFieldProps('squadName')}
-      />
-      <SelectField
-        label="Coach"
-        options={options.coaches.map((coach) => ({ value: coach.id, label: coach.fullName }))}
-        {...form.getFieldProps('coachId')}
-      />
-      <Field
-        label="Training classes"
-        hint="The coach picks players from these classes."
-        errorMessage={form.getError('classIds') && 'Choose at least one training class.'}
-      >
-        {options.classes.length === 0 ? (
-          <Banner
-            tone="warning"
-            message="There are no water polo classes this season. Add one in the Console first."
-          />
-        ) : (
-          <RowGroup>
-            {options.classes.map(({ id, name, termName, weekday, startTime }) => (
-              <CheckRow
-                key={id}
-                label={name}
-                description={`${termName} · ${formatWeekday(weekday)} ${formatTime(startTime)}`}
-                isChecked={classIds.includes(id)}
-                onPress={() => toggleClass(id)}
-              />
-            ))}
-          </RowGroup>
-        )}
-      </Field>
-    </>
-  );
-}
-
 interface TeamFormProps {
   title: string;
   teamId?: string;
   competition: Schema<'CompetitionDetail'>;
-  options: Schema<'TeamOptions'>;
 }
 
-function TeamForm({ title, teamId, competition, options }: TeamFormProps) {
+function TeamForm({ title, teamId, competition }: TeamFormProps) {
   const navigation = useNavigation();
   const toast = useToast();
   const saveMutation = useSaveTeamMutation(competition.id, teamId);
@@ -133,7 +80,21 @@ function TeamForm({ title, teamId, competition, options }: TeamFormProps) {
           {...form.getFieldProps('isSchoolTeam')}
         />
       </RowGroup>
-      {form.values.isSchoolTeam && <SquadFields form={form} options={options} />}
+      {form.values.isSchoolTeam && (
+        <>
+          <TextField
+            label="Name in the app"
+            kind="name"
+            placeholder="15A Girls"
+            {...form.getFieldProps('squadName')}
+          />
+          <CoachField {...form.getFieldProps('coachId')} />
+          <TrainingClassesField
+            competitionId={competition.id}
+            {...form.getFieldProps('classIds')}
+          />
+        </>
+      )}
       {teamId !== undefined && (
         <DeleteButton
           recordName="team"
@@ -152,7 +113,7 @@ export function TeamEditorScreen({ route }: ScreenProps<'TeamEditor'>) {
   const title = teamId ? 'Edit team' : 'New team';
   return (
     <QueryGate query={query} eyebrow="Water polo" title={title}>
-      {(data) => <TeamForm title={title} teamId={teamId} {...data} />}
+      {(competition) => <TeamForm title={title} teamId={teamId} competition={competition} />}
     </QueryGate>
   );
 }

@@ -1,11 +1,14 @@
+import { useState } from 'react';
+import { SearchField } from '../../../components/fields/SearchField';
 import { SelectField } from '../../../components/fields/Select';
 import type { FieldProps } from '../../../components/fields/useForm';
+import { listPageItems } from '../../../components/layout/ListScreen';
 import { formatDateRange } from '../../../domain/dates';
 import { DISCIPLINE_NAMES, joinDetails } from '../../../domain/text';
 import { useAdminProgramQuery, useAdminProgramsQuery } from '../../../services/api/adminPrograms';
 import { useAdminTermsQuery } from '../../../services/api/adminTerms';
 import { getErrorMessage } from '../../../services/api/errorMessages';
-import { useStaffQuery } from '../../../services/api/staff';
+import { useStaffMemberQuery, useStaffQuery } from '../../../services/api/staff';
 
 // Each field lists the records that can be chosen, and the current value even if it is archived.
 
@@ -72,8 +75,12 @@ export function CoachField({
   isOptional,
   ...props
 }: ReferenceFieldProps & { isOptional?: boolean }) {
-  const query = useStaffQuery();
-  const options = (query.data?.items ?? [])
+  const [search, setSearch] = useState('');
+  const query = useStaffQuery(search);
+  const selectedMember = useStaffMemberQuery(props.value).data;
+  const members = listPageItems(query.data) ?? [];
+  const isSelectedListed = members.some(({ id }) => id === props.value);
+  const options = (selectedMember && !isSelectedListed ? [selectedMember, ...members] : members)
     .filter(({ id, status }) => status !== 'deactivated' || id === props.value)
     .map(({ id, fullName, role, status }) => ({
       value: id,
@@ -87,7 +94,12 @@ export function CoachField({
     <SelectField
       label="Coach"
       options={isOptional ? [{ value: null, label: 'Not chosen yet' }, ...options] : options}
-      emptyMessage={getEmptyMessage(query, 'coach')}
+      emptyMessage={search ? 'Nobody matches that search.' : getEmptyMessage(query, 'coach')}
+      sheetHeader={
+        (query.hasNextPage || query.isPlaceholderData || search !== '') && (
+          <SearchField label="Search all staff" onSearch={setSearch} />
+        )
+      }
       {...props}
     />
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
-import { ListScreen } from '../../../components/layout/ListScreen';
+import { listPageItems, ListScreen } from '../../../components/layout/ListScreen';
 import { OnlineButton } from '../../../components/OnlineButton';
 import { Row } from '../../../components/Row';
 import { StatisticPanel } from '../../../components/StatisticPanel';
@@ -13,34 +13,22 @@ import type { Schema } from '../../../services/api/types';
 import { ROLE_NAMES } from '../../common/account/PersonCard';
 import { InviteStaffSheet } from './InviteStaffSheet';
 
-type StaffMember = Schema<'StaffMember'>;
+const SECTIONS = {
+  invited: { title: 'Invited', tone: 'warning' },
+  active: { title: 'On staff', tone: 'brand' },
+  deactivated: { title: 'Deactivated', tone: 'neutral' },
+} as const;
 
-const SECTIONS = [
-  { status: 'invited', title: 'Invited', tone: 'warning' },
-  { status: 'active', title: 'On staff', tone: 'brand' },
-  { status: 'deactivated', title: 'Deactivated', tone: 'neutral' },
-] as const;
-
-function listBySection(members: StaffMember[]) {
-  return SECTIONS.flatMap((section) =>
-    members
-      .filter((member) => member.status === section.status)
-      .map((member) => ({ ...member, section })),
-  );
-}
-
-function StaffSummary({ members }: { members: StaffMember[] }) {
+function StaffSummary({ counts }: { counts: Schema<'StaffCounts'> }) {
   const { schoolName } = useProfile();
-  const countActive = (role: StaffMember['role']) =>
-    members.filter((member) => member.status === 'active' && member.role === role).length;
   return (
     <SummaryCard tone="neutral" watermark="whistle-outline">
       <SummaryHeader icon="whistle-outline" title="Your team" subtitle={schoolName} />
       <StatisticPanel
         statistics={[
-          { label: 'Coaches', value: countActive('coach') },
-          { label: 'Administrators', value: countActive('admin') },
-          { label: 'Invited', value: members.filter(({ status }) => status === 'invited').length },
+          { label: 'Coaches', value: counts.coaches },
+          { label: 'Administrators', value: counts.administrators },
+          { label: 'Invited', value: counts.invited },
         ]}
       />
     </SummaryCard>
@@ -51,7 +39,7 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>) {
   const query = useStaffQuery();
   const profile = useProfile();
   const [isInviting, setIsInviting] = useState(false);
-  const members = query.data?.items;
+  const counts = query.data?.pages[0]?.counts;
 
   return (
     <>
@@ -59,13 +47,13 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>) {
         eyebrow="Console"
         title="Staff"
         query={query}
-        items={members && listBySection(members)}
-        listHeader={members && <StaffSummary members={members} />}
+        items={listPageItems(query.data)}
+        listHeader={counts && <StaffSummary counts={counts} />}
         getKey={(member) => member.id}
-        getSectionTitle={(member) => member.section.title}
+        getSectionTitle={(member) => SECTIONS[member.status].title}
         renderItem={(member) => (
           <Row
-            leading={<Avatar name={member.fullName} tone={member.section.tone} />}
+            leading={<Avatar name={member.fullName} tone={SECTIONS[member.status].tone} />}
             title={member.fullName}
             subtitle={joinDetails(ROLE_NAMES[member.role], member.id === profile.id && 'You')}
             onPress={() => navigation.navigate('StaffMember', { userId: member.id })}
