@@ -1,9 +1,9 @@
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors, type ColorName } from '../theme/tokens';
 
 interface WavesProps {
-  height: number;
+  height: DimensionValue;
   /** The colour of the two back waves; the front one is the white page. */
   color: ColorName;
   opacity?: number;
