@@ -78,8 +78,7 @@ test("a parent's account", async ({ openApp }) => {
   await phone.tapButton('Back');
   await phone.tapButton('Discard');
 
-  await phone.scrollToEnd();
-  await phone.captureScreen('accounts-account-end');
+  await phone.captureScreen('accounts-account-end', { subject: phone.getButton('Sign out') });
   await phone.tapButton('Delete account');
   await phone.captureScreen('accounts-delete');
   await phone.tapButton('Delete my account');

@@ -14,8 +14,9 @@ test.describe('the seed', () => {
     const phone = await openApp('priya@example.com');
     await phone.tapTab('Children');
     await phone.tapButton(/Anika/);
-    await phone.getButton(/^Show \d+ past/).scrollIntoViewIfNeeded();
-    await phone.captureScreen('enrolment-child-list');
+    await phone.captureScreen('enrolment-child-list', {
+      subject: phone.getButton(/^Show \d+ past/),
+    });
     await phone.tapButton('Back');
 
     await phone.tapTab('Programs');
@@ -29,8 +30,9 @@ test.describe('the seed', () => {
     await phone.captureScreen('enrolment-programs-child');
     await phone.tapButton('Sharks');
     await phone.captureScreen('enrolment-class');
-    await phone.scrollToEnd();
-    await phone.captureScreen('enrolment-class-end');
+    await phone.captureScreen('enrolment-class-end', {
+      subject: phone.getText("What they'll work on"),
+    });
     await phone.tapButton('Back');
 
     await phone.getControl('radio', 'Camps').click();
@@ -38,8 +40,7 @@ test.describe('the seed', () => {
     await phone.captureScreen('enrolment-camps');
     await phone.tapButton('Water polo camp');
     await phone.captureScreen('enrolment-camp');
-    await phone.scrollToEnd();
-    await phone.captureScreen('enrolment-camp-end');
+    await phone.captureScreen('enrolment-camp-end', { subject: phone.getText('What to bring') });
     await phone.tapButton('Enrol Anika');
     await phone.captureScreen('enrolment-confirm-camp');
     await phone.tapButton('By enrolling');
@@ -57,6 +58,9 @@ test('a returning parent enrols, reports an absence and cancels', async ({ serve
   await openClass(phone);
   await phone.tapButton('Enrol Anika');
   await phone.captureScreen('enrolment-confirm');
+  await phone.captureScreen('enrolment-confirm-end', {
+    subject: phone.getText('Change of plans?'),
+  });
   await phone.tapButton('Enrol and pay');
   await expect(phone.getText('Anika is in!')).toBeVisible();
   await phone.captureScreen('enrolment-result');
@@ -65,6 +69,7 @@ test('a returning parent enrols, reports an absence and cancels', async ({ serve
   await phone.tapButton("Can't go, 2 March");
   await expect(phone.getText('The coach knows')).toBeVisible();
   await phone.captureScreen('enrolment-active');
+  await phone.captureScreen('enrolment-sessions', { subject: phone.getText('The coach knows') });
   await phone.tapButton('Cancel enrolment');
   await expect(phone.getButton('Keep the spot')).toBeVisible();
   await phone.captureScreen('enrolment-cancel');

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { createCamp, createClass } from '../../server/test/factories/catalogue.ts';
 import { createEnrolment } from '../../server/test/factories/enrolments.ts';
 import { createFamily } from '../../server/test/factories/users.ts';
@@ -22,7 +23,7 @@ test('a new family', async ({ server, openApp }) => {
   await phone.captureScreen('news-empty');
 });
 
-test('a family with things to do', async ({ server, openApp }) => {
+test('pending actions on Home', async ({ server, openApp }) => {
   await server.database
     .updateTable('settings')
     .set({ schoolName: 'Wattle Bay Aquatics' })
@@ -63,6 +64,29 @@ test('a family with things to do', async ({ server, openApp }) => {
   await phone.captureScreen('home-actions');
 });
 
+test('loading, a server error, and offline with nothing cached', async ({ server, openApp }) => {
+  const phone = await openApp((await createFamily(server)).parent);
+  await expect(phone.getText('No enrolments yet')).toBeVisible();
+  const heldRoute = new Promise<Route>(
+    (resolve) => void phone.page.route(`${server.url}/news*`, resolve),
+  );
+  await phone.tapTab('News');
+  await phone.captureScreen('news-loading', { isLoading: true });
+
+  await (
+    await heldRoute
+  ).fulfill({ status: 500, json: { status: 500, code: 'internal_error', values: {}, errors: [] } });
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await phone.captureScreen('news-error');
+
+  await phone.goOffline();
+  await phone.tapTab('Programs');
+  await expect(phone.getText("You're offline")).toBeVisible();
+  await phone.captureScreen('enrolment-programs-offline');
+  await phone.tapTab('Home');
+  await phone.captureScreen('home-offline');
+});
+
 test.describe('the seeded school', () => {
   test.use({ dataSet: 'seed' });
 
@@ -70,10 +94,9 @@ test.describe('the seeded school', () => {
     const phone = await openApp('priya@example.com');
     await expect(phone.getText('Next classes')).toBeVisible();
     await phone.captureScreen('home');
-    await phone.scrollToEnd();
-    await phone.captureScreen('home-end');
+    await phone.captureScreen('home-end', { subject: phone.getText('Getting here') });
     await phone.tapButton('Show my distance');
-    await phone.captureScreen('home-distance');
+    await phone.captureScreen('home-distance', { subject: phone.getText('km away') });
     await phone.tapButton('All events');
     await phone.captureScreen('events');
     await phone.tapButton(/Term .* ends/);
@@ -92,12 +115,12 @@ test.describe('the seeded school', () => {
     const phone = await openApp('mei@example.com');
     await expect(phone.getText('Next classes')).toBeVisible();
     await phone.captureScreen('home-long-names');
+    await phone.captureScreen('home-next-classes', { subject: phone.getButton(/Evangeline/) });
     await phone.tapTab('News');
     await phone.captureScreen('news');
     await phone.tapButton('Diving squad trials');
     await phone.captureScreen('news-detail');
-    await phone.scrollToEnd();
-    await phone.captureScreen('news-detail-end');
+    await phone.captureScreen('news-detail-end', { subject: phone.getButton(/Diving pool/) });
     await phone.goOffline();
     await phone.restart();
     await phone.tapTab('News');

@@ -7,6 +7,12 @@ type Name = string | RegExp;
 const ACCESSIBILITY_TAGS = ['wcag2a', 'wcag2aa'];
 const WEB_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
 
+interface CaptureOptions {
+  isLoading?: boolean;
+  /** Scrolled into view at each size. */
+  subject?: Locator;
+}
+
 const SCREENSHOT_SIZES = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
@@ -121,11 +127,12 @@ export class Phone {
   }
 
   /** Writes screenshots/<width>/<name>.png at each size, and checks the screen's accessibility. */
-  async captureScreen(name: string, { isLoading = false } = {}): Promise<void> {
+  async captureScreen(name: string, { isLoading, subject }: CaptureOptions = {}): Promise<void> {
     if (!isLoading) await expect(this.getControl('progressbar', 'Loading')).toBeHidden();
     await this.getSystemBanner().evaluateAll((banners) => banners.forEach((item) => item.remove()));
     for (const size of SCREENSHOT_SIZES) {
       await this.page.setViewportSize(size);
+      await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
       await this.page.waitForTimeout(150);
       await this.page.screenshot({ path: `screenshots/${size.width}/${name}.png` });
     }
