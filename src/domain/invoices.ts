@@ -58,9 +58,13 @@ export function getInvoiceActivity(
   return invoice.isCamp ? 'camp' : invoice.discipline;
 }
 
-/** Such as "7 sessions × $25.00" or "3 days of camp". */
-export function describeInvoiceQuantity(invoice: Schema<'InvoiceDetail'>): string {
-  const dateCount = invoice.chargedDates.length;
-  if (invoice.isCamp) return `${formatCount(dateCount, 'day')} of camp`;
-  return `${formatCount(dateCount, 'session')} × ${formatMoney(invoice.unitPriceCents)}`;
+export type Charge = Pick<
+  Schema<'InvoiceDetail'>,
+  'isCamp' | 'chargedDates' | 'unitPriceCents' | 'amountCents' | 'gstCents'
+>;
+
+/** Such as "7 sessions × $25.00" or "3-day camp". */
+export function describeQuantity({ isCamp, chargedDates, unitPriceCents }: Charge): string {
+  if (isCamp) return `${chargedDates.length}-day camp`;
+  return `${formatCount(chargedDates.length, 'session')} × ${formatMoney(unitPriceCents)}`;
 }

@@ -1,14 +1,13 @@
 import { View } from 'react-native';
 import { formatDate } from '../../domain/dates';
-import { describeInvoiceQuantity, getInvoiceActivity } from '../../domain/invoices';
-import { formatMoney } from '../../domain/money';
+import { getInvoiceActivity } from '../../domain/invoices';
 import { joinDetails } from '../../domain/text';
 import type { Schema } from '../../services/api/types';
 import { activityIcons } from '../../theme/tokens';
 import { Card, Divider } from '../Card';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
-import { Text } from '../Text';
+import { ChargeTotal } from './ChargeTotal';
 
 interface InvoiceChargesProps {
   invoice: Schema<'InvoiceDetail'>;
@@ -34,14 +33,8 @@ export function InvoiceCharges({ invoice, onPress }: InvoiceChargesProps) {
         ))}
       </View>
       <Divider />
-      <View className="flex-row items-center gap-3 py-3">
-        <View className="flex-1">
-          <Text color="ink">{describeInvoiceQuantity(invoice)}</Text>
-          <Text variant="caption">
-            {invoice.gstCents > 0 ? `Includes ${formatMoney(invoice.gstCents)} GST` : 'GST-free'}
-          </Text>
-        </View>
-        <Text variant="stackTitle">{formatMoney(invoice.amountCents)}</Text>
+      <View className="py-3">
+        <ChargeTotal charge={invoice} />
       </View>
     </Card>
   );

@@ -26,7 +26,11 @@ export function CodeField({ value, onChange, error, ...input }: CodeFieldProps) 
   }
 
   return (
-    <Field label={LABEL} errorMessage={getInputErrorMessage(error)}>
+    <Field
+      label={LABEL}
+      hint="Each code works for 10 minutes."
+      errorMessage={getInputErrorMessage(error)}
+    >
       <View>
         <View aria-hidden className="flex-row gap-2">
           {Array.from({ length: CODE_LENGTH }, (_, index) => (

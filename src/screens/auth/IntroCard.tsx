@@ -23,7 +23,7 @@ export function CodeSentCard({ email, children }: PropsWithChildren<{ email: str
     <IntroCard
       icon="email-open-outline"
       title="Check your email"
-      message={`We sent a code to ${email}. It works for 10 minutes.`}
+      message={`We sent a code to ${email}`}
     >
       {children}
     </IntroCard>

@@ -1,7 +1,7 @@
 import { Button } from '../../components/Button';
 import { useToast } from '../../components/Toast';
 import { hasErrorCode } from '../../services/api/ApiError';
-import { useRequestCode, type CodeRequest } from '../../services/api/auth';
+import { useRequestCodeMutation, type CodeRequest } from '../../services/api/auth';
 import { getCodeMessage } from '../../services/api/errorMessages';
 import { useCountdown } from './useCountdown';
 
@@ -14,12 +14,12 @@ interface ResendCodeButtonProps extends CodeRequest {
 
 export function ResendCodeButton({ email, purpose, isJustSent = true }: ResendCodeButtonProps) {
   const toast = useToast();
-  const requestCode = useRequestCode();
+  const requestMutation = useRequestCodeMutation();
   const { remainingSeconds, start } = useCountdown(SEND_INTERVAL_SECONDS, isJustSent);
 
   async function resendCode() {
     try {
-      const isSent = await requestCode.mutateAsync({ email, purpose });
+      const isSent = await requestMutation.mutateAsync({ email, purpose });
       if (!isSent) return toast.showError(getCodeMessage('code_recently_sent'));
       start();
       toast.showSuccess('A new code is on its way');
@@ -35,7 +35,7 @@ export function ResendCodeButton({ email, purpose, isJustSent = true }: ResendCo
       size="small"
       icon="email-fast-outline"
       isDisabled={remainingSeconds > 0}
-      isLoading={requestCode.isPending}
+      isLoading={requestMutation.isPending}
       onPress={() => void resendCode()}
     />
   );

@@ -12,7 +12,7 @@ export function useEmergencyContactQuery() {
   });
 }
 
-export function useUpdateProfile() {
+export function useUpdateProfileMutation() {
   return useMutation({
     mutationFn: (body: Schema<'ProfileInput'>) => api.put('/me', { body }),
     onSuccess: useProfileRefetch(),
@@ -20,7 +20,7 @@ export function useUpdateProfile() {
 }
 
 /** The token ends with the account, so no query is refetched afterwards. */
-export function useDeleteAccount({ onSuccess }: { onSuccess(): void }) {
+export function useDeleteAccountMutation({ onSuccess }: { onSuccess(): void }) {
   return useMutation({
     mutationFn: () => api.delete('/me'),
     onSuccess,

@@ -19,24 +19,24 @@ function useSessionMutation<Body>(requestToken: (body: Body) => Promise<Schema<'
   });
 }
 
-export function useSignUp() {
+export function useSignUpMutation() {
   return useSessionMutation((body: Credentials) => api.post('/auth/signup', { body }));
 }
 
-export function usePasswordSignIn() {
+export function usePasswordSignInMutation() {
   return useSessionMutation((body: Credentials) => api.post('/auth/login', { body }));
 }
 
-export function useCodeSignIn() {
+export function useCodeSignInMutation() {
   return useSessionMutation((body: CodeSignIn) => api.post('/auth/code/verify', { body }));
 }
 
-export function useResetPassword() {
+export function useResetPasswordMutation() {
   return useSessionMutation((body: PasswordReset) => api.post('/auth/password/reset', { body }));
 }
 
 /** Resolves to false if a code was sent within the last minute; that code stays valid. */
-export function useRequestCode() {
+export function useRequestCodeMutation() {
   return useMutation({
     async mutationFn(body: CodeRequest) {
       try {
@@ -51,14 +51,14 @@ export function useRequestCode() {
   });
 }
 
-export function useConfirmEmail() {
+export function useConfirmEmailMutation() {
   return useMutation({
     mutationFn: (body: { code: string }) => api.post('/auth/email/confirm', { body }),
     onSuccess: useProfileRefetch(),
   });
 }
 
-export function useCorrectEmail() {
+export function useCorrectEmailMutation() {
   return useMutation({
     mutationFn: (body: { email: string }) => api.put('/auth/email', { body }),
     onSuccess: useProfileRefetch(),

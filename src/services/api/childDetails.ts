@@ -19,21 +19,21 @@ export function useChildDetailsQuery(childId: string) {
   });
 }
 
-export function useAddChild() {
+export function useAddChildMutation() {
   return useMutation({
     mutationFn: (body: Schema<'ChildInput'>) => api.post('/children', { body }),
     onSuccess: useProfileRefetch(),
   });
 }
 
-export function useUpdateChild(childId: string) {
+export function useUpdateChildMutation(childId: string) {
   return useMutation({
     mutationFn: (body: Schema<'ChildInput'>) =>
       api.put('/children/{childId}', { params: { childId }, body }),
   });
 }
 
-export function useDeleteChild(childId: string) {
+export function useDeleteChildMutation(childId: string) {
   return useMutation({
     mutationFn: () => api.delete('/children/{childId}', { params: { childId } }),
   });

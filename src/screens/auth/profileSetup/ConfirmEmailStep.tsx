@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { FormSheet } from '../../../components/fields/FormSheet';
 import { useForm } from '../../../components/fields/useForm';
-import { useConfirmEmail, useCorrectEmail } from '../../../services/api/auth';
+import { useConfirmEmailMutation, useCorrectEmailMutation } from '../../../services/api/auth';
 import { useProfile } from '../../../services/api/profile';
 import { CodeField } from '../CodeField';
 import { EmailField } from '../EmailField';
@@ -13,7 +13,7 @@ import { SetupStepScreen } from './SetupStepScreen';
 function CorrectEmailSheet({ email, onClose }: { email: string; onClose(): void }) {
   const form = useForm<{ email: string }>({
     initialValues: { email },
-    submit: useCorrectEmail().mutateAsync,
+    submit: useCorrectEmailMutation().mutateAsync,
     onSuccess: onClose,
   });
   return (
@@ -33,7 +33,7 @@ export function ConfirmEmailStep() {
   const [isCorrecting, setIsCorrecting] = useState(false);
   const form = useForm<{ code: string }>({
     initialValues: { code: '' },
-    submit: useConfirmEmail().mutateAsync,
+    submit: useConfirmEmailMutation().mutateAsync,
   });
 
   return (

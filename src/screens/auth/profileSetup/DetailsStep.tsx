@@ -1,5 +1,5 @@
 import { useForm } from '../../../components/fields/useForm';
-import { useUpdateProfile } from '../../../services/api/account';
+import { useUpdateProfileMutation } from '../../../services/api/account';
 import { useProfile } from '../../../services/api/profile';
 import type { Schema } from '../../../services/api/types';
 import { ProfileFields } from '../../common/account/ProfileFields';
@@ -9,7 +9,7 @@ export function DetailsStep() {
   const { fullName } = useProfile();
   const form = useForm<Schema<'ProfileInput'>>({
     initialValues: { fullName, mobile: '', emergencyName: '', emergencyPhone: '' },
-    submit: useUpdateProfile().mutateAsync,
+    submit: useUpdateProfileMutation().mutateAsync,
   });
 
   return (

@@ -1,6 +1,6 @@
 import { useForm } from '../../../components/fields/useForm';
 import { Text } from '../../../components/Text';
-import { useAddChild } from '../../../services/api/childDetails';
+import { useAddChildMutation } from '../../../services/api/childDetails';
 import type { Schema } from '../../../services/api/types';
 import { ChildFields, NEW_CHILD_VALUES } from '../../parent/childForm/ChildFields';
 import { SetupStepScreen } from './SetupStepScreen';
@@ -8,7 +8,7 @@ import { SetupStepScreen } from './SetupStepScreen';
 export function FirstChildStep() {
   const form = useForm<Schema<'ChildInput'>>({
     initialValues: NEW_CHILD_VALUES,
-    submit: useAddChild().mutateAsync,
+    submit: useAddChildMutation().mutateAsync,
   });
 
   return (

@@ -2,7 +2,7 @@ import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import type { ScreenProps } from '../../../navigation/types';
-import { useResetPassword, type PasswordReset } from '../../../services/api/auth';
+import { useResetPasswordMutation, type PasswordReset } from '../../../services/api/auth';
 import { CodeField } from '../CodeField';
 import { EmailField } from '../EmailField';
 import { IntroCard } from '../IntroCard';
@@ -12,7 +12,7 @@ import { ResendCodeButton } from '../ResendCodeButton';
 export function AcceptInvitationScreen({ route }: ScreenProps<'AcceptInvitation'>) {
   const form = useForm<PasswordReset>({
     initialValues: { email: route.params.email, code: '', password: '' },
-    submit: useResetPassword().mutateAsync,
+    submit: useResetPasswordMutation().mutateAsync,
   });
   const getFocusProps = useFocusChain(['email', 'code', 'password'], form.submit);
 
@@ -21,9 +21,13 @@ export function AcceptInvitationScreen({ route }: ScreenProps<'AcceptInvitation'
       <IntroCard
         icon="whistle-outline"
         title="Welcome to the team"
-        message="Enter the code from your invitation. If it's over 10 minutes old, send a new one."
+        message="Enter the code from your invitation, or send a new one."
       />
-      <EmailField {...form.getFieldProps('email')} {...getFocusProps('email')} />
+      <EmailField
+        textContentType="username"
+        {...form.getFieldProps('email')}
+        {...getFocusProps('email')}
+      />
       <CodeField {...form.getFieldProps('code')} {...getFocusProps('code')} />
       <ResendCodeButton
         email={form.values.email ?? ''}

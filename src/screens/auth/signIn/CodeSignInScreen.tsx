@@ -1,17 +1,17 @@
 import { useForm } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import type { ScreenProps } from '../../../navigation/types';
-import { useCodeSignIn } from '../../../services/api/auth';
+import { useCodeSignInMutation } from '../../../services/api/auth';
 import { CodeField } from '../CodeField';
 import { CodeSentCard } from '../IntroCard';
 import { ResendCodeButton } from '../ResendCodeButton';
 
 export function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>) {
   const { email } = route.params;
-  const signIn = useCodeSignIn();
+  const signInMutation = useCodeSignInMutation();
   const form = useForm<{ code: string }>({
     initialValues: { code: '' },
-    submit: ({ code }) => signIn.mutateAsync({ email, code }),
+    submit: ({ code }) => signInMutation.mutateAsync({ email, code }),
   });
 
   return (

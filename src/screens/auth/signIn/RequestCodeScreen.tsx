@@ -1,7 +1,7 @@
 import { useForm } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import type { ScreenProps } from '../../../navigation/types';
-import { useRequestCode } from '../../../services/api/auth';
+import { useRequestCodeMutation } from '../../../services/api/auth';
 import { EmailField } from '../EmailField';
 import { IntroCard } from '../IntroCard';
 
@@ -29,10 +29,10 @@ const PURPOSES = {
 export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCode'>) {
   const { purpose } = route.params;
   const { title, intro, nextScreen } = PURPOSES[purpose];
-  const requestCode = useRequestCode();
+  const requestMutation = useRequestCodeMutation();
   const form = useForm<{ email: string }>({
     initialValues: { email: route.params.email },
-    submit: ({ email }) => requestCode.mutateAsync({ email, purpose }),
+    submit: ({ email }) => requestMutation.mutateAsync({ email, purpose }),
     onSuccess: (_, { email }) => navigation.navigate(nextScreen, { email: email.trim() }),
   });
 
@@ -40,6 +40,7 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
     <FormScreen eyebrow="Sign in" title={title} form={form} submitLabel="Send code">
       <IntroCard {...intro} />
       <EmailField
+        autoFocus={route.params.email === ''}
         returnKeyType="send"
         onSubmitEditing={form.submit}
         {...form.getFieldProps('email')}

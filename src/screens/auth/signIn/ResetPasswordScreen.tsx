@@ -2,7 +2,7 @@ import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import type { ScreenProps } from '../../../navigation/types';
-import { useResetPassword } from '../../../services/api/auth';
+import { useResetPasswordMutation } from '../../../services/api/auth';
 import { CodeField } from '../CodeField';
 import { CodeSentCard } from '../IntroCard';
 import { NewPasswordField } from '../NewPasswordField';
@@ -10,28 +10,23 @@ import { ResendCodeButton } from '../ResendCodeButton';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   const { email } = route.params;
-  const resetPassword = useResetPassword();
+  const resetMutation = useResetPasswordMutation();
   const form = useForm<{ code: string; password: string }>({
     initialValues: { code: '', password: '' },
-    submit: (values) => resetPassword.mutateAsync({ ...values, email }),
+    submit: (values) => resetMutation.mutateAsync({ ...values, email }),
   });
   const getFocusProps = useFocusChain(['code', 'password'], form.submit);
 
   return (
-    <FormScreen
-      eyebrow="Reset password"
-      title="Choose a new one"
-      form={form}
-      submitLabel="Save and sign in"
-    >
+    <FormScreen eyebrow="Sign in" title="Reset password" form={form} submitLabel="Save and sign in">
       <CodeSentCard email={email} />
       <CodeField autoFocus {...form.getFieldProps('code')} {...getFocusProps('code')} />
+      <ResendCodeButton email={email} purpose="reset_password" />
       <NewPasswordField
         label="New password"
         {...form.getFieldProps('password')}
         {...getFocusProps('password')}
       />
-      <ResendCodeButton email={email} purpose="reset_password" />
     </FormScreen>
   );
 }

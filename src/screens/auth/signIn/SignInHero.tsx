@@ -15,8 +15,10 @@ export function SignInHero() {
     <View style={{ paddingTop: insets.top, backgroundColor: tones.brand.gradient[0] }}>
       {isFocused && <StatusBar style="light" />}
       <Gradient tone="brand" />
-      <Waves height={84} color="white" opacity={0.35} />
-      <View className="gap-4 px-6 pb-20 pt-1 regular:pb-28 regular:pt-7">
+      <View className="absolute inset-x-0 bottom-0 h-10 regular:h-[84px]">
+        <Waves height="100%" color="white" opacity={0.35} />
+      </View>
+      <View className="gap-4 px-6 pb-11 regular:pb-28 regular:pt-7">
         <View className="hidden regular:flex">
           <TiltedIcon />
         </View>

@@ -10,7 +10,7 @@ import { LinkButton } from '../../../components/LinkButton';
 import { Text } from '../../../components/Text';
 import { useSession } from '../../../contexts/SessionContext';
 import type { ScreenProps } from '../../../navigation/types';
-import { usePasswordSignIn, type Credentials } from '../../../services/api/auth';
+import { usePasswordSignInMutation, type Credentials } from '../../../services/api/auth';
 import { EmailField } from '../EmailField';
 import { SignInHero } from './SignInHero';
 
@@ -19,7 +19,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { state } = useSession();
   const form = useForm<Credentials>({
     initialValues: { email: '', password: '' },
-    submit: usePasswordSignIn().mutateAsync,
+    submit: usePasswordSignInMutation().mutateAsync,
   });
   const getFocusProps = useFocusChain(['email', 'password'], form.submit);
   const email = form.values.email ?? '';
@@ -40,7 +40,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           {state.status === 'signed_out' && state.hasExpired && (
             <Banner title="You've been signed out. Please sign in again." />
           )}
-          <EmailField {...form.getFieldProps('email')} {...getFocusProps('email')} />
+          <EmailField
+            textContentType="username"
+            {...form.getFieldProps('email')}
+            {...getFocusProps('email')}
+          />
           <TextField
             label="Password"
             kind="password"

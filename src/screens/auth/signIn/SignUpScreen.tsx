@@ -6,7 +6,7 @@ import { LinkButton } from '../../../components/LinkButton';
 import { useOpenUrl } from '../../../components/useOpenUrl';
 import type { ScreenProps } from '../../../navigation/types';
 import { getPageUrl } from '../../../services/api/account';
-import { useSignUp, type Credentials } from '../../../services/api/auth';
+import { useSignUpMutation, type Credentials } from '../../../services/api/auth';
 import { EmailField } from '../EmailField';
 import { IntroCard } from '../IntroCard';
 import { NewPasswordField } from '../NewPasswordField';
@@ -15,7 +15,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
   const openUrl = useOpenUrl();
   const form = useForm<Credentials>({
     initialValues: { email: route.params.email, password: '' },
-    submit: useSignUp().mutateAsync,
+    submit: useSignUpMutation().mutateAsync,
   });
   const getFocusProps = useFocusChain(['email', 'password'], form.submit);
 
@@ -23,10 +23,11 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
     <FormScreen eyebrow="New here" title="Create an account" form={form} submitLabel="Sign up">
       <IntroCard
         icon="account-heart-outline"
-        title="One account for your family"
-        message="Enrol your children, pay by direct debit and follow their progress."
+        title="One family account"
+        message="Enrol your children, pay and follow their progress."
       />
       <EmailField
+        textContentType="username"
         hint="We'll email you a code to confirm it."
         {...form.getFieldProps('email')}
         {...getFocusProps('email')}

@@ -113,14 +113,14 @@ export function AccountScreen() {
               icon="bank-outline"
               tone="success"
               title="Payments"
-              subtitle="Direct debit, invoices and receipts"
+              subtitle="Direct debit and invoices"
               onPress={() => navigation.navigate('Payments')}
             />
             <Row
               icon="account-edit-outline"
               tone="brand"
               title="Edit profile"
-              subtitle="Name, mobile, emergency contact"
+              subtitle="Name and contacts"
               onPress={() => navigation.navigate('EditProfile')}
             />
             <Row

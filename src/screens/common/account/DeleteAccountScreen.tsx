@@ -8,14 +8,14 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { useToast } from '../../../components/Toast';
 import { useSession } from '../../../contexts/SessionContext';
-import { useDeleteAccount } from '../../../services/api/account';
+import { useDeleteAccountMutation } from '../../../services/api/account';
 import { useProfile } from '../../../services/api/profile';
 
 export function DeleteAccountScreen() {
   const { email } = useProfile();
   const { signOut } = useSession();
   const toast = useToast();
-  const deleteAccount = useDeleteAccount({
+  const deleteMutation = useDeleteAccountMutation({
     onSuccess() {
       toast.showSuccess('Your account has been deleted');
       void signOut();
@@ -31,16 +31,16 @@ export function DeleteAccountScreen() {
       cancelLabel: 'Keep my account',
       isDestructive: true,
     });
-    if (isConfirmed) deleteAccount.mutate();
+    if (isConfirmed) deleteMutation.mutate();
   }
 
   const footer = (
     <>
-      <ErrorBanner error={deleteAccount.error} />
+      <ErrorBanner error={deleteMutation.error} />
       <OnlineButton
         label="Delete my account"
         variant="danger"
-        isLoading={deleteAccount.isPending}
+        isLoading={deleteMutation.isPending}
         onPress={() => void confirmDeletion()}
       />
     </>

@@ -4,7 +4,7 @@ import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
 import { useToast } from '../../../components/Toast';
 import { formatPhone } from '../../../domain/text';
-import { useEmergencyContactQuery, useUpdateProfile } from '../../../services/api/account';
+import { useEmergencyContactQuery, useUpdateProfileMutation } from '../../../services/api/account';
 import { useProfile } from '../../../services/api/profile';
 import type { Schema } from '../../../services/api/types';
 import { ProfileFields } from './ProfileFields';
@@ -22,7 +22,7 @@ function ProfileForm({ contact }: { contact: Schema<'OwnEmergencyContact'> }) {
       emergencyName: contact.emergencyName,
       emergencyPhone: formatPhone(contact.emergencyPhone),
     },
-    submit: useUpdateProfile().mutateAsync,
+    submit: useUpdateProfileMutation().mutateAsync,
     onSuccess() {
       toast.showSuccess('Profile saved');
       navigation.goBack();

@@ -23,8 +23,17 @@ import { activityIcons } from '../../../theme/tokens';
 
 type SchoolEvent = Schema<'SchoolEvent'>;
 
-function describeTiming({ startsAt, endsAt }: SchoolEvent, now: string): string {
-  if (Date.parse(endsAt) <= Date.parse(now)) return 'Finished';
+function hasFinished({ endsAt }: SchoolEvent, now: string): boolean {
+  return Date.parse(endsAt) <= Date.parse(now);
+}
+
+function toCalendarEvent({ title, startsAt, endsAt, place, description }: SchoolEvent) {
+  return { title, startsAt, endsAt, location: place, notes: description };
+}
+
+function describeTiming(event: SchoolEvent, now: string): string {
+  const { startsAt } = event;
+  if (hasFinished(event, now)) return 'Finished';
   if (Date.parse(startsAt) <= Date.parse(now)) return 'On now';
   const dayCount = countDaysBetween(now, startsAt);
   return ['Today', 'Tomorrow'][dayCount] ?? `In ${dayCount} days`;
@@ -58,6 +67,7 @@ function EventSummary({ event }: { event: SchoolEvent }) {
 export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetail'>) {
   const { eventId } = route.params;
   const { role, schoolName } = useProfile();
+  const clock = useVenueClock();
 
   return (
     <QueryScreen
@@ -73,11 +83,11 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
           />
         )
       }
-      renderFooter={({ title, startsAt, endsAt, place, description }) => (
-        <AddToCalendarButton
-          event={{ title, startsAt, endsAt, location: place, notes: description }}
-        />
-      )}
+      renderFooter={(event) =>
+        !hasFinished(event, clock.getNow()) && (
+          <AddToCalendarButton event={toCalendarEvent(event)} />
+        )
+      }
     >
       {(event) => (
         <>

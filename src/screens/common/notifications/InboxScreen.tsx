@@ -24,7 +24,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   const today = useVenueClock().getToday();
   const inboxQuery = useInboxQuery();
   const unreadCount = useUnreadCountQuery().data?.unreadCount ?? 0;
-  const markInboxRead = useMarkInboxReadMutation();
+  const markReadMutation = useMarkInboxReadMutation();
 
   return (
     <ListScreen
@@ -36,8 +36,8 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
             <IconButton
               icon="check-all"
               label="Mark all as read"
-              isDisabled={!isOnline || markInboxRead.isPending}
-              onPress={() => markInboxRead.mutate(undefined, { onError: toast.showError })}
+              isDisabled={!isOnline || markReadMutation.isPending}
+              onPress={() => markReadMutation.mutate(undefined, { onError: toast.showError })}
             />
           )}
           <IconButton

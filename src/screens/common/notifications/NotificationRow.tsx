@@ -28,7 +28,11 @@ export function NotificationRow({ notification }: { notification: Schema<'InboxN
       className="flex-row gap-3 py-3 active:opacity-60"
       onPress={openNotification}
     >
-      <IconSquare icon={CATEGORIES[category].icon} tone={CATEGORIES[category].tone} />
+      <IconSquare
+        icon={CATEGORIES[category].icon}
+        tone={CATEGORIES[category].tone}
+        isHiddenWhenNarrow
+      />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <Text variant="rowTitle" weight={isRead ? 'medium' : 'bold'} className="flex-1">

@@ -23,16 +23,16 @@ function PushToggle({
   const { name, description, icon, tone } = CATEGORIES[category];
   const toast = useToast();
   const isOnline = useIsOnline();
-  const toggle = usePushToggleMutation(category);
+  const toggleMutation = usePushToggleMutation(category);
   return (
     <SwitchRow
       title={name}
       subtitle={description}
       icon={icon}
       tone={tone}
-      value={toggle.isPending ? toggle.variables : isEnabled}
+      value={toggleMutation.isPending ? toggleMutation.variables : isEnabled}
       isDisabled={!isOnline}
-      onChange={(value) => toggle.mutate(value, { onError: toast.showError })}
+      onChange={(value) => toggleMutation.mutate(value, { onError: toast.showError })}
     />
   );
 }
@@ -44,7 +44,7 @@ export function NotificationSettingsScreen() {
   return (
     <QueryScreen
       query={useProfileQuery()}
-      eyebrow="Settings"
+      eyebrow="Account"
       title="Notifications"
       offlineNote="Reconnect to change these."
     >

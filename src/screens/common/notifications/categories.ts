@@ -11,25 +11,25 @@ export const CATEGORIES: Record<
 > = {
   news: {
     name: 'News',
-    description: 'New posts from the school',
+    description: 'Posts from the school',
     icon: 'newspaper-variant-outline',
     tone: 'diving',
   },
   events: {
     name: 'Events',
-    description: 'Matches, meets, carnivals and reminders',
+    description: 'Matches, meets and carnivals',
     icon: 'calendar-month-outline',
     tone: 'brand',
   },
   classes: {
     name: 'Class changes',
-    description: 'Cancellations, waitlist offers, progress and notices',
+    description: 'Notices, waitlists and progress',
     icon: 'swim',
     tone: 'swimming',
   },
   payments: {
     name: 'Payments',
-    description: 'Debits, refunds and anything that fails',
+    description: 'Debits, refunds and failures',
     icon: 'bank-outline',
     tone: 'success',
   },

@@ -8,9 +8,9 @@ import { getFullName } from '../../../domain/text';
 import { useOpenTab } from '../../../navigation/tabs';
 import type { ScreenProps } from '../../../navigation/types';
 import {
-  useAddChild,
+  useAddChildMutation,
   useChildDetailsQuery,
-  useUpdateChild,
+  useUpdateChildMutation,
 } from '../../../services/api/childDetails';
 import type { Schema } from '../../../services/api/types';
 import { ChildFields, NEW_CHILD_VALUES } from './ChildFields';
@@ -23,7 +23,7 @@ function AddChildForm() {
   const toast = useToast();
   const form = useForm<Schema<'ChildInput'>>({
     initialValues: NEW_CHILD_VALUES,
-    submit: useAddChild().mutateAsync,
+    submit: useAddChildMutation().mutateAsync,
     onSuccess(_, { firstName }) {
       toast.showSuccess(`${firstName.trim()} has been added`);
       navigation.goBack();
@@ -44,7 +44,7 @@ function EditChildForm({ child }: { child: Schema<'Child'> & { medicalNotes: str
   const { firstName, lastName, dob, swimmingAbility, medicalNotes } = child;
   const form = useForm<Schema<'ChildInput'>>({
     initialValues: { firstName, lastName, dob, swimmingAbility, medicalNotes: medicalNotes ?? '' },
-    submit: useUpdateChild(child.id).mutateAsync,
+    submit: useUpdateChildMutation(child.id).mutateAsync,
     onSuccess() {
       toast.showSuccess('Details saved');
       navigation.goBack();

@@ -5,7 +5,7 @@ import { Dialog } from '../../../components/Dialog';
 import { OnlineButton } from '../../../components/OnlineButton';
 import { useToast } from '../../../components/Toast';
 import { hasErrorCode } from '../../../services/api/ApiError';
-import { useDeleteChild } from '../../../services/api/childDetails';
+import { useDeleteChildMutation } from '../../../services/api/childDetails';
 import { getErrorMessage } from '../../../services/api/errorMessages';
 import type { Schema } from '../../../services/api/types';
 
@@ -17,8 +17,10 @@ interface DeleteChildButtonProps {
 export function DeleteChildButton({ child, onDeleted }: DeleteChildButtonProps) {
   const navigation = useNavigation();
   const toast = useToast();
-  const deleteChild = useDeleteChild(child.id);
-  const refusal = hasErrorCode(deleteChild.error, 'child_has_enrolment') ? deleteChild.error : null;
+  const deleteMutation = useDeleteChildMutation(child.id);
+  const refusal = hasErrorCode(deleteMutation.error, 'child_has_enrolment')
+    ? deleteMutation.error
+    : null;
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
@@ -30,7 +32,7 @@ export function DeleteChildButton({ child, onDeleted }: DeleteChildButtonProps) 
     });
     if (!isConfirmed) return;
     try {
-      await deleteChild.mutateAsync();
+      await deleteMutation.mutateAsync();
       toast.showSuccess(`${child.firstName} has been deleted`);
       onDeleted();
     } catch (error) {
@@ -45,7 +47,7 @@ export function DeleteChildButton({ child, onDeleted }: DeleteChildButtonProps) 
         variant="danger"
         icon="delete-outline"
         className="mt-2"
-        isLoading={deleteChild.isPending}
+        isLoading={deleteMutation.isPending}
         onPress={() => void confirmDeletion()}
       />
       {refusal && (
@@ -54,18 +56,18 @@ export function DeleteChildButton({ child, onDeleted }: DeleteChildButtonProps) 
           tone="warning"
           title={`${child.firstName} can't be deleted yet`}
           message={getErrorMessage(refusal)}
-          onClose={deleteChild.reset}
+          onClose={deleteMutation.reset}
         >
           <Button
             label="View enrolment"
             onPress={() => {
-              deleteChild.reset();
+              deleteMutation.reset();
               navigation.navigate('EnrolmentDetail', {
                 enrolmentId: String(refusal.values.enrolmentId),
               });
             }}
           />
-          <Button label="Close" variant="secondary" onPress={deleteChild.reset} />
+          <Button label="Close" variant="secondary" onPress={deleteMutation.reset} />
         </Dialog>
       )}
     </>

@@ -78,7 +78,7 @@ export function ChildDetailScreen({ route, navigation }: ScreenProps<'ChildDetai
             message={`Once ${child.firstName} starts a class, you'll see their level, skills and coach's notes here.`}
           />
         )}
-        <ChildEnrolments childId={childId} />
+        <ChildEnrolments childId={childId} discipline={progress?.discipline} />
       </>
     );
   }

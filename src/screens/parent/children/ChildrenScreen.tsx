@@ -6,7 +6,7 @@ import { ChildCard } from './ChildCard';
 
 export function ChildrenScreen({ navigation }: ScreenProps<'Children'>) {
   const query = useChildrenQuery();
-  const addChild = () => navigation.navigate('ChildForm', {});
+  const addChild = () => navigation.navigate('ChildForm');
 
   return (
     <ListScreen

@@ -30,7 +30,7 @@ export function SkillChecklist({ skills, lastAssessedDate }: SkillChecklistProps
             <Text color="ink" className="flex-1">
               {name}
             </Text>
-            <Text variant="caption">
+            <Text variant="caption" className="max-w-28 text-right">
               {achievedDate ? formatPastDate(achievedDate, today) : 'Working on it'}
             </Text>
           </View>

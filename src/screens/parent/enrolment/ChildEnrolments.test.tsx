@@ -4,7 +4,7 @@ import { renderScreen } from '../../../../test/renderScreen';
 import { ChildEnrolments } from './ChildEnrolments';
 
 function renderEnrolments(items) {
-  return renderScreen(() => <ChildEnrolments childId="child-1" />, {
+  return renderScreen(() => <ChildEnrolments childId="child-1" discipline="diving" />, {
     responses: { 'GET /children/child-1/enrolments': { items } },
   });
 }
@@ -16,6 +16,16 @@ test('a row opens its enrolment', async () => {
 
   expect(navigationActions).toMatchObject([
     { payload: { name: 'EnrolmentDetail', params: { enrolmentId: ENROLMENT.id } } },
+  ]);
+});
+
+test('"Find a class" opens Programs for the child and the discipline', async () => {
+  const { navigationActions } = await renderEnrolments([]);
+
+  fireEvent.press(screen.getByText('Find a class'));
+
+  expect(navigationActions).toMatchObject([
+    { payload: { params: { params: { childId: 'child-1', discipline: 'diving' } } } },
   ]);
 });
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { RowGroup } from '../../../components/Card';
+import { IconSquare } from '../../../components/IconSquare';
 import { QueryPlaceholder } from '../../../components/layout/QueryPlaceholder';
 import { useRefetchOnFocus } from '../../../components/layout/screenQuery';
 import { LinkButton } from '../../../components/LinkButton';
@@ -8,52 +9,50 @@ import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { formatTime } from '../../../domain/dates';
-import { formatCount } from '../../../domain/text';
+import { formatCount, preventLineBreaks } from '../../../domain/text';
 import { useOpenTab } from '../../../navigation/tabs';
 import { useChildEnrolmentsQuery } from '../../../services/api/enrolments';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
-import { getStatusPill } from './enrolmentStatus';
+import { getStatusPill, hasEnded } from './enrolmentStatus';
 import { formatDays, getActivity } from './offeringSchedule';
 
 type Enrolment = Schema<'EnrolmentSummary'>;
-
-function isPast({ status }: Enrolment): boolean {
-  return status === 'cancelled' || status === 'completed';
-}
 
 function EnrolmentRow({ enrolment }: { enrolment: Enrolment }) {
   const navigation = useNavigation();
   const { offering } = enrolment;
   const activity = getActivity(offering);
   const days = formatDays(offering);
+  const time = preventLineBreaks(formatTime(offering.startTime));
   return (
     <Row
-      icon={activityIcons[activity]}
-      tone={activity}
+      leading={<IconSquare icon={activityIcons[activity]} tone={activity} isHiddenWhenNarrow />}
       title={offering.name}
-      subtitle={
-        offering.kind === 'camp'
-          ? days
-          : `${days}, ${formatTime(offering.startTime)}\n${offering.periodName}`
-      }
+      subtitle={offering.kind === 'camp' ? days : `${days}, ${time}\n${offering.periodName}`}
       trailing={<Pill {...getStatusPill(enrolment)} />}
       onPress={() => navigation.navigate('EnrolmentDetail', { enrolmentId: enrolment.id })}
     />
   );
 }
 
+interface ChildEnrolmentsProps {
+  childId: string;
+  /** The discipline that "Find a class" opens. */
+  discipline?: Schema<'Discipline'>;
+}
+
 /** The "Enrolments" section of a child's screen, with its own query and header. */
-export function ChildEnrolments({ childId }: { childId: string }) {
+export function ChildEnrolments({ childId, discipline }: ChildEnrolmentsProps) {
   const openTab = useOpenTab();
   const query = useChildEnrolmentsQuery(childId);
   const [showsPast, setShowsPast] = useState(false);
   useRefetchOnFocus(query);
 
   const enrolments = query.data?.items ?? [];
-  const pastCount = enrolments.filter(isPast).length;
-  const visibleEnrolments = enrolments.filter((enrolment) => showsPast || !isPast(enrolment));
-  const openPrograms = () => openTab('Programs', { childId });
+  const pastCount = enrolments.filter(hasEnded).length;
+  const visibleEnrolments = enrolments.filter((enrolment) => showsPast || !hasEnded(enrolment));
+  const openPrograms = () => openTab('Programs', { childId, discipline });
 
   return (
     <>
@@ -67,7 +66,7 @@ export function ChildEnrolments({ childId }: { childId: string }) {
             <Row
               icon="magnify"
               title="No current enrolments"
-              subtitle="Browse classes and camps for their age"
+              subtitle="See what suits their age"
               onPress={openPrograms}
             />
           )}

@@ -90,6 +90,17 @@ test('a class that has filled offers the waitlist', async () => {
   expect(await screen.findByRole('button', { name: 'Join waitlist' })).toBeEnabled();
 });
 
+test('joining the waitlist replaces the quote with the result', async () => {
+  const { navigationActions } = await renderQuote(
+    { ...QUOTE, action: 'join_waitlist' },
+    { 'POST /waitlist-entries': { id: 'enrolment-1' } },
+  );
+
+  await pressButton('Join waitlist');
+
+  await waitFor(() => expect(navigationActions).toMatchObject([{ type: 'REPLACE' }]));
+});
+
 test('a zero price needs no direct debit', async () => {
   await renderQuote({ ...QUOTE, amountCents: 0, paymentMethods: [], mandate: NO_MANDATE });
 
@@ -99,7 +110,7 @@ test('a zero price needs no direct debit', async () => {
 test("opens the school's terms", async () => {
   await renderQuote(QUOTE);
 
-  await pressButton(/program's terms/);
+  await pressButton(/accept our terms/);
 
   expect(await screen.findByText('Arrive ten minutes early.')).toBeOnTheScreen();
 });

@@ -36,11 +36,11 @@ export function EnrolConfirmScreen({ navigation, route }: ScreenProps<'EnrolConf
   const target = route.params;
   const query = useQuoteQuery(target);
   const [chosenMethod, setChosenMethod] = useState<PaymentMethod>();
+  const showResult = (enrolmentId: string) =>
+    navigation.replace('EnrolmentResult', { enrolmentId });
   const confirmation = useQuoteConfirmation(target, {
     onConfirmed: ({ enrolmentId, isCompleted }) =>
-      isCompleted
-        ? navigation.replace('EnrolmentResult', { enrolmentId })
-        : navigation.popTo('EnrolmentDetail', { enrolmentId }),
+      isCompleted ? showResult(enrolmentId) : navigation.popTo('EnrolmentDetail', { enrolmentId }),
     onRefused: () => void query.refetch(),
   });
 
@@ -53,8 +53,12 @@ export function EnrolConfirmScreen({ navigation, route }: ScreenProps<'EnrolConf
     if (!isConfirmable(quote) && !confirmation.isPending) {
       return (
         <>
-          {quote.refusal === null && <ErrorBanner error={confirmation.error} />}
-          <EnrolmentAction eligibility={quote} target={target} />
+          {quote.action === 'join_waitlist' ? (
+            <Banner tone="warning" title="The last spot has just been taken." />
+          ) : (
+            quote.refusal === null && <ErrorBanner error={confirmation.error} />
+          )}
+          <EnrolmentAction eligibility={quote} target={target} onWaitlisted={showResult} />
         </>
       );
     }

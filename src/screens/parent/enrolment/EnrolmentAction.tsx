@@ -8,14 +8,18 @@ import { useJoinWaitlistMutation, type EnrolmentTarget } from '../../../services
 import { getCodeMessage } from '../../../services/api/errorMessages';
 import type { Schema } from '../../../services/api/types';
 
-function JoinWaitlistButton({ target }: { target: EnrolmentTarget }) {
-  const navigation = useNavigation();
+interface JoinWaitlistButtonProps {
+  target: EnrolmentTarget;
+  onJoined(enrolmentId: string): void;
+}
+
+function JoinWaitlistButton({ target, onJoined }: JoinWaitlistButtonProps) {
   const toast = useToast();
   const mutation = useJoinWaitlistMutation();
 
   const joinWaitlist = () =>
     mutation.mutate(target, {
-      onSuccess: ({ id }) => navigation.navigate('EnrolmentResult', { enrolmentId: id }),
+      onSuccess: ({ id }) => onJoined(id),
       onError: toast.showError,
     });
 
@@ -37,10 +41,12 @@ function JoinWaitlistButton({ target }: { target: EnrolmentTarget }) {
 interface EnrolmentActionProps {
   eligibility: Schema<'ChildEligibility'>;
   target: EnrolmentTarget;
+  /** By default, the result opens over the current screen. */
+  onWaitlisted?(enrolmentId: string): void;
 }
 
 /** The footer for what the server allows one child to do with a class or camp. */
-export function EnrolmentAction({ eligibility, target }: EnrolmentActionProps) {
+export function EnrolmentAction({ eligibility, target, onWaitlisted }: EnrolmentActionProps) {
   const navigation = useNavigation();
   const { child, action, refusal, enrolment } = eligibility;
 
@@ -56,7 +62,11 @@ export function EnrolmentAction({ eligibility, target }: EnrolmentActionProps) {
       />
     );
   }
-  if (action === 'join_waitlist') return <JoinWaitlistButton target={target} />;
+  if (action === 'join_waitlist') {
+    const openResult = (enrolmentId: string) =>
+      navigation.navigate('EnrolmentResult', { enrolmentId });
+    return <JoinWaitlistButton target={target} onJoined={onWaitlisted ?? openResult} />;
+  }
   return (
     <>
       {refusal && <Banner tone="warning" title={getCodeMessage(refusal.code, refusal)} />}

@@ -1,29 +1,37 @@
+import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
-import { joinDetails } from '../../../domain/text';
+import { useOpenTab } from '../../../navigation/tabs';
 import type { ScreenProps } from '../../../navigation/types';
 import { useEnrolmentQuery } from '../../../services/api/enrolments';
 import type { Schema } from '../../../services/api/types';
+import { DeferredRefundBanner } from '../payments/DeferredRefundBanner';
 import { CancelEnrolmentButton } from './CancelEnrolmentButton';
 import { EnrolmentRows } from './EnrolmentRows';
-import { describeStatus } from './enrolmentStatus';
-import { PendingAction } from './PendingAction';
+import { hasEnded } from './enrolmentStatus';
+import { EnrolmentStatusCard } from './EnrolmentStatusCard';
+import { getActivity } from './offeringSchedule';
 import { SessionRow } from './SessionRow';
 
 type EnrolmentProps = { enrolment: Schema<'EnrolmentDetail'> };
 
-function StatusCard({ enrolment }: EnrolmentProps) {
-  const { tone, icon, title, message } = describeStatus(enrolment);
-  const { periodName, coachName } = enrolment.offering;
+/** What follows a cancelled or completed enrolment. */
+function NextSteps({ enrolment: { child, offering, invoice } }: EnrolmentProps) {
+  const openTab = useOpenTab();
   return (
-    <SummaryCard tone={tone} watermark={icon}>
-      <SummaryHeader icon={icon} title={title} subtitle={joinDetails(periodName, coachName)} />
-      <Text color="white">{message}</Text>
-      <PendingAction enrolment={enrolment} />
-    </SummaryCard>
+    <>
+      {invoice?.status === 'processing' && <DeferredRefundBanner invoiceId={invoice.id} />}
+      <Button
+        label={`Find another ${offering.kind}`}
+        icon="magnify"
+        variant="secondary"
+        onPress={() =>
+          openTab('Programs', { childId: child.id, discipline: getActivity(offering) })
+        }
+      />
+    </>
   );
 }
 
@@ -56,9 +64,10 @@ export function EnrolmentDetailScreen({ route }: ScreenProps<'EnrolmentDetail'>)
     >
       {(enrolment) => (
         <>
-          <StatusCard enrolment={enrolment} />
+          <EnrolmentStatusCard enrolment={enrolment} />
           <EnrolmentRows enrolment={enrolment} />
           <ComingSessions enrolment={enrolment} />
+          {hasEnded(enrolment) && <NextSteps enrolment={enrolment} />}
           {enrolment.canCancel && enrolment.pendingReason !== 'waitlist_offer' && (
             <CancelEnrolmentButton enrolment={enrolment} />
           )}

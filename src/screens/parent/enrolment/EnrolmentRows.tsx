@@ -4,6 +4,7 @@ import { Row } from '../../../components/Row';
 import { formatDate, formatTime } from '../../../domain/dates';
 import { getInvoicePill } from '../../../domain/invoices';
 import { formatMoney } from '../../../domain/money';
+import { preventLineBreaks } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
 import { formatSchedule, getActivity } from './offeringSchedule';
@@ -12,7 +13,7 @@ function describeInvoice(invoice: Schema<'InvoiceSummary'>): string {
   const isCard = invoice.paymentMethod === 'card';
   const texts: Record<Schema<'InvoiceStatus'>, string> = {
     draft: isCard ? 'Not paid yet' : `Direct debit on ${formatDate(invoice.dueDate, 'medium')}`,
-    processing: isCard ? 'Not paid yet' : 'Processing, settles in 2–4 business days',
+    processing: isCard ? 'Not paid yet' : 'Settles in 2–4 business days',
     paid: isCard ? 'Paid by card' : 'Paid by direct debit',
     failed: "Didn't go through",
     refunded: 'Refunded',
@@ -31,7 +32,7 @@ export function CancellationTermsRow({ freeUntil }: { freeUntil: string | null }
       title="Change of plans?"
       subtitle={
         freeUntil
-          ? `Cancel before ${formatTime(freeUntil)} on ${formatDate(freeUntil)} and pay nothing`
+          ? `Free to cancel until ${preventLineBreaks(`${formatDate(freeUntil)}, ${formatTime(freeUntil)}`)}`
           : "The first session has started, so cancelling won't be refunded"
       }
     />

@@ -13,7 +13,7 @@ function describeMethod(method: PaymentMethod, quote: Schema<'EnrolmentQuote'>) 
   if (!quote.mandate.isUsable) {
     return {
       title: 'Direct debit',
-      subtitle: `Add your bank account next, in a secure form. Debited ${day}`,
+      subtitle: `Add your bank account in a secure form, and we'll debit it ${day}`,
     };
   }
   return {

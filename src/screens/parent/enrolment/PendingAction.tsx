@@ -76,8 +76,8 @@ export function PendingAction({ enrolment }: EnrolmentProps) {
   if (pendingReason === 'waitlist_offer') return <OfferButtons enrolment={enrolment} />;
   if (pendingReason === 'awaiting_card') return <CardCheckoutButton enrolment={enrolment} />;
   if (pendingReason === 'awaiting_mandate') {
-    const openPayments = () => navigation.navigate('Payments');
-    return <Button variant="panel" label="View direct debit" onPress={openPayments} />;
+    const openDirectDebit = () => navigation.navigate('DirectDebitSetup');
+    return <Button variant="panel" label="View direct debit" onPress={openDirectDebit} />;
   }
   if (pendingReason !== 'payment_failed' || invoice?.status !== 'failed') return null;
   const openInvoice = () => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id });

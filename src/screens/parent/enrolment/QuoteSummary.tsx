@@ -1,36 +1,29 @@
-import { View } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
+import { ChargeTotal } from '../../../components/cards/ChargeTotal';
 import { StatisticPanel, type Statistic } from '../../../components/StatisticPanel';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
-import { formatDate, formatDateRange, formatTime } from '../../../domain/dates';
-import { formatMoney } from '../../../domain/money';
-import { formatCount, joinDetails } from '../../../domain/text';
+import { formatDateRange, formatTime } from '../../../domain/dates';
+import { joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
-import { getActivity, getWeekdayStatistic } from './offeringSchedule';
+import { getActivity, getWeekdayStatistic, listCampStatistics } from './offeringSchedule';
 import { SessionDates } from './SessionDates';
 
 type Quote = Schema<'EnrolmentQuote'>;
 
 function listStatistics({ offering, pastDates, chargedDates }: Quote): Statistic[] {
-  if (offering.weekday === null) {
-    return [
-      { value: formatDate(offering.startDate), label: 'First day' },
-      { value: formatTime(offering.startTime), label: 'Drop-off' },
-      { value: formatTime(offering.endTime), label: 'Pick-up' },
-    ];
-  }
+  if (offering.weekday === null) return listCampStatistics(offering);
   const sessionCount = pastDates.length + chargedDates.length;
   return [
     getWeekdayStatistic(offering.weekday),
     { value: formatTime(offering.startTime), label: `${offering.durationMin} minutes` },
-    { value: `${chargedDates.length} of ${sessionCount}`, label: 'Sessions left' },
+    { value: `${chargedDates.length} of ${sessionCount}`, label: 'Sessions' },
   ];
 }
 
 export function QuoteSummary({ quote }: { quote: Quote }) {
-  const { offering, pastDates, chargedDates, unitPriceCents, amountCents, gstCents } = quote;
+  const { offering, pastDates, chargedDates, amountCents } = quote;
   const activity = getActivity(offering);
   const isCamp = offering.kind === 'camp';
   const dateRange = formatDateRange(offering.startDate, offering.endDate);
@@ -54,19 +47,7 @@ export function QuoteSummary({ quote }: { quote: Quote }) {
           includedDates={chargedDates}
         />
         <Divider />
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <Text color="ink">
-              {isCamp
-                ? `${chargedDates.length}-day camp`
-                : `${formatCount(chargedDates.length, 'session')} × ${formatMoney(unitPriceCents)}`}
-            </Text>
-            <Text variant="caption">
-              {gstCents > 0 ? `Includes ${formatMoney(gstCents)} GST` : 'GST-free'}
-            </Text>
-          </View>
-          <Text variant="title">{amountCents > 0 ? formatMoney(amountCents) : 'Free'}</Text>
-        </View>
+        <ChargeTotal charge={{ ...quote, isCamp }} />
       </Card>
     </>
   );

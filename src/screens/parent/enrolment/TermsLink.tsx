@@ -13,8 +13,8 @@ export function TermsLink() {
   return (
     <>
       <LinkButton
-        prefix="By enrolling you accept the"
-        label="program's terms"
+        prefix="By enrolling you accept our"
+        label="terms"
         className="-mb-2"
         onPress={() => setIsOpen(true)}
       />

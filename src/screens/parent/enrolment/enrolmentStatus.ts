@@ -1,7 +1,7 @@
 import type { IconName } from '../../../components/Icon';
 import type { PillProps } from '../../../components/Pill';
 import { formatDate, formatDateTime, formatTime } from '../../../domain/dates';
-import { formatOrdinal } from '../../../domain/text';
+import { formatOrdinal, preventLineBreaks } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons, type Tone } from '../../../theme/tokens';
 import { getActivity } from './offeringSchedule';
@@ -14,6 +14,10 @@ const PENDING_PILLS: Record<Schema<'PendingReason'>, PillProps> = {
   payment_failed: { label: 'Payment failed', tone: 'danger' },
   awaiting_card: { label: 'Unpaid', tone: 'warning' },
 };
+
+export function hasEnded({ status }: Schema<'EnrolmentState'>): boolean {
+  return status === 'cancelled' || status === 'completed';
+}
 
 export function getStatusPill(enrolment: Schema<'EnrolmentState'>): PillProps {
   const { status, pendingReason, waitlistPos } = enrolment;
@@ -35,7 +39,7 @@ const CANCELLATION_MESSAGES: Record<Schema<'CancellationReason'>, string> = {
   offering_ended: 'No spot came up in time.',
 };
 
-export interface StatusDescription {
+interface StatusDescription {
   tone: Tone;
   icon: IconName;
   title: string;
@@ -44,7 +48,7 @@ export interface StatusDescription {
 
 function describePending(enrolment: Enrolment, reason: Schema<'PendingReason'>): StatusDescription {
   const { child, pendingUntil } = enrolment;
-  const deadline = pendingUntil ? ` until ${formatDateTime(pendingUntil)}` : '';
+  const deadline = pendingUntil ? ` until ${preventLineBreaks(formatDateTime(pendingUntil))}` : '';
   const hold = `${child.firstName}'s spot is held${deadline}.`;
   switch (reason) {
     case 'awaiting_mandate':
@@ -81,14 +85,20 @@ function describePending(enrolment: Enrolment, reason: Schema<'PendingReason'>):
   }
 }
 
-function formatNextSession({ offering, sessions }: Enrolment): string {
-  const time = formatTime(offering.startTime);
-  if (offering.kind === 'camp') {
-    return `First day: ${formatDate(offering.startDate, 'medium')}, ${time}`;
-  }
-  const next = sessions.find(({ hasStarted, isCancelled }) => !hasStarted && !isCancelled);
-  if (!next) return 'There are no more sessions this term.';
-  return `Next session: ${formatDate(next.date, 'medium')}, ${time}`;
+/** The sessions that have not started, less those that are cancelled or reported as missed. */
+export function listExpectedSessions({ sessions }: Enrolment) {
+  return sessions.filter(
+    (session) => !session.hasStarted && !session.isCancelled && !session.isAbsenceReported,
+  );
+}
+
+function formatNextSession(enrolment: Enrolment): string {
+  const { kind, startDate, startTime } = enrolment.offering;
+  const time = formatTime(startTime);
+  if (kind === 'camp') return `First day: ${formatDate(startDate, 'medium')}, ${time}`;
+  const [nextSession] = listExpectedSessions(enrolment);
+  if (!nextSession) return 'There are no more sessions this term.';
+  return `Next session: ${formatDate(nextSession.date, 'medium')}, ${time}`;
 }
 
 export function describeStatus(enrolment: Enrolment): StatusDescription {

@@ -1,6 +1,12 @@
 import type { Statistic } from '../../../components/StatisticPanel';
-import { formatDateRange, formatTimeRange, formatWeekday } from '../../../domain/dates';
-import { joinDetails } from '../../../domain/text';
+import {
+  formatDate,
+  formatDateRange,
+  formatTime,
+  formatTimeRange,
+  formatWeekday,
+} from '../../../domain/dates';
+import { joinDetails, preventLineBreaks } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 
 type Offering = Schema<'EnrolmentOffering'>;
@@ -21,8 +27,19 @@ export function getWeekdayStatistic(weekday: number): Statistic {
   return { value: name.length > 'Tuesday'.length ? name.slice(0, 3) : `${name}s`, label: 'Weekly' };
 }
 
+export function listCampStatistics({ startDate, startTime, endTime }: Offering): Statistic[] {
+  return [
+    { value: formatDate(startDate), label: 'First day' },
+    { value: formatTime(startTime), label: 'Drop-off' },
+    { value: formatTime(endTime), label: 'Pick-up' },
+  ];
+}
+
 export function formatSchedule(offering: Offering): string {
-  return joinDetails(formatDays(offering), formatTimeRange(offering.startTime, offering.endTime));
+  return joinDetails(
+    formatDays(offering),
+    preventLineBreaks(formatTimeRange(offering.startTime, offering.endTime)),
+  );
 }
 
 export function toOfferingReference({ kind, id }: Offering) {

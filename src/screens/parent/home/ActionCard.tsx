@@ -3,6 +3,7 @@ import { Icon } from '../../../components/Icon';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { formatDate, formatDateTime, formatTime } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
+import { preventLineBreaks } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 
 type Action = Schema<'HomeAction'>;
@@ -14,21 +15,21 @@ function describeAction({ type, childName, offeringName, deadline, failedInvoice
         tone: 'danger',
         icon: 'alert-circle-outline',
         title: `${failedInvoice ? formatMoney(failedInvoice.amountCents) : 'A payment'} didn't go through`,
-        subtitle: `Fix it${deadline ? ` by ${formatDate(deadline, 'long')}` : ''} to keep ${childName}'s spot in ${offeringName}.`,
+        subtitle: `Fix it${deadline ? ` by ${preventLineBreaks(formatDate(deadline, 'long'))}` : ''} to keep ${childName}'s spot in ${offeringName}.`,
       } as const;
     case 'waitlist_offer':
       return {
         tone: 'success',
         icon: 'ticket-confirmation-outline',
         title: `A spot has opened for ${childName}`,
-        subtitle: `Accept ${offeringName}${deadline ? ` by ${formatDateTime(deadline)}` : ''}.`,
+        subtitle: `Accept ${offeringName}${deadline ? ` by ${preventLineBreaks(formatDateTime(deadline))}` : ''}.`,
       } as const;
     case 'awaiting_card':
       return {
         tone: 'warning',
         icon: 'credit-card-clock-outline',
         title: `Finish paying for ${offeringName}`,
-        subtitle: `We're holding ${childName}'s spot${deadline ? ` until ${formatTime(deadline)}` : ''}.`,
+        subtitle: `We're holding ${childName}'s spot${deadline ? ` until ${preventLineBreaks(formatTime(deadline))}` : ''}.`,
       } as const;
   }
 }

@@ -22,7 +22,7 @@ export function PushPermissionCard() {
         icon="bell-off-outline"
         tone="warning"
         title="Notifications are off"
-        subtitle="Turn them on to hear about cancelled classes and waitlist offers. News and your inbox still work here."
+        subtitle="Turn them on to hear about cancelled classes and waitlist offers."
       />
       <View className="flex-row gap-2.5">
         <Button

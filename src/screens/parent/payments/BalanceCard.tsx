@@ -18,7 +18,7 @@ function getHeadline({ processingCents, nextDebit, mandate }: Schema<'BillingSum
       tone: 'warning',
       icon: 'timer-sand',
       title: `${formatMoney(processingCents)} is processing`,
-      subtitle: 'Debits settle in 2–4 business days',
+      subtitle: 'Settles in 2–4 business days',
     } as const;
   }
   if (nextDebit) {

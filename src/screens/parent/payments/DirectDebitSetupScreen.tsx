@@ -30,7 +30,7 @@ function describeStopEffect({ nextDebit, processingCents }: Schema<'BillingSumma
 
 function StopButton({ summary }: { summary: Schema<'BillingSummary'> }) {
   const toast = useToast();
-  const stop = useStopDirectDebitMutation();
+  const stopMutation = useStopDirectDebitMutation();
 
   async function confirmAndStop() {
     const isConfirmed = await requestConfirmation({
@@ -42,7 +42,7 @@ function StopButton({ summary }: { summary: Schema<'BillingSummary'> }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    stop.mutate(undefined, {
+    stopMutation.mutate(undefined, {
       onSuccess: () => toast.showSuccess('Direct debit stopped'),
       onError: toast.showError,
     });
@@ -52,7 +52,7 @@ function StopButton({ summary }: { summary: Schema<'BillingSummary'> }) {
     <OnlineButton
       label="Stop direct debit"
       variant="danger"
-      isLoading={stop.isPending}
+      isLoading={stopMutation.isPending}
       offlineReason="You're offline. Reconnect to stop it."
       onPress={() => void confirmAndStop()}
     />
@@ -61,13 +61,13 @@ function StopButton({ summary }: { summary: Schema<'BillingSummary'> }) {
 
 export function DirectDebitSetupScreen({ navigation }: ScreenProps<'DirectDebitSetup'>) {
   const query = useBillingSummaryQuery();
-  const setup = useDirectDebitSetupMutation();
+  const setupMutation = useDirectDebitSetupMutation();
   const toast = useToast();
   const isOnline = useIsOnline();
   const [isAgreementOpen, setIsAgreementOpen] = useState(false);
 
   function openForm() {
-    setup.mutate(undefined, {
+    setupMutation.mutate(undefined, {
       onSuccess(isSubmitted) {
         if (!isSubmitted) return;
         toast.showSuccess('Bank account saved');
@@ -83,11 +83,11 @@ export function DirectDebitSetupScreen({ navigation }: ScreenProps<'DirectDebitS
       query={query}
       renderFooter={({ mandate }) => (
         <>
-          {isOnline && <ErrorBanner error={setup.error} />}
+          {isOnline && <ErrorBanner error={setupMutation.error} />}
           <OnlineButton
             label={mandate.isUsable ? 'Change bank account' : 'Set up direct debit'}
             icon="lock-outline"
-            isLoading={setup.isPending}
+            isLoading={setupMutation.isPending}
             offlineReason="You're offline. Reconnect to enter bank details."
             onPress={openForm}
           />
@@ -97,7 +97,7 @@ export function DirectDebitSetupScreen({ navigation }: ScreenProps<'DirectDebitS
       {(summary) => (
         <>
           <MandateCard mandate={summary.mandate} />
-          {setup.data === false && (
+          {setupMutation.data === false && (
             <Banner message="The form was closed before it was sent, so nothing has changed." />
           )}
           <RowGroup>
@@ -105,13 +105,13 @@ export function DirectDebitSetupScreen({ navigation }: ScreenProps<'DirectDebitS
               icon="shield-lock-outline"
               tone="success"
               title="Your details stay private"
-              subtitle="You enter them in the payment service's secure form. We keep only the last four digits."
+              subtitle="They go in a secure form. We keep only the last four digits."
             />
             <Row
               icon="calendar-check-outline"
               tone="brand"
-              title="One debit a term for each class"
-              subtitle="You see the amount and the date before you enrol."
+              title="No surprises"
+              subtitle="You see each debit's amount and date before you enrol."
             />
             <Row
               icon="file-document-outline"

@@ -6,7 +6,7 @@ import { useToast } from '../../../components/Toast';
 import { formatDate, formatTime } from '../../../domain/dates';
 import { FAILURE_REASONS } from '../../../domain/invoices';
 import { formatMoney } from '../../../domain/money';
-import { joinDetails } from '../../../domain/text';
+import { joinDetails, preventLineBreaks } from '../../../domain/text';
 import { useRetryInvoiceMutation } from '../../../services/api/invoices';
 import { useMandateQuery } from '../../../services/api/mandate';
 import type { Schema } from '../../../services/api/types';
@@ -17,10 +17,10 @@ function Consequence({ invoice: { childName, title, heldUntil } }: { invoice: Fa
   if (!heldUntil) return <>The fee for {title} is still owing.</>;
   return (
     <>
-      {childName ? `${childName}'s` : 'Your'} spot in {title} is held until {formatTime(heldUntil)}{' '}
-      on{' '}
+      {childName ? `${childName}'s` : 'Your'} spot in {title} is held until{' '}
+      {preventLineBreaks(formatTime(heldUntil))} on{' '}
       <Text weight="bold" color="white">
-        {formatDate(heldUntil, 'long')}
+        {preventLineBreaks(formatDate(heldUntil, 'long'))}
       </Text>
       .
     </>
@@ -36,12 +36,12 @@ interface FailedPaymentCardProps {
 export function FailedPaymentCard({ invoice, isPrimary = true }: FailedPaymentCardProps) {
   const navigation = useNavigation();
   const toast = useToast();
-  const retry = useRetryInvoiceMutation();
+  const retryMutation = useRetryInvoiceMutation();
   const needsAccount = useMandateQuery().data?.isUsable === false;
   const amount = formatMoney(invoice.amountCents);
 
   function retryPayment() {
-    retry.mutate(invoice.id, {
+    retryMutation.mutate(invoice.id, {
       onSuccess: () => toast.showSuccess(`Retrying ${amount}`),
       onError: toast.showError,
     });
@@ -72,7 +72,7 @@ export function FailedPaymentCard({ invoice, isPrimary = true }: FailedPaymentCa
       <OnlineButton
         {...action}
         variant={isPrimary ? 'primary' : 'secondary'}
-        isLoading={retry.isPending}
+        isLoading={retryMutation.isPending}
         isOnGradient
         offlineReason="You're offline. Reconnect to pay."
       />

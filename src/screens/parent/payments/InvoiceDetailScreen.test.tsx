@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { ACTIVE_MANDATE, FAILED_INVOICE, PAID_INVOICE } from '../../../../test/billingFixtures';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -15,6 +15,7 @@ function renderInvoice(invoice: Schema<'InvoiceDetail'>) {
 async function shareReceipt(overrides: Partial<Schema<'InvoiceDetail'>> = {}) {
   const { device } = await renderInvoice({ ...PAID_INVOICE, ...overrides });
   fireEvent.press(await screen.findByRole('button', { name: 'Share receipt' }));
+  await waitFor(() => expect(device.files.sharePdf).toHaveBeenCalled());
   const [html] = jest.mocked(device.files.sharePdf).mock.calls[0] ?? [];
   return html;
 }
@@ -47,6 +48,15 @@ test('the receipt escapes every text that a user typed', async () => {
 
 test('the receipt of a part-refunded invoice shows the net amount', async () => {
   expect(await shareReceipt({ refundedCents: 1500 })).toMatch(/Paid after refunds.*\$35\.00/);
+});
+
+test('Share receipt is disabled while its PDF is being made', async () => {
+  const { device } = await renderInvoice(PAID_INVOICE);
+  jest.mocked(device.files.sharePdf).mockReturnValue(new Promise(() => undefined));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Share receipt' }));
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Share receipt' })).toBeDisabled());
 });
 
 test('a failed invoice offers a retry and no receipt', async () => {

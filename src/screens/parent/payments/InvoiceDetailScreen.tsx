@@ -1,14 +1,14 @@
-import { Banner } from '../../../components/Banner';
+import { useMutation } from '@tanstack/react-query';
 import { Button } from '../../../components/Button';
 import { InvoiceCharges } from '../../../components/cards/InvoiceCharges';
 import { PaymentHistory } from '../../../components/cards/PaymentHistory';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { useToast } from '../../../components/Toast';
 import { useDevice } from '../../../contexts/DeviceContext';
-import { formatMoney } from '../../../domain/money';
 import type { ScreenProps } from '../../../navigation/types';
 import { useInvoiceQuery } from '../../../services/api/invoices';
 import type { Schema } from '../../../services/api/types';
+import { DeferredRefundBanner } from './DeferredRefundBanner';
 import { FailedPaymentCard } from './FailedPaymentCard';
 import { InvoiceStatusCard } from './InvoiceStatusCard';
 import { createReceiptHtml } from './receiptHtml';
@@ -16,11 +16,20 @@ import { createReceiptHtml } from './receiptHtml';
 function ShareReceiptButton({ invoice }: { invoice: Schema<'InvoiceDetail'> }) {
   const { files } = useDevice();
   const toast = useToast();
-  const shareReceipt = () =>
-    files
-      .sharePdf(createReceiptHtml(invoice), `Receipt-${invoice.number}.pdf`)
-      .catch(() => toast.showError("We couldn't make the receipt. Please try again."));
-  return <Button label="Share receipt" icon="share-variant" onPress={() => void shareReceipt()} />;
+  const shareMutation = useMutation({
+    mutationFn: () => files.sharePdf(createReceiptHtml(invoice), `Receipt-${invoice.number}.pdf`),
+    onError: () => toast.showError("We couldn't make the receipt. Please try again."),
+    meta: { skipsInvalidation: true },
+  });
+
+  return (
+    <Button
+      label="Share receipt"
+      icon="share-variant"
+      isLoading={shareMutation.isPending}
+      onPress={shareMutation.mutate}
+    />
+  );
 }
 
 export function InvoiceDetailScreen({ route, navigation }: ScreenProps<'InvoiceDetail'>) {
@@ -44,12 +53,7 @@ export function InvoiceDetailScreen({ route, navigation }: ScreenProps<'InvoiceD
           ) : (
             <InvoiceStatusCard invoice={invoice} />
           )}
-          {invoice.deferredRefundCents > 0 && invoice.status !== 'void' && (
-            <Banner
-              icon="cash-refund"
-              message={`We'll refund ${formatMoney(invoice.deferredRefundCents)} as soon as this payment clears.`}
-            />
-          )}
+          <DeferredRefundBanner invoiceId={invoice.id} />
           <InvoiceCharges invoice={invoice} onPress={openEnrolment} />
           <PaymentHistory invoice={invoice} />
         </>

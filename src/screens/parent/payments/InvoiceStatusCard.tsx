@@ -18,11 +18,11 @@ const STATUS_ICONS = {
 
 function describeStatus({ status, paymentMethod, dueDate, paidAt, refundedCents }: Invoice) {
   if (status === 'void') return "There's nothing to pay";
-  if (status === 'processing') return 'Debits settle in 2–4 business days';
+  if (status === 'processing') return 'Settles in 2–4 business days';
   if (refundedCents > 0) return `${formatMoney(refundedCents)} is refunded to you`;
   if (paidAt) return `Thanks! Received ${formatDate(paidAt, 'withYear')}`;
   if (paymentMethod === 'card') return 'Waiting for your card payment';
-  return `To be debited on ${formatDate(dueDate, 'long')}`;
+  return `To be debited on ${formatDate(dueDate, 'medium')}`;
 }
 
 export function InvoiceStatusCard({ invoice }: { invoice: Invoice }) {

@@ -8,8 +8,7 @@ import type { Schema } from '../../../services/api/types';
 const EXPLANATIONS: Record<Schema<'MandateStatus'>, string> = {
   none: 'Add an Australian bank account once, and term fees look after themselves.',
   pending: "We're confirming this account with your bank. You can enrol in the meantime.",
-  active:
-    "Term fees come from this account. If you change it, it's used until the new one is saved.",
+  active: 'Term fees come from this account until you change or stop it.',
   failed: "Your bank won't accept debits from this account. Add another to keep your spots.",
   revoked: 'No new debits will come from this account. Set one up again to enrol in a class.',
 };
@@ -25,7 +24,7 @@ export function MandateCard({ mandate }: { mandate: Schema<'Mandate'> }) {
         subtitle={
           mandate.createdAt
             ? `Added ${formatDate(mandate.createdAt, 'withYear')}`
-            : "You'll need your BSB and account number"
+            : 'With your BSB and account number'
         }
         trailing={hasAccount ? <Pill tone="panel" label={label} /> : undefined}
       />

@@ -1,5 +1,6 @@
 import { RowGroup } from '../../../components/Card';
 import { InvoiceRow } from '../../../components/cards/InvoiceRow';
+import { IconSquare } from '../../../components/IconSquare';
 import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
@@ -22,8 +23,7 @@ function MandateRow({ mandate, onPress }: { mandate: Schema<'Mandate'>; onPress(
   return (
     <RowGroup>
       <Row
-        icon="bank"
-        tone={pill.tone}
+        leading={<IconSquare icon="bank" tone={pill.tone} isHiddenWhenNarrow />}
         title="Direct debit"
         subtitle={mandate.last4 ? `Account ending ${mandate.last4}` : 'For term fees'}
         trailing={<Pill {...pill} />}

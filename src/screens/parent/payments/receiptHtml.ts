@@ -1,5 +1,5 @@
 import { formatDate } from '../../../domain/dates';
-import { describeInvoiceQuantity } from '../../../domain/invoices';
+import { describeQuantity } from '../../../domain/invoices';
 import { formatMoney } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
@@ -43,7 +43,7 @@ function renderFacts({ number, paidAt, createdAt, buyerName, paymentMethod }: In
 function renderItem(invoice: Invoice): string {
   const details = [
     joinDetails(invoice.childName, invoice.periodName),
-    describeInvoiceQuantity(invoice),
+    describeQuantity(invoice),
     invoice.chargedDates.map((date) => formatDate(date)).join(', '),
   ];
   return `<tr>

@@ -61,8 +61,14 @@ export function CampDetailScreen({ navigation, route }: ScreenProps<'CampDetail'
       title={query.data?.title ?? 'Camp'}
       renderFooter={({ eligibilities }) => {
         const selected = selectChild(eligibilities, childId);
-        const target = selected && { childId: selected.child.id, campId };
-        return target && <EnrolmentAction eligibility={selected} target={target} />;
+        return (
+          selected && (
+            <EnrolmentAction
+              eligibility={selected}
+              target={{ childId: selected.child.id, campId }}
+            />
+          )
+        );
       }}
     >
       {(camp) => (
@@ -72,6 +78,7 @@ export function CampDetailScreen({ navigation, route }: ScreenProps<'CampDetail'
           <ChildPicker
             eligibilities={camp.eligibilities}
             startDate={camp.startDate}
+            minAge={camp.minAge}
             childId={childId}
             onChange={(id) => navigation.setParams({ childId: id })}
           />

@@ -20,9 +20,17 @@ export function selectChild(eligibilities: Eligibility[], childId: string | unde
   );
 }
 
-function EligibilityPill({ eligibility: { enrolment, refusal } }: { eligibility: Eligibility }) {
+function EligibilityPill({
+  eligibility,
+  minAge,
+}: {
+  eligibility: Eligibility;
+  minAge: number | null;
+}) {
+  const { enrolment, refusal, age } = eligibility;
   if (enrolment) return <Pill {...getStatusPill(enrolment)} />;
-  if (refusal?.code === 'outside_age_range') return <Pill label="Outside ages" />;
+  if (refusal?.code === 'outside_age_range')
+    return <Pill label={age < (minAge ?? 0) ? 'Too young' : 'Too old'} />;
   return refusal?.code === 'enrolment_overlap' ? <Pill label="Time clash" /> : null;
 }
 
@@ -30,11 +38,13 @@ interface ChildPickerProps {
   eligibilities: Eligibility[];
   /** The date on which the ages count. */
   startDate: string;
+  minAge: number | null;
   childId: string | undefined;
   onChange(childId: string): void;
 }
 
-export function ChildPicker({ eligibilities, startDate, childId, onChange }: ChildPickerProps) {
+export function ChildPicker(props: ChildPickerProps) {
+  const { eligibilities, startDate, minAge, childId, onChange } = props;
   const navigation = useNavigation();
   const selected = selectChild(eligibilities, childId);
   return (
@@ -48,7 +58,7 @@ export function ChildPicker({ eligibilities, startDate, childId, onChange }: Chi
             label={eligibility.child.firstName}
             description={`Age ${eligibility.age} on ${formatDate(startDate)}`}
             isChecked={eligibility === selected}
-            trailing={<EligibilityPill eligibility={eligibility} />}
+            trailing={<EligibilityPill eligibility={eligibility} minAge={minAge} />}
             onPress={() => onChange(eligibility.child.id)}
           />
         ))}
@@ -57,7 +67,7 @@ export function ChildPicker({ eligibilities, startDate, childId, onChange }: Chi
             icon="account-plus-outline"
             title="Add a child"
             subtitle="Then come back to enrol them"
-            onPress={() => navigation.navigate('ChildForm', {})}
+            onPress={() => navigation.navigate('ChildForm')}
           />
         )}
       </RowGroup>

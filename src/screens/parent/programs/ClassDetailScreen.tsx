@@ -81,8 +81,14 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetai
       title={query.data?.name ?? 'Class'}
       renderFooter={({ eligibilities }) => {
         const selected = selectChild(eligibilities, childId);
-        const target = selected && { childId: selected.child.id, classId };
-        return target && <EnrolmentAction eligibility={selected} target={target} />;
+        return (
+          selected && (
+            <EnrolmentAction
+              eligibility={selected}
+              target={{ childId: selected.child.id, classId }}
+            />
+          )
+        );
       }}
     >
       {(classDetail) => (
@@ -92,6 +98,7 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetai
           <ChildPicker
             eligibilities={classDetail.eligibilities}
             startDate={classDetail.term.startDate}
+            minAge={classDetail.minAge}
             childId={childId}
             onChange={(id) => navigation.setParams({ childId: id })}
           />

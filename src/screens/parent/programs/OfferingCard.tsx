@@ -27,7 +27,7 @@ function describeClass(item: Schema<'CatalogueClass'>) {
     subtitle: joinDetails(times, item.coachName),
     priceCents: item.pricePerSessionCents,
     priceUnit: 'a session',
-    category: item.levelName,
+    category: item.levelName === item.name ? null : item.levelName,
   };
 }
 
@@ -56,9 +56,7 @@ export function OfferingCard({ offering, onPress }: OfferingCardProps) {
   return (
     <Card onPress={onPress} className="gap-2.5 p-3.5">
       <View className="flex-row items-center gap-3">
-        <View className="hidden regular:flex">
-          <IconSquare icon={activityIcons[activity]} tone={activity} />
-        </View>
+        <IconSquare icon={activityIcons[activity]} tone={activity} isHiddenWhenNarrow />
         <View className="flex-1">
           <Text variant="rowTitle">{title}</Text>
           <Text variant="caption">{subtitle}</Text>
