@@ -10,10 +10,12 @@ import { activityIcons } from '../../theme/tokens';
 
 interface InvoiceRowProps {
   invoice: Schema<'InvoiceSummary'>;
+  /** Replaces the title and the subtitle, which by default suit a list of one family's invoices. */
+  text?: { title: string; subtitle: string };
   onPress(): void;
 }
 
-export function InvoiceRow({ invoice, onPress }: InvoiceRowProps) {
+export function InvoiceRow({ invoice, text, onPress }: InvoiceRowProps) {
   const activity = getInvoiceActivity(invoice);
   return (
     <Row
@@ -21,6 +23,7 @@ export function InvoiceRow({ invoice, onPress }: InvoiceRowProps) {
       tone={activity}
       title={invoice.title}
       subtitle={joinDetails(invoice.childName, formatDate(invoice.dueDate))}
+      {...text}
       trailing={
         <>
           <Text variant="rowTitle" weight="black">

@@ -1,10 +1,12 @@
 import { FamiliesScreen } from '../../screens/admin/families/FamiliesScreen';
 import { FamilyScreen } from '../../screens/admin/families/FamilyScreen';
+import { MoveEnrolmentScreen } from '../../screens/admin/families/MoveEnrolmentScreen';
 import { AdminInvoiceScreen } from '../../screens/admin/invoices/AdminInvoiceScreen';
 import { AdminInvoicesScreen } from '../../screens/admin/invoices/AdminInvoicesScreen';
 import { PaymentFailuresScreen } from '../../screens/admin/invoices/PaymentFailuresScreen';
 import { AdminEnrolmentsScreen } from '../../screens/admin/reports/AdminEnrolmentsScreen';
 import { AuditLogScreen } from '../../screens/admin/reports/AuditLogScreen';
+import type { Schema } from '../../services/api/types';
 import type { Area } from '../types';
 
 export type ReportsParams = {
@@ -14,6 +16,7 @@ export type ReportsParams = {
   PaymentFailures: undefined;
   Families: undefined;
   Family: { parentId: string };
+  MoveEnrolment: { enrolment: Schema<'EnrolmentReportRow'> };
   AuditLog: undefined;
 };
 
@@ -25,6 +28,7 @@ export const reportsArea: Area = {
     PaymentFailures: PaymentFailuresScreen,
     Families: FamiliesScreen,
     Family: FamilyScreen,
+    MoveEnrolment: MoveEnrolmentScreen,
     AuditLog: AuditLogScreen,
   },
 };

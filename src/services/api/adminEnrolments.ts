@@ -3,7 +3,7 @@ import { api } from './client';
 import { UNCACHED } from './queryClient';
 import type { RequestBody } from './types';
 
-export type MoveInput = RequestBody<'post', '/admin/enrolments/{enrolmentId}/move'>;
+type MoveInput = RequestBody<'post', '/admin/enrolments/{enrolmentId}/move'>;
 
 export function useAdminCancellationPreviewQuery(enrolmentId: string) {
   return useQuery({

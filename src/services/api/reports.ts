@@ -3,8 +3,8 @@ import { api } from './client';
 import { MEMORY_ONLY, PAGED } from './queryClient';
 import type { RequestQuery } from './types';
 
-export type EnrolmentFilter = RequestQuery<'get', '/admin/enrolments/export'>;
-export type InvoiceFilter = RequestQuery<'get', '/admin/invoices'>;
+type EnrolmentFilter = RequestQuery<'get', '/admin/enrolments/export'>;
+type InvoiceFilter = RequestQuery<'get', '/admin/invoices'>;
 
 /** These lists hold many families' details, so the phone does not store them. */
 const REPORT = { ...PAGED, ...MEMORY_ONLY, placeholderData: keepPreviousData };
@@ -31,7 +31,8 @@ export function useFamiliesQuery(search: string) {
   return useInfiniteQuery({
     ...REPORT,
     queryKey: ['families', search],
-    queryFn: ({ pageParam }) => api.get('/admin/families', { query: { search, cursor: pageParam } }),
+    queryFn: ({ pageParam }) =>
+      api.get('/admin/families', { query: { search, cursor: pageParam } }),
   });
 }
 

@@ -1,7 +1,7 @@
 import type { Context } from '../../../src/context.ts';
 
 export const SCHOOL_NAME = 'Wattle Bay Aquatics';
-export const SCHOOL_ABN = '95000555010';
+export const SCHOOL_ABN = '95 000 555 010';
 
 const ENROLMENT_TERMS = [
   'Class fees cover every remaining session of the term. They are debited on the first day of term, or on the day you enrol if the term has started. Camp fees are due when you book.',

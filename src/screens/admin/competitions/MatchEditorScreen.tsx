@@ -13,7 +13,7 @@ import {
   useSaveMatchMutation,
 } from '../../../services/api/competitions';
 import type { Schema } from '../../../services/api/types';
-import { DeleteButton } from './DeleteButton';
+import { DeleteButton } from '../DeleteButton';
 import { PairingFields, ScheduleFields } from './MatchFields';
 
 type Values = Schema<'MatchInput'>;

@@ -14,8 +14,8 @@ import {
 } from '../../../services/api/competitions';
 import type { Schema } from '../../../services/api/types';
 import { CoachField } from '../offerings/ReferenceFields';
-import { DeleteButton } from './DeleteButton';
 import { TrainingClassesField } from './TrainingClassesField';
+import { DeleteButton } from '../DeleteButton';
 
 interface Values {
   name: string;

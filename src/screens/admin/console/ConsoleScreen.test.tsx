@@ -74,3 +74,9 @@ test('a failed request shows Retry and no figures', async () => {
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.queryByText('No failed payments')).not.toBeOnTheScreen();
 });
+
+test('failed payments are shown while a set-up step is missing', async () => {
+  await renderConsole({ ...SUMMARY, missingSetupSteps: ['settings'] });
+
+  expect(await screen.findByText('3 failed payments')).toBeOnTheScreen();
+});

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
-import { EventsButton, InboxButton } from '../../../components/HeaderButtons';
+import { InboxButton } from '../../../components/HeaderButtons';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useConsoleQuery } from '../../../services/api/console';
@@ -21,9 +20,6 @@ export function ConsoleScreen() {
       title="Console"
       actions={
         <>
-          <View className="hidden regular:flex">
-            <EventsButton />
-          </View>
           <InboxButton />
           <Avatar name={profile.fullName} size="large" />
         </>
@@ -35,6 +31,9 @@ export function ConsoleScreen() {
             <>
               <SetupChecklist missingSteps={summary.missingSetupSteps} termId={summary.term?.id} />
               <SectionHeader title="Everything else" />
+              {summary.failedPayments.count > 0 && (
+                <FailedPaymentsRow {...summary.failedPayments} />
+              )}
             </>
           ) : (
             <>

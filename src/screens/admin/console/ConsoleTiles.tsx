@@ -68,7 +68,11 @@ export function ConsoleTiles({ summary }: { summary: Schema<'ConsoleSummary'> })
           tone="success"
           icon="receipt-text"
           title="Invoices"
-          subtitle={`${counts.processingInvoices} processing`}
+          subtitle={
+            counts.processingInvoices > 0
+              ? `${counts.processingInvoices} processing`
+              : 'Refund or export'
+          }
           onPress={() => navigate('AdminInvoices')}
         />
         <Tile

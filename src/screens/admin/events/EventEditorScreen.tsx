@@ -1,14 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
-import { View, type TextInput } from 'react-native';
-import { requestConfirmation } from '../../../components/confirm';
+import { View } from 'react-native';
 import { DateField, TimeField } from '../../../components/fields/DateField';
 import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
+import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm, type Draft } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
-import { OnlineButton } from '../../../components/OnlineButton';
 import { useToast } from '../../../components/Toast';
 import { getDatePart, getTimePart } from '../../../domain/dates';
 import type { ScreenProps } from '../../../navigation/types';
@@ -19,6 +17,7 @@ import {
 } from '../../../services/api/events';
 import { useNoticeGroupsQuery } from '../../../services/api/notices';
 import type { Schema } from '../../../services/api/types';
+import { DeleteButton } from '../DeleteButton';
 
 type SchoolEvent = Schema<'SchoolEvent'>;
 type EventInput = Schema<'SchoolEventInput'>;
@@ -39,7 +38,7 @@ function getInitialValues(event: SchoolEvent | undefined): Draft<EventInput> {
 function EventForm({ event }: { event?: SchoolEvent }) {
   const navigation = useNavigation();
   const toast = useToast();
-  const placeRef = useRef<TextInput>(null);
+  const getFocusProps = useFocusChain(['title', 'place']);
   const programs = useNoticeGroupsQuery('program').data?.items ?? [];
   const saveEvent = useSaveEventMutation(event?.id);
   const deleteEvent = useDeleteEventMutation();
@@ -59,25 +58,6 @@ function EventForm({ event }: { event?: SchoolEvent }) {
     if (endDate === null || endDate === startDate) form.setValue('endDate', date);
   }
 
-  async function confirmDeletion(eventId: string) {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this event?',
-      message: "If it hasn't finished, families will be told that it's cancelled.",
-      confirmLabel: 'Delete event',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    deleteEvent.mutate(eventId, {
-      onError: toast.showError,
-      onSuccess() {
-        form.markSaved();
-        toast.showSuccess('Event deleted');
-        // Also closes the event's own screen, which opened this one.
-        navigation.dispatch(StackActions.pop(2));
-      },
-    });
-  }
-
   return (
     <FormScreen
       eyebrow="Events"
@@ -88,16 +68,14 @@ function EventForm({ event }: { event?: SchoolEvent }) {
       <TextField
         label="Title"
         placeholder="House swimming carnival"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => placeRef.current?.focus()}
+        {...getFocusProps('title')}
         {...form.getFieldProps('title')}
       />
       <TextField
-        ref={placeRef}
         label="Where"
         icon="map-marker-outline"
         placeholder="Main pool"
+        {...getFocusProps('place')}
         {...form.getFieldProps('place')}
       />
       <View className="gap-gap regular:flex-row">
@@ -139,11 +117,13 @@ function EventForm({ event }: { event?: SchoolEvent }) {
       />
       <TextField label="Details (optional)" multiline {...form.getFieldProps('description')} />
       {event && (
-        <OnlineButton
-          label="Delete event"
-          variant="danger"
-          isLoading={deleteEvent.isPending}
-          onPress={() => void confirmDeletion(event.id)}
+        <DeleteButton
+          recordName="event"
+          consequence="If it hasn't finished, families will be told that it's cancelled."
+          form={form}
+          deleteRecord={() => deleteEvent.mutateAsync(event.id)}
+          // Also closes the event's own screen, which opened this one.
+          onDeleted={() => navigation.dispatch(StackActions.pop(2))}
         />
       )}
     </FormScreen>

@@ -26,11 +26,19 @@ export function FamiliesScreen({ navigation }: ScreenProps<'Families'>) {
           onPress={() => navigation.navigate('Family', { parentId })}
         />
       )}
-      emptyState={{
-        icon: 'account-search',
-        title: 'No families found',
-        message: search ? 'Check the spelling, or try a first name.' : 'They appear here once they sign up.',
-      }}
+      emptyState={
+        search
+          ? {
+              icon: 'magnify',
+              title: 'No families match',
+              message: 'Check the spelling, or try a first name.',
+            }
+          : {
+              icon: 'account-group',
+              title: 'No families yet',
+              message: 'They appear here once they sign up.',
+            }
+      }
     />
   );
 }

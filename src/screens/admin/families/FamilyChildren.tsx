@@ -1,65 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
-import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { formatOrdinal, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
-import { getReportPill } from '../reports/enrolmentPills';
-import { CancelEnrolmentSheet, MoveEnrolmentSheet } from './EnrolmentSheets';
+import { EnrolmentSubtitle, getStatusNote } from '../EnrolmentSubtitle';
+import { ExpandableRow, useExpansion, type Expansion } from '../ExpandableRow';
+import { CancelEnrolmentSheet } from './CancelEnrolmentSheet';
 
-function EnrolmentItem({ enrolment }: { enrolment: Schema<'EnrolmentReportRow'> }) {
-  const [openSheet, setOpenSheet] = useState<'move' | 'cancel' | null>(null);
-  const sheetProps = { enrolment, onClose: () => setOpenSheet(null) };
-  const { title, childName, waitlistPos } = enrolment;
-  const activity = enrolment.classId ? enrolment.discipline : 'camp';
+interface EnrolmentRowProps {
+  enrolment: Schema<'EnrolmentReportRow'>;
+  expansion: Expansion;
+}
+
+function EnrolmentRow({ enrolment, expansion }: EnrolmentRowProps) {
+  const navigation = useNavigation();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { classId, status } = enrolment;
+  const activity = classId ? enrolment.discipline : 'camp';
+
   return (
-    <View className="pb-3">
-      <Row
-        icon={activityIcons[activity]}
-        tone={activity}
-        title={title}
-        subtitle={joinDetails(
-          enrolment.termName ?? 'Camp',
-          waitlistPos !== null && `${formatOrdinal(waitlistPos)} in line`,
-        )}
-        trailing={<Pill {...getReportPill(enrolment)} />}
-      />
-      <View className="flex-row gap-2">
-        {enrolment.canMove && (
-          <Button
-            label="Move"
-            accessibilityLabel={`Move ${childName} from ${title}`}
-            icon="swap-horizontal"
-            variant="subtle"
-            size="small"
-            className="flex-1"
-            onPress={() => setOpenSheet('move')}
-          />
-        )}
-        {enrolment.canCancel && (
-          <Button
-            label="Cancel"
-            accessibilityLabel={`Cancel ${title} for ${childName}`}
-            icon="close"
-            variant="subtle"
-            size="small"
-            className="flex-1"
-            onPress={() => setOpenSheet('cancel')}
-          />
-        )}
-      </View>
-      {openSheet === 'move' && <MoveEnrolmentSheet {...sheetProps} />}
-      {openSheet === 'cancel' && <CancelEnrolmentSheet {...sheetProps} />}
-    </View>
+    <ExpandableRow
+      expansion={expansion}
+      icon={activityIcons[activity]}
+      tone={activity}
+      title={enrolment.title}
+      subtitle={
+        <EnrolmentSubtitle details={enrolment.termName ?? 'Camp'} note={getStatusNote(enrolment)} />
+      }
+    >
+      {classId !== null && (
+        <Button
+          label="Open the class"
+          icon="calendar-clock"
+          variant="subtle"
+          size="small"
+          onPress={() => navigation.navigate('AdminClass', { classId })}
+        />
+      )}
+      {enrolment.canMove && (
+        <Button
+          label="Move to another class"
+          icon="swap-horizontal"
+          variant="subtle"
+          size="small"
+          onPress={() => navigation.navigate('MoveEnrolment', { enrolment })}
+        />
+      )}
+      {enrolment.canCancel && (
+        <Button
+          label={status === 'waitlisted' ? 'Remove from waitlist' : 'Cancel enrolment'}
+          icon="account-remove-outline"
+          variant="danger"
+          size="small"
+          onPress={() => setIsCancelling(true)}
+        />
+      )}
+      {isCancelling && (
+        <CancelEnrolmentSheet enrolment={enrolment} onClose={() => setIsCancelling(false)} />
+      )}
+    </ExpandableRow>
   );
 }
 
 /** Each child with their current enrolments. */
 export function FamilyChildren({ family }: { family: Schema<'Family'> }) {
+  const getExpansion = useExpansion();
   return family.children.map((child) => {
     const enrolments = family.enrolments.filter((enrolment) => enrolment.childId === child.id);
     return (
@@ -68,7 +76,11 @@ export function FamilyChildren({ family }: { family: Schema<'Family'> }) {
         <RowGroup>
           {enrolments.length === 0 && <Row icon="calendar-blank" title="No current enrolments" />}
           {enrolments.map((enrolment) => (
-            <EnrolmentItem key={enrolment.id} enrolment={enrolment} />
+            <EnrolmentRow
+              key={enrolment.id}
+              enrolment={enrolment}
+              expansion={getExpansion(enrolment.id)}
+            />
           ))}
         </RowGroup>
       </Fragment>

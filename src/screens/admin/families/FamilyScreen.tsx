@@ -5,11 +5,11 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { StatisticPanel } from '../../../components/StatisticPanel';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { MANDATE_STATUS_PILLS } from '../../../domain/invoices';
-import { formatPhone } from '../../../domain/text';
+import { formatPhone, joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useFamilyQuery, useInvoiceReportQuery } from '../../../services/api/reports';
 import type { Schema } from '../../../services/api/types';
-import { CallButton } from '../reports/CallButton';
+import { CallButton } from '../CallButton';
 import { FamilyChildren } from './FamilyChildren';
 
 function FamilySummary({ family }: { family: Schema<'Family'> }) {
@@ -17,9 +17,9 @@ function FamilySummary({ family }: { family: Schema<'Family'> }) {
   return (
     <SummaryCard tone="neutral" watermark="account-group">
       <SummaryHeader
-        icon="card-account-phone-outline"
-        title={formatPhone(family.mobile)}
-        subtitle={family.email}
+        icon="account-group-outline"
+        title={family.fullName}
+        subtitle={[formatPhone(family.mobile), family.email].filter(Boolean).join('\n')}
       />
       <StatisticPanel
         statistics={[
@@ -42,14 +42,12 @@ export function FamilyScreen({ navigation, route }: ScreenProps<'Family'>) {
   const refetch = () => Promise.all([familyQuery.refetch(), invoicesQuery.refetch()]);
 
   return (
-    <QueryGate eyebrow="Console" title="Family" query={familyQuery}>
+    <QueryGate eyebrow="Families" title="Family" query={familyQuery}>
       {(family) => (
         <ListScreen
-          eyebrow="Family"
-          title={family.fullName}
-          actions={
-            family.mobile ? <CallButton name={family.fullName} phoneNumber={family.mobile} /> : null
-          }
+          eyebrow="Families"
+          title="Family"
+          actions={<CallButton name={family.fullName} phoneNumber={family.mobile} />}
           query={{ ...invoicesQuery, refetch }}
           listHeader={
             <>
@@ -63,6 +61,10 @@ export function FamilyScreen({ navigation, route }: ScreenProps<'Family'>) {
           renderItem={(invoice) => (
             <InvoiceRow
               invoice={invoice}
+              text={{
+                title: invoice.title,
+                subtitle: joinDetails(invoice.childName, invoice.periodName),
+              }}
               onPress={() => navigation.navigate('AdminInvoice', { invoiceId: invoice.id })}
             />
           )}

@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useAdminInvoiceQuery } from '../../../services/api/adminInvoices';
 import type { Schema } from '../../../services/api/types';
 import { AuditEntryRow } from '../reports/AuditEntryRow';
-import { CallButton } from '../reports/CallButton';
+import { CallButton } from '../CallButton';
 import { RefundSheet, VoidSheet } from './InvoiceSheets';
 
 type Invoice = Schema<'AdminInvoiceDetail'>;
@@ -50,14 +50,16 @@ function InvoiceSummary({ invoice }: { invoice: Invoice }) {
 function FamilyRow({ invoice: { parentId, buyerName, parentMobile } }: { invoice: Invoice }) {
   const navigation = useNavigation();
   if (!parentId || !buyerName) {
-    return <Row icon="account-off-outline" title="Deleted account" subtitle="Kept for accounting" />;
+    return (
+      <Row icon="account-off-outline" title="Deleted account" subtitle="Kept for accounting" />
+    );
   }
   return (
     <Row
       leading={<Avatar name={buyerName} tone="brand" />}
       title={buyerName}
       subtitle={formatPhone(parentMobile ?? '')}
-      actions={parentMobile ? <CallButton name={buyerName} phoneNumber={parentMobile} /> : null}
+      actions={<CallButton name={buyerName} phoneNumber={parentMobile} />}
       onPress={() => navigation.navigate('Family', { parentId })}
     />
   );
@@ -70,15 +72,19 @@ export function AdminInvoiceScreen({ route }: ScreenProps<'AdminInvoice'>) {
 
   function renderAction({ refundableCents, canVoid }: Invoice) {
     if (refundableCents > 0) {
-      return <OnlineButton label="Refund" icon="cash-refund" onPress={() => setOpenSheet('refund')} />;
+      return (
+        <OnlineButton label="Refund" icon="cash-refund" onPress={() => setOpenSheet('refund')} />
+      );
     }
     if (!canVoid) return null;
-    return <OnlineButton label="Void invoice" variant="danger" onPress={() => setOpenSheet('void')} />;
+    return (
+      <OnlineButton label="Void invoice" variant="danger" onPress={() => setOpenSheet('void')} />
+    );
   }
 
   return (
     <QueryScreen
-      eyebrow="Console"
+      eyebrow="Invoices"
       title={query.data ? `Invoice ${query.data.number}` : 'Invoice'}
       query={query}
       renderFooter={renderAction}

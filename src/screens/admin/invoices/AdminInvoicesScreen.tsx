@@ -4,11 +4,12 @@ import { ChipRow } from '../../../components/Chip';
 import { SearchField } from '../../../components/fields/SearchField';
 import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
 import { INVOICE_STATUS_PILLS } from '../../../domain/invoices';
+import { joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { fetchInvoicesCsv, useInvoiceReportQuery } from '../../../services/api/reports';
 import type { Schema } from '../../../services/api/types';
+import { getNoMatchState, ListFilter, TermFilter } from '../ListFilters';
 import { ExportButton } from '../reports/ExportButton';
-import { ReportFilter, TermFilter } from '../reports/ReportFilter';
 
 export function AdminInvoicesScreen({ navigation }: ScreenProps<'AdminInvoices'>) {
   const [search, setSearch] = useState('');
@@ -28,7 +29,7 @@ export function AdminInvoicesScreen({ navigation }: ScreenProps<'AdminInvoices'>
           <SearchField label="Search by name or number" onSearch={setSearch} />
           <ChipRow>
             <TermFilter value={termId} onChange={setTermId} />
-            <ReportFilter
+            <ListFilter
               label="Status"
               labelsByValue={INVOICE_STATUS_PILLS}
               value={status}
@@ -42,16 +43,22 @@ export function AdminInvoicesScreen({ navigation }: ScreenProps<'AdminInvoices'>
       renderItem={(invoice) => (
         <InvoiceRow
           invoice={invoice}
+          text={{
+            title: invoice.parentName ?? 'Deleted account',
+            subtitle: joinDetails(`#${invoice.number}`, invoice.title),
+          }}
           onPress={() => navigation.navigate('AdminInvoice', { invoiceId: invoice.id })}
         />
       )}
-      emptyState={{
-        icon: 'receipt-text-outline',
-        title: 'No invoices found',
-        message: Object.values(filter).some(Boolean)
-          ? 'Try another name or number, or fewer filters.'
-          : 'Each enrolment creates one.',
-      }}
+      emptyState={
+        Object.values(filter).some(Boolean)
+          ? getNoMatchState('invoices')
+          : {
+              icon: 'receipt-text-outline',
+              title: 'No invoices yet',
+              message: 'Each enrolment creates one.',
+            }
+      }
     />
   );
 }

@@ -1,7 +1,6 @@
-import { Banner } from '../../../components/Banner';
 import { FormSheet } from '../../../components/fields/FormSheet';
 import { MoneyField } from '../../../components/fields/NumberField';
-import { TextField } from '../../../components/fields/TextField';
+import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm } from '../../../components/fields/useForm';
 import { useToast } from '../../../components/Toast';
 import { formatMoney } from '../../../domain/money';
@@ -12,6 +11,8 @@ import {
 } from '../../../services/api/adminInvoices';
 import type { Schema } from '../../../services/api/types';
 import { useRequestId } from '../../../services/api/useRequestId';
+import { IrreversibleBanner } from '../IrreversibleBanner';
+import { ReasonField, ReasonSheet } from '../ReasonSheet';
 
 interface InvoiceSheetProps {
   invoice: Schema<'AdminInvoiceDetail'>;
@@ -29,6 +30,8 @@ export function RefundSheet({ invoice, onClose }: InvoiceSheetProps) {
       onClose();
     },
   });
+  const getFocusProps = useFocusChain(['amountCents', 'reason']);
+
   return (
     <FormSheet
       title={`Refund invoice ${invoice.number}`}
@@ -40,35 +43,27 @@ export function RefundSheet({ invoice, onClose }: InvoiceSheetProps) {
         label="Amount"
         hint={`Up to ${formatMoney(invoice.refundableCents)}. A refund can't be undone.`}
         {...form.getFieldProps('amountCents')}
+        {...getFocusProps('amountCents')}
       />
-      <TextField label="Reason" hint="Recorded with your name." {...form.getFieldProps('reason')} />
+      <ReasonField {...form.getFieldProps('reason')} {...getFocusProps('reason')} />
     </FormSheet>
   );
 }
 
 export function VoidSheet({ invoice, onClose }: InvoiceSheetProps) {
-  const toast = useToast();
-  const form = useForm<{ reason: string }>({
-    initialValues: { reason: '' },
-    submit: useVoidInvoiceMutation(invoice.id).mutateAsync,
-    onSuccess() {
-      toast.showSuccess('Invoice voided');
-      onClose();
-    },
-  });
+  const mutation = useVoidInvoiceMutation(invoice.id);
   return (
-    <FormSheet
-      title={`Void invoice ${invoice.number}`}
-      form={form}
+    <ReasonSheet
+      title={`Void invoice ${invoice.number}?`}
       submitLabel="Void and waive the fee"
       submitVariant="danger"
+      successMessage="Invoice voided"
+      submit={mutation.mutateAsync}
       onClose={onClose}
     >
-      <Banner
-        tone="warning"
-        message={`The family won't be charged ${formatMoney(invoice.amountCents)}, and a current enrolment continues. This can't be undone.`}
+      <IrreversibleBanner
+        effect={`The family won't be charged ${formatMoney(invoice.amountCents)}, and a current enrolment continues.`}
       />
-      <TextField label="Reason" hint="Recorded with your name." {...form.getFieldProps('reason')} />
-    </FormSheet>
+    </ReasonSheet>
   );
 }

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { RowGroup } from '../../../components/Card';
-import { requestConfirmation } from '../../../components/confirm';
 import { SwitchRow } from '../../../components/fields/SwitchRow';
 import { TextField } from '../../../components/fields/TextField';
 import { useForm } from '../../../components/fields/useForm';
 import { IconButton } from '../../../components/IconButton';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
-import { OnlineButton } from '../../../components/OnlineButton';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { useOpenTab } from '../../../navigation/tabs';
@@ -20,6 +18,7 @@ import {
   useUploadImageMutation,
 } from '../../../services/api/news';
 import type { Schema } from '../../../services/api/types';
+import { DeleteButton } from '../DeleteButton';
 import { AttachedEventField } from './AttachedEventField';
 import { ImageField } from './ImageField';
 import { MarkdownField } from './MarkdownField';
@@ -48,24 +47,6 @@ function PostForm({ post }: { post?: Schema<'EditableNewsPost'> }) {
       navigation.goBack();
     },
   });
-
-  async function confirmDeletion(postId: string) {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this post?',
-      message: "It will disappear from News and from everyone's inbox.",
-      confirmLabel: 'Delete post',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    deletePost.mutate(postId, {
-      onError: toast.showError,
-      onSuccess() {
-        form.markSaved();
-        toast.showSuccess('Post deleted');
-        openTab('News');
-      },
-    });
-  }
 
   return (
     <FormScreen
@@ -102,11 +83,12 @@ function PostForm({ post }: { post?: Schema<'EditableNewsPost'> }) {
         {post ? "Saving changes won't notify anyone again." : 'Publishing notifies everyone.'}
       </Text>
       {post && (
-        <OnlineButton
-          label="Delete post"
-          variant="danger"
-          isLoading={deletePost.isPending}
-          onPress={() => void confirmDeletion(post.id)}
+        <DeleteButton
+          recordName="post"
+          consequence="It will disappear from News and from everyone's inbox."
+          form={form}
+          deleteRecord={() => deletePost.mutateAsync(post.id)}
+          onDeleted={() => openTab('News')}
         />
       )}
       {isPreviewOpen && (

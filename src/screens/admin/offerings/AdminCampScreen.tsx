@@ -28,6 +28,7 @@ function CampDetails({ camp }: { camp: Schema<'AdminCampDetail'> }) {
   return (
     <>
       <RowGroup>
+        <DetailRow label="Title" value={camp.title} />
         <DetailRow label="Program" value={camp.programName} />
         <DetailRow label="For" value={formatAgeRange(camp)} />
         <DetailRow label="Coach" value={camp.coachName ?? 'Not chosen yet'} />

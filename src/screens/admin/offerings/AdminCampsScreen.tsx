@@ -7,14 +7,14 @@ import { formatDate, formatDateRange } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAdminCampsQuery } from '../../../services/api/adminCamps';
-import { ArchivedFilter } from './ArchivedFilter';
+import { ArchivedFilter, getNoMatchState } from '../ListFilters';
 import { OfferingCard } from './OfferingCard';
 
 export function AdminCampsScreen({ navigation }: ScreenProps<'AdminCamps'>) {
-  const [isArchived, setIsArchived] = useState('false');
+  const [isArchived, setIsArchived] = useState<'true'>();
   const [search, setSearch] = useState('');
   const query = useAdminCampsQuery({ isArchived, search });
-  const isFiltered = search !== '' || isArchived === 'true';
+  const isFiltered = search !== '' || isArchived !== undefined;
   const addCamp = () => navigation.navigate('CampEditor', {});
 
   return (
@@ -47,7 +47,7 @@ export function AdminCampsScreen({ navigation }: ScreenProps<'AdminCamps'>) {
       )}
       emptyState={
         isFiltered
-          ? { icon: 'magnify', title: 'No camps match', message: 'Try another search or filter.' }
+          ? getNoMatchState('camps')
           : {
               icon: 'tent',
               title: 'No camps yet',

@@ -33,6 +33,7 @@ function ClassDetails({ classDetail }: { classDetail: Schema<'AdminClassDetail'>
   return (
     <>
       <RowGroup>
+        <DetailRow label="Name" value={classDetail.name} />
         <DetailRow label="Program" value={classDetail.programName} />
         <DetailRow label="Level" value={classDetail.levelName ?? 'Any level'} />
         <DetailRow label="For" value={formatAgeRange(classDetail)} />

@@ -1,39 +1,25 @@
 import { useState } from 'react';
 import { ChipRow } from '../../../components/Chip';
 import { SearchField } from '../../../components/fields/SearchField';
-import { FilterSelect, type Option } from '../../../components/fields/Select';
 import { IconButton } from '../../../components/IconButton';
 import { listPageItems, ListScreen } from '../../../components/layout/ListScreen';
 import { formatWeekday } from '../../../domain/dates';
-import { DISCIPLINE_NAMES, joinDetails } from '../../../domain/text';
+import { joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAdminClassesQuery } from '../../../services/api/adminClasses';
-import { useAdminTermsQuery } from '../../../services/api/adminTerms';
 import type { Schema } from '../../../services/api/types';
-import { listOptions } from '../programs/programs';
-import { ArchivedFilter } from './ArchivedFilter';
+import { ArchivedFilter, DisciplineFilter, getNoMatchState, TermFilter } from '../ListFilters';
 import { OfferingCard } from './OfferingCard';
 import { formatClassTime } from './offerings';
 
-const DISCIPLINE_OPTIONS: Option<Schema<'Discipline'> | null>[] = [
-  { value: null, label: 'Any sport' },
-  ...listOptions(DISCIPLINE_NAMES),
-];
-
 export function AdminClassesScreen({ navigation, route }: ScreenProps<'AdminClasses'>) {
-  const [termId, setTermId] = useState(route.params.termId ?? null);
-  const [discipline, setDiscipline] = useState<Schema<'Discipline'> | null>(null);
-  const [isArchived, setIsArchived] = useState('false');
+  const [termId, setTermId] = useState(route.params.termId);
+  const [discipline, setDiscipline] = useState<Schema<'Discipline'>>();
+  const [isArchived, setIsArchived] = useState<'true'>();
   const [search, setSearch] = useState('');
-  const terms = useAdminTermsQuery().data ?? [];
-  const query = useAdminClassesQuery({
-    termId: termId ?? undefined,
-    discipline: discipline ?? undefined,
-    isArchived,
-    search,
-  });
-  const isFiltered = search !== '' || discipline !== null || isArchived === 'true';
-  const addClass = () => navigation.navigate('ClassEditor', { termId: termId ?? undefined });
+  const query = useAdminClassesQuery({ termId, discipline, isArchived, search });
+  const isFiltered = Boolean(search || discipline || isArchived);
+  const addClass = () => navigation.navigate('ClassEditor', { termId });
 
   return (
     <ListScreen
@@ -44,21 +30,8 @@ export function AdminClassesScreen({ navigation, route }: ScreenProps<'AdminClas
         <>
           <SearchField label="Search by class or coach" onSearch={setSearch} />
           <ChipRow>
-            <FilterSelect
-              label="Term"
-              options={[
-                { value: null, label: 'Current and coming' },
-                ...terms.map(({ id, name }) => ({ value: id, label: name })),
-              ]}
-              value={termId}
-              onChange={setTermId}
-            />
-            <FilterSelect
-              label="Sport"
-              options={DISCIPLINE_OPTIONS}
-              value={discipline}
-              onChange={setDiscipline}
-            />
+            <TermFilter unfilteredLabel="Current and coming" value={termId} onChange={setTermId} />
+            <DisciplineFilter value={discipline} onChange={setDiscipline} />
             <ArchivedFilter value={isArchived} onChange={setIsArchived} />
           </ChipRow>
         </>
@@ -80,7 +53,7 @@ export function AdminClassesScreen({ navigation, route }: ScreenProps<'AdminClas
       )}
       emptyState={
         isFiltered
-          ? { icon: 'magnify', title: 'No classes match', message: 'Try another search or filter.' }
+          ? getNoMatchState('classes')
           : {
               icon: 'calendar-clock',
               title: 'No classes yet',

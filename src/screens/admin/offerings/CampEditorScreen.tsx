@@ -109,10 +109,10 @@ function CampForm({ camp }: { camp?: Schema<'AdminCampDetail'> }) {
       />
 
       <SectionHeader title="For families" />
-      <TextField label="About the camp" hint="Optional." multiline {...getFieldProps('details')} />
+      <TextField label="About the camp (optional)" multiline {...getFieldProps('details')} />
       <TextField
-        label="What to bring"
-        hint="Optional. One item a line."
+        label="What to bring (optional)"
+        hint="One item a line."
         multiline
         {...getFieldProps('whatToBring')}
       />

@@ -8,34 +8,14 @@ import { formatDate } from '../../../domain/dates';
 import { formatOrdinal, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import type { Tone } from '../../../theme/tokens';
+import { EnrolmentSubtitle, getStatusNote, type StatusNote } from '../EnrolmentSubtitle';
 
 type Enrolment = Schema<'AdminOfferingEnrolment'>;
-
-interface Note {
-  tone: Tone;
-  text: string;
-}
-
-const PENDING_NOTES: Record<NonNullable<Enrolment['pendingReason']>, Note> = {
-  awaiting_mandate: { tone: 'warning', text: 'Waiting for the bank' },
-  awaiting_card: { tone: 'warning', text: 'Paying by card' },
-  waitlist_offer: { tone: 'brand', text: 'Offered a spot' },
-  payment_failed: { tone: 'danger', text: 'Payment failed' },
-};
-
-function getPendingNote({ pendingReason, pendingUntil }: Enrolment): Note | undefined {
-  if (!pendingReason) return undefined;
-  const { tone, text } = PENDING_NOTES[pendingReason];
-  return {
-    tone,
-    text: joinDetails(text, pendingUntil && `held until ${formatDate(pendingUntil)}`),
-  };
-}
 
 interface EnrolmentRowProps {
   enrolment: Enrolment;
   tone: Tone;
-  note: Note | undefined;
+  note: StatusNote | undefined;
 }
 
 function EnrolmentRow({ enrolment, tone, note }: EnrolmentRowProps) {
@@ -45,14 +25,10 @@ function EnrolmentRow({ enrolment, tone, note }: EnrolmentRowProps) {
       leading={<Avatar name={enrolment.childName} tone={tone} />}
       title={enrolment.childName}
       subtitle={
-        <>
-          <Text variant="caption">{joinDetails(`Age ${enrolment.age}`, enrolment.parentName)}</Text>
-          {note && (
-            <Text variant="caption" weight="bold" tone={note.tone}>
-              {note.text}
-            </Text>
-          )}
-        </>
+        <EnrolmentSubtitle
+          details={joinDetails(`Age ${enrolment.age}`, enrolment.parentName)}
+          note={note}
+        />
       }
       onPress={() => navigation.navigate('Family', { parentId: enrolment.parentId })}
     />
@@ -82,7 +58,7 @@ export function RosterList({ enrolments, tone }: EnrolmentListProps) {
             key={enrolment.id}
             enrolment={enrolment}
             tone={tone}
-            note={getPendingNote(enrolment)}
+            note={getStatusNote(enrolment)}
           />
         ))}
       </RowGroup>

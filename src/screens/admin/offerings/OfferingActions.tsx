@@ -4,10 +4,11 @@ import { SwitchRow } from '../../../components/fields/SwitchRow';
 import { OnlineButton } from '../../../components/OnlineButton';
 import { useToast } from '../../../components/Toast';
 import { formatCount } from '../../../domain/text';
-import { useClassMutations } from '../../../services/api/adminClasses';
+import type { useClassMutations } from '../../../services/api/adminClasses';
 import { useIsOnline } from '../../../services/offline/connectivity';
 import { ArchiveButton } from '../ArchiveButton';
-import { CancellationSheet } from './CancellationSheet';
+import { IrreversibleBanner } from '../IrreversibleBanner';
+import { ReasonSheet } from '../ReasonSheet';
 import type { OfferingDetail } from './offerings';
 
 interface OfferingActionsProps {
@@ -59,14 +60,19 @@ export function OfferingActions({ noun, offering, mutations }: OfferingActionsPr
         />
       )}
       {isCancelling && (
-        <CancellationSheet
+        <ReasonSheet
           title={`Cancel this ${noun}?`}
-          effect={`This ends ${formatCount(offering.heldCount, 'enrolment')} and clears the waitlist. Families are told, and refunded for what hasn't run.`}
           reasonHint="The coach is told, and it's kept in the activity log."
           submitLabel={`Cancel the ${noun}`}
+          submitVariant="danger"
+          successMessage="Cancelled"
           submit={mutations.cancel.mutateAsync}
           onClose={() => setIsCancelling(false)}
-        />
+        >
+          <IrreversibleBanner
+            effect={`This ends ${formatCount(offering.heldCount, 'enrolment')} and clears the waitlist. Families are told, and refunded for what hasn't run.`}
+          />
+        </ReasonSheet>
       )}
     </>
   );

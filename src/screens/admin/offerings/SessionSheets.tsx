@@ -1,12 +1,14 @@
 import { FormSheet } from '../../../components/fields/FormSheet';
 import { useForm } from '../../../components/fields/useForm';
+import { useToast } from '../../../components/Toast';
 import { formatDate } from '../../../domain/dates';
 import {
   useAssignSubstituteMutation,
   useCancelSessionMutation,
 } from '../../../services/api/adminClasses';
 import type { Schema } from '../../../services/api/types';
-import { CancellationSheet } from './CancellationSheet';
+import { IrreversibleBanner } from '../IrreversibleBanner';
+import { ReasonSheet } from '../ReasonSheet';
 import { CoachField } from './ReferenceFields';
 
 interface SessionSheetProps {
@@ -16,11 +18,15 @@ interface SessionSheetProps {
 }
 
 export function SubstituteSheet({ session, classDetail, onClose }: SessionSheetProps) {
+  const toast = useToast();
   const mutation = useAssignSubstituteMutation(session.id);
   const form = useForm<{ coachId: string | null }>({
     initialValues: { coachId: session.substituteCoachId ?? classDetail.coachId },
     submit: mutation.mutateAsync,
-    onSuccess: onClose,
+    onSuccess() {
+      toast.showSuccess('Coach saved');
+      onClose();
+    },
   });
   return (
     <FormSheet
@@ -40,13 +46,16 @@ export function SubstituteSheet({ session, classDetail, onClose }: SessionSheetP
 export function SessionCancellationSheet({ session, onClose }: SessionSheetProps) {
   const mutation = useCancelSessionMutation(session.id);
   return (
-    <CancellationSheet
+    <ReasonSheet
       title={`Cancel ${formatDate(session.sessionDate, 'medium')}?`}
-      effect="Invoices not yet charged drop this session. To give money back on a charged one, refund it from Invoices."
       reasonHint="Families and the coach get this in a notification."
       submitLabel="Cancel the session"
+      submitVariant="danger"
+      successMessage="Session cancelled"
       submit={mutation.mutateAsync}
       onClose={onClose}
-    />
+    >
+      <IrreversibleBanner effect="Invoices not yet charged drop this session. To give money back on a charged one, refund it from Invoices." />
+    </ReasonSheet>
   );
 }

@@ -3,6 +3,7 @@ import { TextField } from '../../../components/fields/TextField';
 import { useForm } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
+import { useToast } from '../../../components/Toast';
 import type { ScreenProps } from '../../../navigation/types';
 import {
   useArchiveLevelMutation,
@@ -26,12 +27,16 @@ function LevelArchiveButton({ level }: { level: Schema<'AdminLevel'> }) {
 
 function LevelForm({ program, levelId }: { program: Schema<'AdminProgram'>; levelId?: string }) {
   const navigation = useNavigation();
+  const toast = useToast();
   const level = program.levels.find(({ id }) => id === levelId);
   const mutation = useSaveLevelMutation(program.id, levelId);
   const form = useForm<{ name: string; skills: SkillDraft[] }>({
     initialValues: { name: level?.name ?? '', skills: level?.skills ?? [] },
     submit: mutation.mutateAsync,
-    onSuccess: () => navigation.goBack(),
+    onSuccess() {
+      toast.showSuccess('Level saved');
+      navigation.goBack();
+    },
   });
 
   return (

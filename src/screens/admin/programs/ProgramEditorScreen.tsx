@@ -1,26 +1,33 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { RowGroup } from '../../../components/Card';
-import { SelectField } from '../../../components/fields/Select';
+import { SelectField, type Option } from '../../../components/fields/Select';
 import { SwitchRow } from '../../../components/fields/SwitchRow';
 import { TextField } from '../../../components/fields/TextField';
 import { useForm } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
+import { useToast } from '../../../components/Toast';
 import { DISCIPLINE_NAMES } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useEditedProgramQuery, useSaveProgramMutation } from '../../../services/api/adminPrograms';
 import type { Schema } from '../../../services/api/types';
-import { listOptions, STREAM_NAMES } from './programs';
+import { STREAM_NAMES } from './programs';
 
 const NEW_PROGRAM = { name: '', discipline: null, stream: null, description: '', isTaxable: true };
 
+function listOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
+
 function ProgramForm({ program }: { program?: Schema<'AdminProgram'> }) {
   const navigation = useNavigation();
+  const toast = useToast();
   const mutation = useSaveProgramMutation(program?.id);
   const form = useForm({
     initialValues: program ?? NEW_PROGRAM,
     submit: (values: Schema<'ProgramInput'>) => mutation.mutateAsync(values),
     onSuccess({ id }) {
+      toast.showSuccess('Program saved');
       if (program) navigation.goBack();
       else navigation.dispatch(StackActions.replace('AdminProgram', { programId: id }));
     },
@@ -45,8 +52,8 @@ function ProgramForm({ program }: { program?: Schema<'AdminProgram'> }) {
         {...form.getFieldProps('stream')}
       />
       <TextField
-        label="Description"
-        hint="Optional. Parents read this on each class."
+        label="Description (optional)"
+        hint="Parents read this on each class."
         multiline
         {...form.getFieldProps('description')}
       />

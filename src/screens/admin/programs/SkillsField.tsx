@@ -9,7 +9,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { MoveButtons } from './MoveButtons';
 
-/** A saved skill has an `id`; a new one has a `draftNumber` in its place, for React's key. */
+/** A saved skill has an `id`; a new one has a `draftNumber` instead, for React's key. */
 export type SkillDraft = { id?: string; draftNumber?: number; name: string };
 
 interface SkillsFieldProps extends FieldProps<SkillDraft[]> {
@@ -70,7 +70,7 @@ export function SkillsField({ value, onChange, error, getNameError }: SkillsFiel
           autoFocus={skill.name === ''}
           trailing={
             <FieldButton
-              icon="close"
+              icon="trash-can-outline"
               label={`Remove skill ${index + 1}`}
               onPress={() => onChange(skills.filter((other) => other !== skill))}
             />

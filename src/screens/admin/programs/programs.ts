@@ -1,4 +1,3 @@
-import type { Option } from '../../../components/fields/Select';
 import type { Schema } from '../../../services/api/types';
 
 export const STREAM_NAMES: Record<Schema<'AdminProgram'>['stream'], string> = {
@@ -11,8 +10,4 @@ export const STREAM_NAMES: Record<Schema<'AdminProgram'>['stream'], string> = {
 
 export function listActiveLevels(program: Schema<'AdminProgram'>) {
   return program.levels.filter((level) => !level.isArchived);
-}
-
-export function listOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
-  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }

@@ -3,16 +3,23 @@ import { Avatar } from '../../../components/Avatar';
 import { ChipRow } from '../../../components/Chip';
 import { SearchField } from '../../../components/fields/SearchField';
 import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
-import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { formatDate } from '../../../domain/dates';
-import { DISCIPLINE_NAMES, joinDetails } from '../../../domain/text';
+import { joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { fetchEnrolmentsCsv, useEnrolmentReportQuery } from '../../../services/api/reports';
 import type { Schema } from '../../../services/api/types';
-import { ENROLMENT_STATUS_PILLS, getReportPill } from './enrolmentPills';
+import { EnrolmentSubtitle, getStatusNote } from '../EnrolmentSubtitle';
+import { DisciplineFilter, getNoMatchState, ListFilter, TermFilter } from '../ListFilters';
 import { ExportButton } from './ExportButton';
-import { ReportFilter, TermFilter } from './ReportFilter';
+
+const STATUS_LABELS: Record<Schema<'EnrolmentStatus'>, string> = {
+  active: 'Enrolled',
+  pending_payment: 'Pending',
+  waitlisted: 'Waiting',
+  completed: 'Finished',
+  cancelled: 'Cancelled',
+};
 
 export function AdminEnrolmentsScreen({ navigation }: ScreenProps<'AdminEnrolments'>) {
   const [search, setSearch] = useState('');
@@ -33,8 +40,13 @@ export function AdminEnrolmentsScreen({ navigation }: ScreenProps<'AdminEnrolmen
           <SearchField label="Search by child or parent" onSearch={setSearch} />
           <ChipRow>
             <TermFilter value={termId} onChange={setTermId} />
-            <ReportFilter label="Status" labelsByValue={ENROLMENT_STATUS_PILLS} value={status} onChange={setStatus} />
-            <ReportFilter label="Sport" labelsByValue={DISCIPLINE_NAMES} value={discipline} onChange={setDiscipline} />
+            <ListFilter
+              label="Status"
+              labelsByValue={STATUS_LABELS}
+              value={status}
+              onChange={setStatus}
+            />
+            <DisciplineFilter value={discipline} onChange={setDiscipline} />
           </ChipRow>
         </>
       }
@@ -44,21 +56,30 @@ export function AdminEnrolmentsScreen({ navigation }: ScreenProps<'AdminEnrolmen
       renderItem={(enrolment) => (
         <Row
           leading={
-            <Avatar name={enrolment.childName} tone={enrolment.classId ? enrolment.discipline : 'camp'} />
+            <Avatar
+              name={enrolment.childName}
+              tone={enrolment.classId ? enrolment.discipline : 'camp'}
+            />
           }
           title={enrolment.childName}
-          subtitle={joinDetails(enrolment.title, enrolment.termName)}
-          trailing={<Pill {...getReportPill(enrolment)} />}
+          subtitle={
+            <EnrolmentSubtitle
+              details={joinDetails(enrolment.title, enrolment.termName)}
+              note={getStatusNote(enrolment)}
+            />
+          }
           onPress={() => navigation.navigate('Family', { parentId: enrolment.parentId })}
         />
       )}
-      emptyState={{
-        icon: 'account-group',
-        title: 'No enrolments found',
-        message: Object.values(filter).some(Boolean)
-          ? 'Try another name, or fewer filters.'
-          : 'They appear here as families enrol.',
-      }}
+      emptyState={
+        Object.values(filter).some(Boolean)
+          ? getNoMatchState('enrolments')
+          : {
+              icon: 'account-multiple',
+              title: 'No enrolments yet',
+              message: 'They appear here as families enrol.',
+            }
+      }
     />
   );
 }

@@ -2,7 +2,6 @@ import type { IconName } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { formatDateTime } from '../../../domain/dates';
-import { joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 
 interface AuditEntryRowProps {
@@ -14,6 +13,7 @@ interface AuditEntryRowProps {
 }
 
 export function AuditEntryRow({ entry, icon = 'history', onPress }: AuditEntryRowProps) {
+  const actorName = entry.actorName ?? 'a former staff member';
   return (
     <Row
       icon={icon}
@@ -21,11 +21,12 @@ export function AuditEntryRow({ entry, icon = 'history', onPress }: AuditEntryRo
       subtitle={
         <>
           <Text variant="caption" color="body">
-            {joinDetails(entry.familyName, entry.reason)}
+            {entry.reason}
           </Text>
           <Text variant="caption">
-            {joinDetails(entry.actorName ?? 'A former staff member', formatDateTime(entry.createdAt))}
+            {entry.familyName ? `By ${actorName} for ${entry.familyName}` : `By ${actorName}`}
           </Text>
+          <Text variant="caption">{formatDateTime(entry.createdAt)}</Text>
         </>
       }
       onPress={onPress}

@@ -22,8 +22,8 @@ export function AuditLogScreen({ navigation }: ScreenProps<'AuditLog'>) {
   const query = useAuditEntriesQuery();
   return (
     <ListScreen
-      eyebrow="Who did what, and why"
-      title="Activity"
+      eyebrow="Console"
+      title="Activity log"
       query={query}
       items={listPageItems(query.data)}
       getKey={(entry) => entry.id}

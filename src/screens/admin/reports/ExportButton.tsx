@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { useToast } from '../../../components/Toast';
 import { useDevice } from '../../../contexts/DeviceContext';
 import { useVenueClock } from '../../../services/api/useVenueClock';
@@ -19,13 +19,10 @@ export function ExportButton({ name, fetchCsv }: ExportButtonProps) {
     meta: { skipsInvalidation: true },
   });
   return (
-    <Button
-      label="CSV"
-      accessibilityLabel="Export as CSV"
-      icon="tray-arrow-down"
-      variant="subtle"
-      size="small"
-      isLoading={csvExport.isPending}
+    <IconButton
+      icon={csvExport.isPending ? 'timer-sand' : 'tray-arrow-down'}
+      label="Export as CSV"
+      isDisabled={csvExport.isPending}
       onPress={csvExport.mutate}
     />
   );

@@ -46,7 +46,7 @@ function SettingsForm({ settings }: { settings: Schema<'Settings'> }) {
   });
 
   return (
-    <FormScreen {...HEADER} form={form} submitLabel="Save">
+    <FormScreen {...HEADER} form={form} submitLabel="Save settings">
       <TextField label="School name" kind="name" {...getProps('schoolName')} />
       <TextField
         label="ABN"

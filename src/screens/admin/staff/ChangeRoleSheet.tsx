@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { FormSheet } from '../../../components/fields/FormSheet';
-import { TextField } from '../../../components/fields/TextField';
 import { useForm } from '../../../components/fields/useForm';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
@@ -8,6 +7,7 @@ import { getFirstName } from '../../../domain/text';
 import { useProfile } from '../../../services/api/profile';
 import { useChangeRole, type RoleChange } from '../../../services/api/staff';
 import type { Schema } from '../../../services/api/types';
+import { ReasonField } from '../ReasonSheet';
 import { RoleField } from './RoleField';
 
 const ROLES = ['coach', 'admin', 'parent'] as const;
@@ -35,12 +35,7 @@ export function ChangeRoleSheet(props: { member: Schema<'StaffMember'>; onClose(
         roles={ROLES.filter((role) => role !== member.role)}
         {...form.getFieldProps('role')}
       />
-      <TextField
-        label="Reason"
-        hint="Other administrators can read this."
-        onSubmitEditing={form.submit}
-        {...form.getFieldProps('reason')}
-      />
+      <ReasonField {...form.getFieldProps('reason')} />
     </FormSheet>
   );
 }

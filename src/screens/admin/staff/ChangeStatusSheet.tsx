@@ -1,11 +1,8 @@
-import { FormSheet } from '../../../components/fields/FormSheet';
-import { TextField } from '../../../components/fields/TextField';
-import { useForm } from '../../../components/fields/useForm';
 import { Text } from '../../../components/Text';
-import { useToast } from '../../../components/Toast';
 import { getFirstName } from '../../../domain/text';
 import { useChangeStaffStatus } from '../../../services/api/staff';
 import type { Schema } from '../../../services/api/types';
+import { ReasonSheet } from '../ReasonSheet';
 
 const ACTIONS = {
   deactivate: {
@@ -29,32 +26,18 @@ interface ChangeStatusSheetProps {
 }
 
 export function ChangeStatusSheet({ member, action, onClose }: ChangeStatusSheetProps) {
-  const toast = useToast();
   const { label, variant, effect, result } = ACTIONS[action];
-  const form = useForm<{ reason: string }>({
-    initialValues: { reason: '' },
-    submit: useChangeStaffStatus(member.id, action).mutateAsync,
-    onSuccess() {
-      toast.showSuccess(result);
-      onClose();
-    },
-  });
-
+  const mutation = useChangeStaffStatus(member.id, action);
   return (
-    <FormSheet
+    <ReasonSheet
       title={`${label} ${getFirstName(member.fullName)}?`}
-      form={form}
       submitLabel={label}
       submitVariant={variant}
+      successMessage={result}
+      submit={mutation.mutateAsync}
       onClose={onClose}
     >
       <Text>{effect}</Text>
-      <TextField
-        label="Reason"
-        hint="Other administrators can read this."
-        onSubmitEditing={form.submit}
-        {...form.getFieldProps('reason')}
-      />
-    </FormSheet>
+    </ReasonSheet>
   );
 }

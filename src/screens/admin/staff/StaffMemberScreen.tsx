@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { RowGroup } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { Row } from '../../../components/Row';
-import { useOpenUrl } from '../../../components/useOpenUrl';
 import type { ScreenProps } from '../../../navigation/types';
 import { useStaffMemberQuery } from '../../../services/api/staff';
 import type { Schema } from '../../../services/api/types';
 import { PersonCard, ROLE_NAMES } from '../../common/account/PersonCard';
+import { CallButton } from '../CallButton';
 import { AssignmentList } from './AssignmentList';
 import { ChangeRoleSheet } from './ChangeRoleSheet';
 import { ChangeStatusSheet } from './ChangeStatusSheet';
@@ -63,18 +62,14 @@ function AccessActions({ member }: { member: Schema<'StaffDetail'> }) {
 
 export function StaffMemberScreen({ route }: ScreenProps<'StaffMember'>) {
   const query = useStaffMemberQuery(route.params.userId);
-  const openUrl = useOpenUrl();
-  const mobile = query.data?.mobile;
 
   return (
     <QueryScreen
-      eyebrow="Console"
+      eyebrow="Staff"
       title="Staff member"
       query={query}
       actions={
-        mobile ? (
-          <IconButton icon="phone-outline" label="Call" onPress={() => openUrl(`tel:${mobile}`)} />
-        ) : null
+        query.data && <CallButton name={query.data.fullName} phoneNumber={query.data.mobile} />
       }
     >
       {(member) => (

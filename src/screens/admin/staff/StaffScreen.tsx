@@ -27,7 +27,7 @@ function StaffSummary({ counts }: { counts: Schema<'StaffCounts'> }) {
       <StatisticPanel
         statistics={[
           { label: 'Coaches', value: counts.coaches },
-          { label: 'Administrators', value: counts.administrators },
+          { label: 'Admins', value: counts.administrators },
           { label: 'Invited', value: counts.invited },
         ]}
       />

@@ -78,7 +78,7 @@ export function AdminTermScreen({ navigation, route }: ScreenProps<'AdminTerm'>)
             <SummaryHeader
               icon="calendar-range"
               title={formatDateRange(term.startDate, term.endDate)}
-              subtitle={`${formatDate(term.startDate, 'weekday')} to ${formatDate(term.endDate, 'weekday')}`}
+              subtitle={`Starts on a ${formatDate(term.startDate, 'weekday')}`}
               trailing={<Pill tone="accent" label={TERM_STATUS_LABELS[term.status]} />}
             />
             <StatisticPanel

@@ -1,7 +1,7 @@
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { FormSheet } from '../../../components/fields/FormSheet';
+import { FormFooter } from '../../../components/fields/FormFooter';
 import { SelectField } from '../../../components/fields/Select';
 import { useForm } from '../../../components/fields/useForm';
 import { Sheet } from '../../../components/Sheet';
@@ -25,6 +25,7 @@ export function CopyClassesSheet({ term, sourceTerms, onClose }: CopyClassesShee
     submit: mutation.mutateAsync,
   });
 
+  // Both branches return a Sheet, so its modal stays mounted: iOS cannot replace a modal in one step.
   if (mutation.data) {
     const { copiedCount } = mutation.data;
     return (
@@ -46,10 +47,9 @@ export function CopyClassesSheet({ term, sourceTerms, onClose }: CopyClassesShee
     );
   }
   return (
-    <FormSheet
+    <Sheet
       title="Copy classes"
-      form={form}
-      submitLabel={`Copy into ${term.name}`}
+      footer={<FormFooter form={form} submitLabel={`Copy into ${term.name}`} />}
       onClose={onClose}
     >
       <SelectField
@@ -62,6 +62,6 @@ export function CopyClassesSheet({ term, sourceTerms, onClose }: CopyClassesShee
         {...form.getFieldProps('sourceTermId')}
       />
       <Banner message="Times, coaches, prices and linked teams come across, and the classes open for enrolment. Children don't come across: families enrol again." />
-    </FormSheet>
+    </Sheet>
   );
 }

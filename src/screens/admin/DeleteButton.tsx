@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { requestConfirmation } from '../../../components/confirm';
-import { OnlineButton } from '../../../components/OnlineButton';
-import { useToast } from '../../../components/Toast';
+import { requestConfirmation } from '../../components/confirm';
+import { OnlineButton } from '../../components/OnlineButton';
+import { useToast } from '../../components/Toast';
 
 interface DeleteButtonProps {
   /** Such as "team". */
@@ -10,11 +10,14 @@ interface DeleteButtonProps {
   consequence: string;
   form: { markSaved(): void };
   deleteRecord(): Promise<unknown>;
+  /** Leaves the editor. By default it goes back one screen. */
+  onDeleted?(): void;
 }
 
 /** Asks, deletes the record that `form` edits, and leaves the editor. */
-export function DeleteButton({ recordName, consequence, form, deleteRecord }: DeleteButtonProps) {
+export function DeleteButton(props: DeleteButtonProps) {
   const navigation = useNavigation();
+  const { recordName, consequence, form, deleteRecord, onDeleted = navigation.goBack } = props;
   const toast = useToast();
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -22,7 +25,7 @@ export function DeleteButton({ recordName, consequence, form, deleteRecord }: De
     const isConfirmed = await requestConfirmation({
       title: `Delete this ${recordName}?`,
       message: consequence,
-      confirmLabel: 'Delete',
+      confirmLabel: `Delete ${recordName}`,
       cancelLabel: 'Keep it',
       isDestructive: true,
     });
@@ -31,7 +34,8 @@ export function DeleteButton({ recordName, consequence, form, deleteRecord }: De
     try {
       await deleteRecord();
       form.markSaved();
-      navigation.goBack();
+      toast.showSuccess('Deleted');
+      onDeleted();
     } catch (error) {
       toast.showError(error);
       setIsDeleting(false);

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { RowGroup } from '../../../components/Card';
+import { ChipRow } from '../../../components/Chip';
+import { SearchField } from '../../../components/fields/SearchField';
+import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
+import { Pill } from '../../../components/Pill';
+import { DetailRow, Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { formatWeekday } from '../../../domain/dates';
+import { getFirstName, joinDetails } from '../../../domain/text';
+import type { ScreenProps } from '../../../navigation/types';
+import { useAdminClassesQuery } from '../../../services/api/adminClasses';
+import { useMoveEnrolmentMutation } from '../../../services/api/adminEnrolments';
+import type { Schema } from '../../../services/api/types';
+import { formatAgeRange } from '../../../domain/ageRange';
+import { DisciplineFilter, getNoMatchState } from '../ListFilters';
+import { formatClassTime, getStatusPill, isRunning } from '../offerings/offerings';
+import { ReasonSheet } from '../ReasonSheet';
+
+type AdminClass = Schema<'AdminClass'>;
+
+interface ClassOptionProps {
+  option: AdminClass;
+  isCurrent: boolean;
+  onSelect(): void;
+}
+
+function ClassOption({ option, isCurrent, onSelect }: ClassOptionProps) {
+  const isAvailable = !isCurrent && isRunning(option) && option.heldCount < option.capacity;
+  return (
+    <Row
+      title={option.name}
+      subtitle={
+        <>
+          <Text variant="caption">{formatClassTime(option)}</Text>
+          <Text variant="caption">{joinDetails(formatAgeRange(option), option.coachName)}</Text>
+        </>
+      }
+      trailing={
+        isCurrent ? <Pill tone="brand" label="Current" /> : <Pill {...getStatusPill(option)} />
+      }
+      onPress={isAvailable ? onSelect : undefined}
+    />
+  );
+}
+
+export function MoveEnrolmentScreen({ navigation, route }: ScreenProps<'MoveEnrolment'>) {
+  const { enrolment } = route.params;
+  const [search, setSearch] = useState('');
+  const [discipline, setDiscipline] = useState<Schema<'Discipline'> | undefined>(
+    enrolment.discipline,
+  );
+  const [targetClass, setTargetClass] = useState<AdminClass | null>(null);
+  const query = useAdminClassesQuery({
+    termId: enrolment.termId ?? undefined,
+    childId: enrolment.childId,
+    discipline,
+    search,
+  });
+  const mutation = useMoveEnrolmentMutation(enrolment.id);
+  const firstName = getFirstName(enrolment.childName);
+
+  return (
+    <>
+      <ListScreen
+        eyebrow={enrolment.termName ?? undefined}
+        title={`Move ${firstName}`}
+        query={query}
+        listHeader={
+          <>
+            <SearchField label="Search by class or coach" onSearch={setSearch} />
+            <ChipRow>
+              <DisciplineFilter value={discipline} onChange={setDiscipline} />
+            </ChipRow>
+            <Text variant="caption">Choose from the classes for {firstName}&apos;s age.</Text>
+          </>
+        }
+        items={listPageItems(query.data)}
+        getKey={(option) => option.id}
+        getSectionTitle={(option) => formatWeekday(option.weekday)}
+        renderItem={(option) => (
+          <ClassOption
+            option={option}
+            isCurrent={option.id === enrolment.classId}
+            onSelect={() => setTargetClass(option)}
+          />
+        )}
+        emptyState={getNoMatchState('classes')}
+      />
+      {targetClass && (
+        <ReasonSheet
+          title={`Move ${firstName}?`}
+          submitLabel="Move to this class"
+          successMessage={`${firstName} is now in ${targetClass.name}`}
+          submit={({ reason }) => mutation.mutateAsync({ classId: targetClass.id, reason })}
+          onSuccess={navigation.goBack}
+          onClose={() => setTargetClass(null)}
+        >
+          <RowGroup>
+            <DetailRow label="From" value={enrolment.title} />
+            <DetailRow label="To" value={targetClass.name} />
+            <DetailRow
+              label={`${formatWeekday(targetClass.weekday)}s`}
+              value={formatClassTime(targetClass)}
+            />
+          </RowGroup>
+          <Text>The family is told. The invoice stays the same.</Text>
+        </ReasonSheet>
+      )}
+    </>
+  );
+}
