@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createClass, createProgram } from '../factories/catalogue.ts';
-import { createCoach } from '../factories/users.ts';
+import { createCoach, createFamily } from '../factories/users.ts';
 import { useTestServer } from '../support/test-server.ts';
 import {
   createAdminAgent,
@@ -54,6 +54,18 @@ describe('the class list', () => {
     const { body } = await admin.get('/admin/classes?discipline=diving');
 
     expect(listNames(body.items)).toEqual(['Springboard']);
+  });
+
+  test("filters by a child's age on the first day of the term", async () => {
+    const admin = await createAdminAgent(server);
+    const { child } = await createFamily(server, { dob: '2019-02-03' });
+    await createClass(server, { name: 'Seven', minAge: 7, maxAge: 7 });
+    await createClass(server, { name: 'Eight and over', minAge: 8, maxAge: 12 });
+    await createClass(server, { name: 'Under seven', minAge: 3, maxAge: 6 });
+
+    const { body } = await admin.get('/admin/classes').query({ childId: child.id });
+
+    expect(listNames(body.items)).toEqual(['Seven']);
   });
 
   test('has a finished term only when it is named', async () => {

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+import { IconSquare } from '../IconSquare';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { Text } from '../Text';
@@ -19,8 +21,11 @@ export function InvoiceRow({ invoice, text, onPress }: InvoiceRowProps) {
   const activity = getInvoiceActivity(invoice);
   return (
     <Row
-      icon={activityIcons[activity]}
-      tone={activity}
+      leading={
+        <View className="hidden regular:flex">
+          <IconSquare icon={activityIcons[activity]} tone={activity} />
+        </View>
+      }
       title={invoice.title}
       subtitle={joinDetails(invoice.childName, formatDate(invoice.dueDate))}
       {...text}

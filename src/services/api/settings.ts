@@ -15,7 +15,7 @@ export function useEditableSettingsQuery() {
   });
 }
 
-export function useUpdateSettings() {
+export function useUpdateSettingsMutation() {
   return useMutation({
     mutationFn: (body: Schema<'SettingsInput'>) => api.put('/admin/settings', { body }),
   });

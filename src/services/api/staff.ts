@@ -29,31 +29,31 @@ export function useStaffMemberQuery(userId: string | null) {
   });
 }
 
-export function useInviteStaffMember() {
+export function useInviteStaffMemberMutation() {
   return useMutation({ mutationFn: (body: StaffInvitation) => api.post('/admin/staff', { body }) });
 }
 
-export function useResendInvitation(userId: string) {
+export function useResendInvitationMutation(userId: string) {
   return useMutation({
     mutationFn: () => api.post('/admin/staff/{userId}/invitation', { params: { userId } }),
     meta: { skipsInvalidation: true },
   });
 }
 
-export function useCancelInvitation(userId: string) {
+export function useCancelInvitationMutation(userId: string) {
   return useMutation({
     mutationFn: () => api.delete('/admin/staff/{userId}/invitation', { params: { userId } }),
   });
 }
 
-export function useChangeRole(userId: string) {
+export function useChangeRoleMutation(userId: string) {
   return useMutation({
     mutationFn: (body: RoleChange) =>
       api.put('/admin/staff/{userId}/role', { params: { userId }, body }),
   });
 }
 
-export function useChangeStaffStatus(userId: string, action: 'deactivate' | 'reactivate') {
+export function useChangeStaffStatusMutation(userId: string, action: 'deactivate' | 'reactivate') {
   return useMutation({
     mutationFn: (body: { reason: string }) =>
       api.post(`/admin/staff/{userId}/${action}`, { params: { userId }, body }),

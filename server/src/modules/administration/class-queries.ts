@@ -26,7 +26,7 @@ export function findClass(database: Database, classId: string) {
 
 /** Up to `limit + 1` classes, in timetable order. */
 export function listClassRows(database: Database, filter: ClassListQuery, today: string) {
-  const { termId, discipline, search, isArchived, cursor, limit } = filter;
+  const { termId, discipline, childId, search, isArchived, cursor, limit } = filter;
   let query = selectClasses(database)
     .where('classes.archivedAt', isArchived ? 'is not' : 'is', null)
     .orderBy('classes.weekday')
@@ -37,6 +37,10 @@ export function listClassRows(database: Database, filter: ClassListQuery, today:
     ? query.where('classes.termId', '=', termId)
     : query.where('terms.endDate', '>=', today);
   if (discipline) query = query.where('discipline', '=', discipline);
+  if (childId) {
+    const age = sql`date_part('year', age(terms.start_date, (select dob from children where id = ${childId})))`;
+    query = query.where(sql<boolean>`${age} between classes.min_age and classes.max_age`);
+  }
   if (search) {
     const text = sql<string>`concat_ws(' ', classes.name, programs.name, levels.name, coaches.full_name)`;
     query = query.where(containsWords(text, search));

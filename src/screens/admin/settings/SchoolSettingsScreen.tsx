@@ -11,7 +11,10 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { formatPhone } from '../../../domain/text';
-import { useEditableSettingsQuery, useUpdateSettings } from '../../../services/api/settings';
+import {
+  useEditableSettingsQuery,
+  useUpdateSettingsMutation,
+} from '../../../services/api/settings';
 import type { Schema } from '../../../services/api/types';
 import { listTimeZoneOptions } from './timeZones';
 
@@ -33,7 +36,7 @@ function SettingsForm({ settings }: { settings: Schema<'Settings'> }) {
   const toast = useToast();
   const form = useForm<Schema<'SettingsInput'>>({
     initialValues: { ...settings, contactPhone: formatPhone(settings.contactPhone) },
-    submit: useUpdateSettings().mutateAsync,
+    submit: useUpdateSettingsMutation().mutateAsync,
     onSuccess() {
       toast.showSuccess('Settings saved');
       navigation.goBack();

@@ -5,7 +5,7 @@ import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { getFirstName } from '../../../domain/text';
 import { useProfile } from '../../../services/api/profile';
-import { useChangeRole, type RoleChange } from '../../../services/api/staff';
+import { useChangeRoleMutation, type RoleChange } from '../../../services/api/staff';
 import type { Schema } from '../../../services/api/types';
 import { ReasonField } from '../ReasonSheet';
 import { RoleField } from './RoleField';
@@ -19,7 +19,7 @@ export function ChangeRoleSheet(props: { member: Schema<'StaffMember'>; onClose(
   const subjectName = useProfile().id === member.id ? 'You' : getFirstName(member.fullName);
   const form = useForm<RoleChange>({
     initialValues: { role: null, reason: '' },
-    submit: useChangeRole(member.id).mutateAsync,
+    submit: useChangeRoleMutation(member.id).mutateAsync,
     onSuccess(_, { role }) {
       toast.showSuccess('Role changed');
       onClose();

@@ -1,6 +1,6 @@
 import { Text } from '../../../components/Text';
 import { getFirstName } from '../../../domain/text';
-import { useChangeStaffStatus } from '../../../services/api/staff';
+import { useChangeStaffStatusMutation } from '../../../services/api/staff';
 import type { Schema } from '../../../services/api/types';
 import { ReasonSheet } from '../ReasonSheet';
 
@@ -27,7 +27,7 @@ interface ChangeStatusSheetProps {
 
 export function ChangeStatusSheet({ member, action, onClose }: ChangeStatusSheetProps) {
   const { label, variant, effect, result } = ACTIONS[action];
-  const mutation = useChangeStaffStatus(member.id, action);
+  const mutation = useChangeStaffStatusMutation(member.id, action);
   return (
     <ReasonSheet
       title={`${label} ${getFirstName(member.fullName)}?`}

@@ -3,14 +3,17 @@ import { Banner } from '../../../components/Banner';
 import { requestConfirmation } from '../../../components/confirm';
 import { OnlineButton } from '../../../components/OnlineButton';
 import { useToast } from '../../../components/Toast';
-import { useCancelInvitation, useResendInvitation } from '../../../services/api/staff';
+import {
+  useCancelInvitationMutation,
+  useResendInvitationMutation,
+} from '../../../services/api/staff';
 import type { Schema } from '../../../services/api/types';
 
 export function InvitationActions({ member }: { member: Schema<'StaffMember'> }) {
   const navigation = useNavigation();
   const toast = useToast();
-  const resendInvitation = useResendInvitation(member.id);
-  const cancelInvitation = useCancelInvitation(member.id);
+  const resendInvitation = useResendInvitationMutation(member.id);
+  const cancelInvitation = useCancelInvitationMutation(member.id);
 
   function sendAgain() {
     resendInvitation.mutate(undefined, {

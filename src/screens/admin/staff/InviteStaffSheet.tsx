@@ -3,7 +3,7 @@ import { TextField } from '../../../components/fields/TextField';
 import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm } from '../../../components/fields/useForm';
 import { useToast } from '../../../components/Toast';
-import { useInviteStaffMember, type StaffInvitation } from '../../../services/api/staff';
+import { useInviteStaffMemberMutation, type StaffInvitation } from '../../../services/api/staff';
 import type { Schema } from '../../../services/api/types';
 import { RoleField } from './RoleField';
 
@@ -11,7 +11,7 @@ export function InviteStaffSheet({ onClose }: { onClose(): void }) {
   const toast = useToast();
   const form = useForm<StaffInvitation, Schema<'StaffMember'>>({
     initialValues: { fullName: '', email: '', role: 'coach' },
-    submit: useInviteStaffMember().mutateAsync,
+    submit: useInviteStaffMemberMutation().mutateAsync,
     onSuccess({ status, fullName }) {
       toast.showSuccess(status === 'invited' ? 'Invitation sent' : `${fullName} is now on staff`);
       onClose();
