@@ -108,3 +108,22 @@ test('a postponed match shows in the draw', async ({ server, openApp }) => {
 
   await expect(phone.getButton(/^Wattle Bay Kingsford Postponed/)).toBeVisible();
 });
+
+test("another school's result, entered from the draw, reaches the ladder", async ({
+  server,
+  openApp,
+}) => {
+  const { competition, opponent } = await createSchoolMatch(server);
+  await createMatch(server, await createTeam(server, competition, { name: 'Ironbark' }), opponent);
+  const phone = await openApp(await createAdmin(server));
+  await openCompetition(phone);
+
+  await phone.tapButton('Ironbark');
+  await phone.tapButton('Enter result');
+  await phone.fillField('Ironbark goals', '8');
+  await phone.fillField('Kingsford goals', '6');
+  await phone.tapButton('Save result');
+  await phone.tapTab('Ladder');
+
+  await expect(phone.getControl('group', /^1.*Ironbark.*3 points/)).toBeVisible();
+});

@@ -2,7 +2,7 @@ import { createPlayer } from '../server/test/factories/match-day.ts';
 import { createSchoolMatch } from '../server/test/factories/water-polo.ts';
 import { expect, test } from './support/fixtures.ts';
 import type { Phone } from './support/phone.ts';
-import { openKingsfordMatch, recordEvent } from './support/scoring.ts';
+import { finaliseMatch, openKingsfordMatch, recordEvent } from './support/scoring.ts';
 
 async function expectScore(phone: Phone, home: number, away: number): Promise<void> {
   await expect(phone.getControl('group', `Wattle Bay ${home}`)).toBeVisible({ timeout: 10_000 });
@@ -68,12 +68,7 @@ test('a match goes from the reply to the ladder', async ({ server, openApp }) =>
   });
 
   await test.step('the coach finalises', async () => {
-    for (const period of [1, 2, 3]) {
-      await coachPhone.tapButton(`End Q${period}`);
-      await coachPhone.tapButton('Start the');
-    }
-    await coachPhone.tapButton('Full time');
-    await coachPhone.tapButton('Finalise');
+    await finaliseMatch(coachPhone);
     await expect(parentPhone.getText('Wattle Bay won by 2')).toBeVisible({ timeout: 10_000 });
   });
 

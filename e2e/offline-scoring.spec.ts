@@ -1,6 +1,6 @@
 import { createSchoolMatch } from '../server/test/factories/water-polo.ts';
 import { expect, test } from './support/fixtures.ts';
-import { openKingsfordMatch, recordEvent } from './support/scoring.ts';
+import { finaliseMatch, openKingsfordMatch, recordEvent } from './support/scoring.ts';
 
 test('a match scored offline across a restart, and uploaded twice, has each event once', async ({
   server,
@@ -25,7 +25,7 @@ test('a match scored offline across a restart, and uploaded twice, has each even
 
   await test.step('score again and edit an earlier event', async () => {
     await openKingsfordMatch(phone);
-    await phone.tapButton(/^(Score match|Open scoring)/);
+    await phone.tapButton('Open scoring');
     await recordEvent(phone, 'Blue 2', 'Penalty goal');
     await phone.tapButton('Match log');
     await phone.tapButton(/Exclusion/);
@@ -54,6 +54,34 @@ test('a match scored offline across a restart, and uploaded twice, has each even
     { side: 'away', capNumber: 5, type: 'exclusion' },
     { side: 'away', capNumber: 2, type: 'penalty_goal' },
   ]);
+});
+
+test('a match that was never opened is scored and finalised offline', async ({
+  server,
+  openApp,
+}) => {
+  const { coach, match } = await createSchoolMatch(server);
+  const phone = await openApp(coach);
+  await expect.poll(() => phone.readAsyncStorage()).toContain('personalFoulLimit');
+  await phone.goOffline();
+
+  await openKingsfordMatch(phone);
+  await phone.tapButton('Score match');
+  await phone.tapButton('Start the match');
+  await recordEvent(phone, 'White 7', 'Goal');
+  await finaliseMatch(phone);
+
+  await expect(phone.getText('Wattle Bay won by 1')).toBeVisible();
+  await expect(phone.getText('6 scoring changes will send')).toBeVisible();
+  await expect(phone.getButton('Correct the result')).toBeVisible();
+  await expect(phone.getButton('Open scoring')).toBeHidden();
+  await phone.tapButton('Back');
+  await expect(phone.getButton(/v Kingsford.*1–0 Won/)).toBeVisible();
+
+  await phone.goOnline();
+  await expect
+    .poll(() => server.database.selectFrom('matches').selectAll().execute())
+    .toMatchObject([{ id: match.id, status: 'final', homeGoals: 1, awayGoals: 0 }]);
 });
 
 test('14 caps a side and the event buttons fit a 320-wide phone', async ({ server, openApp }) => {

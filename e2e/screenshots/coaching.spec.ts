@@ -21,6 +21,9 @@ test("a coach's classes and rosters", async ({ openApp }) => {
   await phone.tapButton('Today');
   await phone.tapButton('15A Girls squad');
   await phone.captureScreen('coaching-roster');
+  await phone.tapButton('Send a notice');
+  await phone.captureScreen('coaching-roster-notice');
+  await phone.tapButton('Back');
   await phone.selectOption('Session', 'Tue 2 Mar');
   await phone.captureScreen('coaching-roster-future');
   await phone.selectOption('Session', 'Tue 23 Feb');

@@ -50,10 +50,20 @@ test.describe('mid-season', () => {
     await phone.tapButton('Next round');
     await phone.tapButton(/Wattle Bay/);
     await phone.captureScreen('competitions-match-actions');
-    await phone.tapButton('Edit');
+    await phone.tapButton('Enter result');
+    await phone.captureScreen('competitions-result-entry');
+    await phone.tapButton('Back');
+    await phone.tapButton(/Wattle Bay/);
+    await phone.tapButton('Open match');
+    await phone.captureScreen('competitions-match');
+    await phone.tapButton('Players');
+    await expect(phone.getButton('Anika Nair')).toBeVisible();
+    await phone.tapButton('Back');
+    await phone.tapButton('Edit match');
     await phone.captureScreen('competitions-match-editor');
     await phone.scrollToEnd();
     await phone.captureScreen('competitions-match-editor-end');
+    await phone.tapButton('Back');
     await phone.tapButton('Back');
 
     await phone.tapTab('Teams');

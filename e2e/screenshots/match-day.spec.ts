@@ -42,6 +42,13 @@ test.describe('with the seed', () => {
     await phone.tapButton(/Northgate.*Forfeit/);
     await phone.captureScreen('match-day-forfeit');
     await phone.tapButton('Back');
+    await phone.tapButton(/Bye Round 3/);
+    await phone.captureScreen('match-day-bye');
+    await phone.tapButton('Back');
+    await phone.tapButton(/Ironbark Round 1 /);
+    await expect(phone.getText('Full time')).toBeVisible();
+    await phone.captureScreen('match-day-final');
+    await phone.tapButton('Back');
 
     await server.database
       .updateTable('matches')
@@ -49,7 +56,27 @@ test.describe('with the seed', () => {
       .where('status', '=', 'scheduled')
       .execute();
     await phone.tapButton(/Round 10/);
+    await expect(phone.getText('Postponed')).toBeVisible();
     await phone.captureScreen('match-day-postponed');
+    await phone.tapButton('Back');
+
+    await server.database
+      .updateTable('matches')
+      .set({ status: 'cancelled' })
+      .where('round', '=', 9)
+      .where('status', '=', 'postponed')
+      .execute();
+    await phone.tapButton(/Round 9/);
+    await expect(phone.getText("This match won't be played.")).toBeVisible();
+    await phone.captureScreen('match-day-cancelled');
+    await phone.tapButton('Back');
+    await phone.restart();
+    await phone.tapTab('Children');
+    await phone.tapButton('Maximilian');
+    await phone.tapButton("Maximilian's season");
+    await phone.tapTab('Matches');
+    await expect(phone.getButton(/Round 9.*Cancelled/)).toBeVisible();
+    await phone.captureScreen('match-day-fixtures-not-played');
   });
 
   test("a coach's preparation", async ({ openApp }) => {

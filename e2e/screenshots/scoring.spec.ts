@@ -59,11 +59,16 @@ test('scoring', async ({ server, openApp }) => {
   await phone.tapButton('Blue 2');
   await phone.captureScreen('scoring-shootout-offline');
   await phone.tapButton('Shoot-out miss');
-  await phone.goOnline();
   await phone.tapButton('Full time');
   await phone.captureScreen('scoring-finalise');
   await phone.tapButton('Finalise');
   await expect(phone.getText('Wattle Bay won the shoot-out 1–0')).toBeVisible();
+  await phone.captureScreen('scoring-result-offline');
+  await phone.goOnline();
+  await expect(phone.getText('will send when you reconnect')).toBeHidden();
+  await expect
+    .poll(() => server.database.selectFrom('matches').select('status').execute())
+    .toEqual([{ status: 'final' }]);
   await phone.captureScreen('scoring-result');
 
   await phone.tapButton('Correct the result');

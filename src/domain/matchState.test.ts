@@ -77,6 +77,18 @@ test('the remaining timeouts never fall below zero', () => {
   expect(remainingTimeouts).toEqual({ home: 0, away: 1 });
 });
 
+test('a goal added to an earlier period has the running score of that period', () => {
+  const events = createEvents(
+    { type: 'goal', period: 2 },
+    { type: 'goal', period: 1, side: 'away' },
+  );
+
+  expect(computeMatchState(events, RULES).scoresByGoalId).toEqual({
+    'event-1': { home: 0, away: 1 },
+    'event-0': { home: 1, away: 1 },
+  });
+});
+
 test('the order of the array does not change the state', () => {
   const descriptionArbitrary = fc.record({
     period: fc.integer({ min: 1, max: 4 }),

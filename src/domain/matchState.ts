@@ -78,6 +78,13 @@ export function sortEvents<Event extends MatchEvent>(events: readonly Event[]): 
   return [...events].sort((a, b) => a.sequence - b.sequence || (a.id < b.id ? -1 : 1));
 }
 
+/** The order of a feed: by period, and by `sequence` within each. */
+export function sortLatestFirst<Event extends MatchEvent>(events: readonly Event[]): Event[] {
+  return sortEvents(events)
+    .reverse()
+    .sort((a, b) => b.period - a.period);
+}
+
 function countEvents(events: readonly MatchEvent[], types: MatchEventType[]): number {
   return events.filter((event) => types.includes(event.type)).length;
 }
@@ -109,10 +116,12 @@ function computePlayers(events: readonly MatchEvent[], side: MatchSide, rules: M
     });
 }
 
+/** A goal that the scorer adds to an earlier period counts at the end of that period. */
 function computeScoresByGoalId(events: readonly MatchEvent[]) {
   const scoresByGoalId: MatchState['scoresByGoalId'] = {};
   const score = { home: 0, away: 0 };
-  for (const goal of sortEvents(events).filter((event) => GOAL_TYPES.includes(event.type))) {
+  const goals = events.filter((event) => GOAL_TYPES.includes(event.type));
+  for (const goal of sortLatestFirst(goals).reverse()) {
     score[goal.side] += 1;
     scoresByGoalId[goal.id] = { ...score };
   }
@@ -141,5 +150,13 @@ export function computeMatchState(events: readonly MatchEvent[], rules: MatchRul
 }
 
 export function findPlayer(state: MatchState, cap: Pick<MatchEvent, 'side' | 'capNumber'>) {
-  return state.players.find(({ side, capNumber }) => side === cap.side && capNumber === cap.capNumber);
+  return state.players.find(
+    ({ side, capNumber }) => side === cap.side && capNumber === cap.capNumber,
+  );
+}
+
+/** The side that is ahead in the shoot-out; null if it is level or the score is not. */
+export function findShootoutLeader({ score, shootoutScore }: MatchState): MatchSide | null {
+  if (score.home !== score.away || shootoutScore.home === shootoutScore.away) return null;
+  return shootoutScore.home > shootoutScore.away ? 'home' : 'away';
 }

@@ -1,6 +1,12 @@
 import type { RequestBody, Schema } from '../services/api/types';
 import { hasResult } from './matches';
-import { computeMatchState, sortEvents, type MatchEvent, type MatchSide } from './matchState';
+import {
+  computeMatchState,
+  findShootoutLeader,
+  sortEvents,
+  type MatchEvent,
+  type MatchSide,
+} from './matchState';
 import { listNumbers } from './numbers';
 
 type EventUpload = RequestBody<'put', '/matches/{matchId}/events'>;
@@ -11,6 +17,19 @@ export type ScoringChange = EventUpload | Finalisation;
 
 export type CapKey = Pick<MatchEvent, 'side' | 'capNumber'>;
 
+/** The latest revision of each event that is not deleted, in order. */
+function listCurrentEvents(revisions: Schema<'MatchEvent'>[]) {
+  const sortedRevisions = [...revisions].sort((a, b) => a.revision - b.revision);
+  const eventsById = new Map(sortedRevisions.map((event) => [event.id, event]));
+  return sortEvents([...eventsById.values()].filter((event) => !event.isDeleted));
+}
+
+function findShootoutWinnerId({ match, events, rules }: Schema<'MatchScoring'>): string | null {
+  const state = computeMatchState(listCurrentEvents(events), rules);
+  const side = rules.isShootoutRequired ? findShootoutLeader(state) : null;
+  return side && (match[`${side}Team`]?.id ?? null);
+}
+
 /** What the server will hold once it has received `change`. */
 function applyChange(
   scoring: Schema<'MatchScoring'>,
@@ -19,7 +38,8 @@ function applyChange(
   const { match } = scoring;
   if (!('events' in change)) {
     if (match.status !== 'live') return scoring;
-    return { ...scoring, match: { ...match, ...change, status: 'final' } };
+    const shootoutWinnerId = findShootoutWinnerId(scoring);
+    return { ...scoring, match: { ...match, ...change, shootoutWinnerId, status: 'final' } };
   }
 
   const scorer = scoring.scorer ?? { deviceId: change.deviceId, fullName: null };
@@ -36,9 +56,7 @@ function applyChange(
 /** The server's data with the queued changes applied, its current events, and their state. */
 export function buildScoringLog(fetched: Schema<'MatchScoring'>, changes: ScoringChange[]) {
   const scoring = changes.reduce(applyChange, fetched);
-  const revisions = [...scoring.events].sort((a, b) => a.revision - b.revision);
-  const latestRevisions = [...new Map(revisions.map((event) => [event.id, event])).values()];
-  const events = sortEvents(latestRevisions.filter((event) => !event.isDeleted));
+  const events = listCurrentEvents(scoring.events);
   const state = computeMatchState(events, scoring.rules);
   const { homeGoals, awayGoals } = scoring.match;
   const isLocked = hasResult(scoring.match);
@@ -53,7 +71,7 @@ export function buildScoringLog(fetched: Schema<'MatchScoring'>, changes: Scorin
     isLocked,
     /** False for a result that was entered or corrected without the log. */
     isScoreFromEvents: score.home === state.score.home && score.away === state.score.away,
-    nextSequence: Math.max(0, ...latestRevisions.map((event) => event.sequence)) + 1,
+    nextSequence: Math.max(0, ...scoring.events.map((event) => event.sequence)) + 1,
   };
 }
 

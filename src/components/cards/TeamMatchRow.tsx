@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatTime } from '../../domain/dates';
 import { getTeamScore } from '../../domain/matches';
-import { formatRound } from '../../domain/matchLabels';
+import { formatRound, getDisplayName } from '../../domain/matchLabels';
 import { joinDetails } from '../../domain/text';
+import { useQueuedScore } from '../../services/api/scoring';
 import type { Schema } from '../../services/api/types';
 import { DateBadge } from '../DateBadge';
 import { Pill } from '../Pill';
@@ -19,9 +20,11 @@ const RESULT_PILLS = {
 interface TeamMatchRowProps {
   match: Schema<'MatchSummary'>;
   teamId: string;
+  /** When `match` was fetched; this phone's later scoring is applied to it. */
+  dataUpdatedAt: number;
 }
 
-function describeMatch({ match, teamId }: TeamMatchRowProps): string {
+function describeMatch(match: Schema<'MatchSummary'>, teamId: string): string {
   return joinDetails(
     formatRound(match),
     match.status === 'scheduled' && formatTime(match.startsAt),
@@ -31,14 +34,17 @@ function describeMatch({ match, teamId }: TeamMatchRowProps): string {
 }
 
 /** A match from the side of the school's team `teamId`. It opens Match Detail. */
-export function TeamMatchRow({ match, teamId }: TeamMatchRowProps) {
+export function TeamMatchRow({ match: fetchedMatch, teamId, dataUpdatedAt }: TeamMatchRowProps) {
   const navigation = useNavigation();
+  const match = { ...fetchedMatch, ...useQueuedScore(fetchedMatch.id, dataUpdatedAt).score };
+  const openMatch = () => navigation.navigate('MatchDetail', { matchId: fetchedMatch.id });
   if (!match.awayTeam) {
     return (
       <Row
         leading={<DateBadge value={match.startsAt} />}
         title="Bye"
         subtitle={`${formatRound(match)} · No match`}
+        onPress={openMatch}
       />
     );
   }
@@ -49,8 +55,8 @@ export function TeamMatchRow({ match, teamId }: TeamMatchRowProps) {
   return (
     <Row
       leading={<DateBadge value={match.startsAt} tone={isPending ? 'water_polo' : 'neutral'} />}
-      title={`v ${opponent.squadName ?? opponent.name}`}
-      subtitle={describeMatch({ match, teamId })}
+      title={`v ${getDisplayName(opponent)}`}
+      subtitle={describeMatch(match, teamId)}
       trailing={
         match.status !== 'scheduled' && (
           <>
@@ -63,7 +69,7 @@ export function TeamMatchRow({ match, teamId }: TeamMatchRowProps) {
           </>
         )
       }
-      onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
+      onPress={openMatch}
     />
   );
 }

@@ -8,7 +8,7 @@ import type { RequestBody, Schema } from './types';
 /** Keeps a spectator at most 10 s behind the scorer, with time for both requests. */
 const LIVE_REFETCH_INTERVAL_MS = 5000;
 
-function getScoringQueryOptions(matchId: string) {
+export function getScoringQueryOptions(matchId: string) {
   return queryOptions({
     queryKey: ['scoring', matchId],
     queryFn: () => api.get('/matches/{matchId}/scoring', { params: { matchId } }),
@@ -16,10 +16,11 @@ function getScoringQueryOptions(matchId: string) {
 }
 
 /** The query, with `data` replaced by the log that includes this phone's queued changes. */
-export function useScoringQuery(matchId: string, { isPolling }: { isPolling: boolean }) {
+export function useScoringQuery(matchId: string, { isPolling = false, isEnabled = true } = {}) {
   const options = getScoringQueryOptions(matchId);
   const { data, error, dataUpdatedAt, isFetching, isStale, refetch } = useQuery({
     ...options,
+    enabled: isEnabled,
     refetchInterval: ({ state }) =>
       isPolling && state.data?.match.status === 'live' && LIVE_REFETCH_INTERVAL_MS,
   });
@@ -27,6 +28,19 @@ export function useScoringQuery(matchId: string, { isPolling }: { isPolling: boo
   const log = useMemo(() => data && buildScoringLog(data, bodies), [data, bodies]);
   const unsentCount = unsentBodies.length;
   return { data: log, error, dataUpdatedAt, isFetching, isStale, refetch, unsentCount };
+}
+
+/**
+ * The status and score that this phone's scoring gives a match that was fetched at `dataUpdatedAt`.
+ * `score` is undefined if that data already has every change. It reads the cache and never fetches.
+ */
+export function useQueuedScore(matchId: string, dataUpdatedAt: number) {
+  const { data: log, unsentCount } = useScoringQuery(matchId, { isEnabled: false });
+  const { bodies } = useQueuedChanges(getScoringQueryOptions(matchId).queryKey, dataUpdatedAt);
+  if (!log || bodies.length === 0) return { score: undefined, unsentCount };
+  const { status, shootoutWinnerId } = log.match;
+  const { home: homeGoals, away: awayGoals } = log.score;
+  return { score: { status, homeGoals, awayGoals, shootoutWinnerId }, unsentCount };
 }
 
 /** Caches what scoring needs, so that it can start later without a connection. */

@@ -46,7 +46,10 @@ function CompetitionSummaryCard({ competition }: { competition: Competition }) {
       <StatisticPanel
         statistics={[
           { label: 'Teams', value: competition.teams.length },
-          { label: 'Played', value: `${playedMatches.length} of ${matches.length}` },
+          {
+            label: 'Played',
+            value: matches.length > 0 ? `${playedMatches.length} of ${matches.length}` : '–',
+          },
           { label: 'Results due', value: competition.missingResultMatchIds.length },
         ]}
       />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { EmptyStateProps } from '../../../components/EmptyState';
 import { EventsButton, InboxButton } from '../../../components/HeaderButtons';
@@ -11,6 +12,7 @@ import {
   useScheduleQuery,
   type ScheduleScope,
 } from '../../../services/api/schedule';
+import { useNextMatchPrefetch } from '../../../services/api/teams';
 import { useVenueClock } from '../../../services/api/useVenueClock';
 import { CampList } from './CampList';
 import { DaySummary } from './DaySummary';
@@ -35,6 +37,7 @@ export function ClassesScreen({ navigation }: ScreenProps<'Classes'>) {
   const schedule = query.data?.pages[0];
   const sessions = listPageItems(query.data) ?? [];
   useRosterPrefetch(date === today ? schedule : undefined);
+  useNextMatchPrefetch(useIsFocused() && role === 'coach');
 
   function getEmptyState(): EmptyStateProps {
     const icon = 'calendar-blank-outline';

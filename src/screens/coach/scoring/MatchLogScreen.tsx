@@ -4,6 +4,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
 import { formatPeriod, formatScore } from '../../../domain/matchLabels';
+import { sortLatestFirst } from '../../../domain/matchState';
 import { formatUnsentNote } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useScoringQuery } from '../../../services/api/scoring';
@@ -13,7 +14,7 @@ import { EventSheet } from './EventSheet';
 import { useScoringDeviceId } from './useScorer';
 
 export function MatchLogScreen({ route }: ScreenProps<'MatchLog'>) {
-  const query = useScoringQuery(route.params.matchId, { isPolling: false });
+  const query = useScoringQuery(route.params.matchId);
   const deviceId = useScoringDeviceId();
   const [sheet, setSheet] = useState<{ event: Schema<'MatchEvent'> | null } | null>(null);
   const addEvent = () => setSheet({ event: null });
@@ -37,7 +38,7 @@ export function MatchLogScreen({ route }: ScreenProps<'MatchLog'>) {
                 />
               )
             }
-            items={[...log.events].sort((a, b) => b.period - a.period || b.sequence - a.sequence)}
+            items={sortLatestFirst(log.events)}
             getKey={(event) => event.id}
             getSectionTitle={(event) => formatPeriod(event.period, log.rules.periodCount)}
             renderItem={(event) => (

@@ -1,6 +1,7 @@
 import { Button } from '../../../components/Button';
 import { requestConfirmation } from '../../../components/confirm';
 import { formatPeriod, formatScore, formatShortPeriod } from '../../../domain/matchLabels';
+import { findShootoutLeader } from '../../../domain/matchState';
 import { getTeamName, type ScoringLog } from '../../../domain/scoringLog';
 import type { Scorer } from './useScorer';
 
@@ -13,9 +14,10 @@ interface PeriodButtonProps {
 /** Ends the period, starts the shoot-out or finalises the match, whichever is next. */
 export function PeriodButton({ log, scorer, onFinalised }: PeriodButtonProps) {
   const { currentPeriod, rules, state } = log;
-  const { score, shootoutScore } = state;
+  const { score } = state;
+  const shootoutLeader = rules.isShootoutRequired ? findShootoutLeader(state) : null;
   const isUndecided =
-    rules.isShootoutRequired && score.home === score.away && shootoutScore.home === shootoutScore.away;
+    rules.isShootoutRequired && score.home === score.away && shootoutLeader === null;
   const scoreText = `${getTeamName(log, 'home')} ${formatScore(score)} ${getTeamName(log, 'away')}`;
 
   async function startNextPeriod() {
@@ -33,7 +35,13 @@ export function PeriodButton({ log, scorer, onFinalised }: PeriodButtonProps) {
     const isConfirmed = await requestConfirmation({
       icon: 'flag-checkered',
       title: 'Finalise the result?',
-      message: `${scoreText}\nFamilies are told and the ladder updates. A later change needs a reason.`,
+      message: [
+        scoreText,
+        shootoutLeader && `${getTeamName(log, shootoutLeader)} won the shoot-out.`,
+        'Families are told and the ladder updates. A later change needs a reason.',
+      ]
+        .filter(Boolean)
+        .join('\n'),
       confirmLabel: 'Finalise',
       cancelLabel: 'Not yet',
     });
@@ -46,7 +54,9 @@ export function PeriodButton({ log, scorer, onFinalised }: PeriodButtonProps) {
     currentPeriod < rules.periodCount || (currentPeriod === rules.periodCount && isUndecided);
   return (
     <Button
-      label={hasNextPeriod ? `End ${formatShortPeriod(currentPeriod, rules.periodCount)}` : 'Full time'}
+      label={
+        hasNextPeriod ? `End ${formatShortPeriod(currentPeriod, rules.periodCount)}` : 'Full time'
+      }
       variant="secondary"
       size="small"
       isDisabled={!hasNextPeriod && isUndecided}

@@ -124,7 +124,7 @@ function ResultForm({ log }: { log: ScoringLog }) {
 }
 
 export function ResultEntryScreen({ route }: ScreenProps<'ResultEntry'>) {
-  const query = useScoringQuery(route.params.matchId, { isPolling: false });
+  const query = useScoringQuery(route.params.matchId);
   return (
     <QueryGate title="Result" query={query}>
       {(log) => (

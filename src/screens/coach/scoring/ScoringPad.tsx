@@ -6,6 +6,7 @@ import { StatisticPanel } from '../../../components/StatisticPanel';
 import { formatSideColour } from '../../../domain/matchLabels';
 import { MATCH_SIDES, type MatchEventType } from '../../../domain/matchState';
 import type { CapKey, ScoringLog } from '../../../domain/scoringLog';
+import { useIsOnline } from '../../../services/offline/connectivity';
 import { CapGrid } from './CapGrid';
 import { EventPanel } from './EventPanel';
 import { LastEventRow } from './LastEventRow';
@@ -18,18 +19,35 @@ import type { Scorer } from './useScorer';
 /** Below this height, the caps and the event panel fit only in their smaller sizes. */
 const MIN_REGULAR_HEIGHT = 690;
 
+/** Below this width, the header fits only the short sync status. */
+const MIN_REGULAR_WIDTH = 380;
+
+function describeSyncStatus(isOnline: boolean, unsentCount: number) {
+  if (unsentCount === 0) {
+    return isOnline
+      ? { long: 'Live for families', short: 'Live' }
+      : { long: 'Offline · all sent', short: 'Offline' };
+  }
+  return isOnline
+    ? { long: 'Saved on this phone', short: 'Sending' }
+    : { long: `Offline · ${unsentCount} to send`, short: `${unsentCount} to send` };
+}
+
 interface ScoringPadProps {
   log: ScoringLog;
   scorer: Scorer;
-  syncStatus: string;
+  unsentCount: number;
 }
 
-export function ScoringPad({ log, scorer, syncStatus }: ScoringPadProps) {
+export function ScoringPad({ log, scorer, unsentCount }: ScoringPadProps) {
   const navigation = useNavigation();
   const { paddingBottom } = useContentPadding(false);
   const clock = usePeriodClock(log);
   const [selectedCap, setSelectedCap] = useState<CapKey | null>(null);
-  const [isCompact, setIsCompact] = useState(false);
+  const isOnline = useIsOnline();
+  const [size, setSize] = useState({ width: MIN_REGULAR_WIDTH, height: MIN_REGULAR_HEIGHT });
+  const isCompact = size.height < MIN_REGULAR_HEIGHT;
+  const syncStatus = describeSyncStatus(isOnline, unsentCount);
 
   function toggleCap(cap: CapKey) {
     const isSelected = selectedCap?.side === cap.side && selectedCap.capNumber === cap.capNumber;
@@ -43,14 +61,11 @@ export function ScoringPad({ log, scorer, syncStatus }: ScoringPadProps) {
 
   return (
     <ScreenFrame
-      eyebrow={syncStatus}
+      eyebrow={size.width < MIN_REGULAR_WIDTH ? syncStatus.short : syncStatus.long}
       title="Scoring"
       actions={<PeriodButton log={log} scorer={scorer} onFinalised={navigation.goBack} />}
     >
-      <View
-        className="flex-1"
-        onLayout={(event) => setIsCompact(event.nativeEvent.layout.height < MIN_REGULAR_HEIGHT)}
-      >
+      <View className="flex-1" onLayout={(event) => setSize(event.nativeEvent.layout)}>
         <ScrollView
           contentContainerClassName={`px-3 regular:px-gutter ${isCompact ? 'gap-1.5' : 'gap-3 pt-1.5'}`}
         >

@@ -12,7 +12,6 @@ import { type ScoringLog } from '../../../domain/scoringLog';
 import type { ScreenProps } from '../../../navigation/types';
 import { useScoringQuery, useTakeOverScoring } from '../../../services/api/scoring';
 import { useVenueClock } from '../../../services/api/useVenueClock';
-import { useIsOnline } from '../../../services/offline/connectivity';
 import { LiveScoreCard } from '../../common/match/LiveScoreCard';
 import { ScoringPad } from './ScoringPad';
 import { useScorer, useScoringDeviceId } from './useScorer';
@@ -32,7 +31,7 @@ function StartPrompt({ log, onStart }: { log: ScoringLog; onStart(): void }) {
         <Banner tone="warning" title={`This match is on ${formatDate(startsAt, 'long')}`} />
       )}
       {log.caps.length === 0 && (
-        <Banner message="There's no team sheet yet, so goals won't count towards a player's season until you add one." />
+        <Banner message="There's no team sheet yet. Add one before you finalise, or goals won't count towards players' seasons." />
       )}
     </>
   );
@@ -77,13 +76,11 @@ interface ScoringContentProps {
 
 function ScoringContent({ log, deviceId, unsentCount }: ScoringContentProps) {
   const scorer = useScorer(log, deviceId);
-  const isOnline = useIsOnline();
+
   const { status } = log.match;
 
   if (status === 'live' && log.scorer?.deviceId === deviceId) {
-    const onlineStatus = unsentCount > 0 ? 'Saved on this phone' : 'Live for families';
-    const syncStatus = isOnline ? onlineStatus : `Offline · ${unsentCount} to send`;
-    return <ScoringPad log={log} scorer={scorer} syncStatus={syncStatus} />;
+    return <ScoringPad log={log} scorer={scorer} unsentCount={unsentCount} />;
   }
   return (
     <Screen eyebrow={log.match.competitionName} title="Scoring">

@@ -10,7 +10,12 @@ import { Text } from '../../../components/Text';
 import { formatOrdinal, getFirstName } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 
-export function TeamCard({ team }: { team: Schema<'TeamSummary'> }) {
+interface TeamCardProps {
+  team: Schema<'TeamSummary'>;
+  dataUpdatedAt: number;
+}
+
+export function TeamCard({ team, dataUpdatedAt }: TeamCardProps) {
   const navigation = useNavigation();
   const { rank, teamCount, nextMatch } = team;
   return (
@@ -46,7 +51,7 @@ export function TeamCard({ team }: { team: Schema<'TeamSummary'> }) {
       </SummaryCard>
       {nextMatch && (
         <RowGroup>
-          <TeamMatchRow match={nextMatch} teamId={team.id} />
+          <TeamMatchRow match={nextMatch} teamId={team.id} dataUpdatedAt={dataUpdatedAt} />
         </RowGroup>
       )}
     </View>

@@ -3,12 +3,14 @@ import { IconButton } from '../../../components/IconButton';
 import { listPageItems, ListScreen } from '../../../components/layout/ListScreen';
 import type { ScreenProps } from '../../../navigation/types';
 import { useProfile } from '../../../services/api/profile';
-import { useTeamsQuery } from '../../../services/api/teams';
+import { useNextMatchPrefetch, useTeamsQuery } from '../../../services/api/teams';
 import { TeamCard } from './TeamCard';
 
 export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
   const isAdmin = useProfile().role === 'admin';
-  const query = useTeamsQuery({ isVisible: useIsFocused() });
+  const isFocused = useIsFocused();
+  const query = useTeamsQuery({ isVisible: isFocused });
+  useNextMatchPrefetch(isFocused);
   const openCompetitions = () => navigation.navigate('Competitions');
 
   return (
@@ -22,7 +24,7 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
       items={listPageItems(query.data)}
       layout="cards"
       getKey={(team) => team.id}
-      renderItem={(team) => <TeamCard team={team} />}
+      renderItem={(team) => <TeamCard team={team} dataUpdatedAt={query.dataUpdatedAt} />}
       emptyState={{
         icon: 'water-polo',
         title: 'No teams yet',

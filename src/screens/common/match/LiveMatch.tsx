@@ -9,7 +9,7 @@ import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StatisticPanel } from '../../../components/StatisticPanel';
 import { formatPeriod, formatScore } from '../../../domain/matchLabels';
-import { findPlayer } from '../../../domain/matchState';
+import { findPlayer, sortLatestFirst } from '../../../domain/matchState';
 import type { ScoringLog } from '../../../domain/scoringLog';
 import { getFirstName, joinDetails } from '../../../domain/text';
 import { useScoringQuery } from '../../../services/api/scoring';
@@ -48,8 +48,8 @@ function OwnChildCard({ log, cap }: { log: ScoringLog; cap: Schema<'MatchCap'> }
 /** Newest first, by period. */
 function EventFeed({ log }: { log: ScoringLog }) {
   const [visibleCount, setVisibleCount] = useState(INITIAL_EVENT_COUNT);
-  const events = log.events.slice(-visibleCount).reverse();
-  const periods = [...new Set(events.map((event) => event.period))].sort((a, b) => b - a);
+  const events = sortLatestFirst(log.events).slice(0, visibleCount);
+  const periods = [...new Set(events.map((event) => event.period))];
   return (
     <>
       {periods.map((period) => (

@@ -41,7 +41,11 @@ export function LiveScoreCard({ log }: { log: ScoringLog }) {
   return (
     <SummaryCard tone="water_polo" watermark="water-polo" className="gap-3 px-4 pb-4 pt-3">
       <Scoreline log={log}>
-        <Pill tone={isLocked ? 'panel' : 'accent'} label={isLocked ? 'Full time' : liveLabel} />
+        {isLocked ? (
+          <Pill tone="panel" label="Full time" />
+        ) : (
+          <Pill tone="accent" icon={isInShootout ? undefined : 'circle-medium'} label={liveLabel} />
+        )}
       </Scoreline>
       {log.isScoreFromEvents && (!isLocked || log.events.length > 0) && (
         <StatisticPanel

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
+import { hasResult } from '../../../domain/matches';
+import { formatUnsentNote } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useMatchQuery } from '../../../services/api/matchDay';
 import { useScoringPrefetch } from '../../../services/api/scoring';
@@ -53,11 +55,11 @@ function MatchContent({ match }: { match: Schema<'MatchDetail'> }) {
 function ResultButtons({ match }: { match: Schema<'MatchDetail'> }) {
   const navigation = useNavigation();
   const params = { matchId: match.id };
-  const hasResult = match.status === 'final' || match.status === 'forfeit';
+
   return (
     <View className="flex-row gap-2">
       <Button
-        label={hasResult ? 'Correct the result' : 'Enter result'}
+        label={hasResult(match) ? 'Correct the result' : 'Enter result'}
         variant="secondary"
         className="flex-1"
         onPress={() => navigation.navigate('ResultEntry', params)}
@@ -83,6 +85,7 @@ export function MatchDetailScreen({ route, navigation }: ScreenProps<'MatchDetai
     <QueryScreen
       query={query}
       {...(match ? getMatchHeading(match) : { title: 'Match' })}
+      offlineNote={formatUnsentNote(query.unsentScoringCount, 'scoring change')}
       renderFooter={(match) => match.actions.canEnterResult && <ResultButtons match={match} />}
       actions={
         match?.actions.canEditMatch && (

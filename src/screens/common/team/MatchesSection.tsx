@@ -8,23 +8,29 @@ interface MatchListProps {
   title: string;
   matches: Schema<'MatchSummary'>[];
   teamId: string;
+  dataUpdatedAt: number;
 }
 
-function MatchList({ title, matches, teamId }: MatchListProps) {
+function MatchList({ title, matches, ...rowProps }: MatchListProps) {
   if (matches.length === 0) return null;
   return (
     <>
       <SectionHeader title={title} />
       <RowGroup>
         {matches.map((match) => (
-          <TeamMatchRow key={match.id} match={match} teamId={teamId} />
+          <TeamMatchRow key={match.id} match={match} {...rowProps} />
         ))}
       </RowGroup>
     </>
   );
 }
 
-export function MatchesSection({ team }: { team: Schema<'TeamDetail'> }) {
+interface MatchesSectionProps {
+  team: Schema<'TeamDetail'>;
+  dataUpdatedAt: number;
+}
+
+export function MatchesSection({ team, dataUpdatedAt }: MatchesSectionProps) {
   const { id, upcomingMatches, pastMatches } = team;
   if (upcomingMatches.length + pastMatches.length === 0) {
     return (
@@ -37,8 +43,13 @@ export function MatchesSection({ team }: { team: Schema<'TeamDetail'> }) {
   }
   return (
     <>
-      <MatchList title="Fixtures" matches={upcomingMatches} teamId={id} />
-      <MatchList title="Results" matches={pastMatches} teamId={id} />
+      <MatchList
+        title="Fixtures"
+        matches={upcomingMatches}
+        teamId={id}
+        dataUpdatedAt={dataUpdatedAt}
+      />
+      <MatchList title="Results" matches={pastMatches} teamId={id} dataUpdatedAt={dataUpdatedAt} />
     </>
   );
 }

@@ -57,7 +57,9 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>) {
               { value: 'statistics', label: getStatisticsLabel(team) },
             ]}
           />
-          {section === 'matches' && <MatchesSection team={team} />}
+          {section === 'matches' && (
+            <MatchesSection team={team} dataUpdatedAt={query.dataUpdatedAt} />
+          )}
           {section === 'standings' && (
             <StandingsSection standings={team.standings} highlightedTeamIds={[teamId]} />
           )}
