@@ -67,7 +67,7 @@ create table classes (
 );
 create index on classes (term_id, weekday, start_time, id);
 create unique index on classes (term_id, copied_from_class_id) where copied_from_class_id is not null;
-create index on classes (coach_id, term_id);
+create index on classes (coach_id, term_id) include (id);
 
 create table class_sessions (
   id uuid primary key default gen_random_uuid(),

@@ -29,7 +29,6 @@ create table enrolments (
 );
 create unique index on enrolments (child_id, class_id) where status in ('pending_payment', 'active', 'waitlisted');
 create unique index on enrolments (child_id, camp_id) where status in ('pending_payment', 'active', 'waitlisted');
-create index on enrolments (child_id);
 create index on enrolments (class_id, status);
 create index on enrolments (camp_id, status) where camp_id is not null;
 create index on enrolments (pending_until) where pending_until is not null;

@@ -22,6 +22,7 @@ create table match_events (
   is_deleted boolean not null default false,
   primary key (match_id, id)
 );
+create index on match_events (match_id) where type = 'save';
 
 -- The one device that is scoring a match.
 create table match_scorers (

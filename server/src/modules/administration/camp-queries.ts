@@ -1,9 +1,9 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
-import { containsWords } from '../../database/search.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { CampListQuery } from './camp-schemas.ts';
 import { selectEnrolmentCounts } from './offering-queries.ts';
+import { createSearchCondition } from './offering-search.ts';
 
 function selectCamps(database: Database) {
   return database
@@ -22,17 +22,14 @@ export function findCamp(database: Database, campId: string) {
 }
 
 /** Up to `limit + 1` camps, the latest first. */
-export function listCampRows(database: Database, filter: CampListQuery) {
+export async function listCampRows(database: Database, filter: CampListQuery) {
   const { search, isArchived, cursor, limit } = filter;
   let query = selectCamps(database)
     .where('camps.archivedAt', isArchived ? 'is not' : 'is', null)
     .orderBy('camps.endDate', 'desc')
     .orderBy('camps.id', 'desc')
     .limit(limit + 1);
-  if (search) {
-    const text = sql<string>`concat_ws(' ', camps.title, programs.name, coaches.full_name)`;
-    query = query.where(containsWords(text, search));
-  }
+  if (search) query = query.where(await createSearchCondition(database, 'camps', search));
   if (cursor) {
     query = query.where(
       sql<boolean>`(camps.end_date, camps.id) < (select end_date, id from camps where id = ${cursor})`,

@@ -1,9 +1,9 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
-import { containsWords } from '../../database/search.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { ClassListQuery } from './class-schemas.ts';
 import { selectEnrolmentCounts } from './offering-queries.ts';
+import { createSearchCondition } from './offering-search.ts';
 
 function selectClasses(database: Database) {
   return database
@@ -25,7 +25,7 @@ export function findClass(database: Database, classId: string) {
 }
 
 /** Up to `limit + 1` classes, in timetable order. */
-export function listClassRows(database: Database, filter: ClassListQuery, today: string) {
+export async function listClassRows(database: Database, filter: ClassListQuery, today: string) {
   const { termId, discipline, childId, search, isArchived, cursor, limit } = filter;
   let query = selectClasses(database)
     .where('classes.archivedAt', isArchived ? 'is not' : 'is', null)
@@ -41,10 +41,7 @@ export function listClassRows(database: Database, filter: ClassListQuery, today:
     const age = sql`date_part('year', age(terms.start_date, (select dob from children where id = ${childId})))`;
     query = query.where(sql<boolean>`${age} between classes.min_age and classes.max_age`);
   }
-  if (search) {
-    const text = sql<string>`concat_ws(' ', classes.name, programs.name, levels.name, coaches.full_name)`;
-    query = query.where(containsWords(text, search));
-  }
+  if (search) query = query.where(await createSearchCondition(database, 'classes', search));
   if (cursor) {
     query = query.where(sql<boolean>`(classes.weekday, classes.start_time, classes.id)
       > (select weekday, start_time, id from classes where id = ${cursor})`);

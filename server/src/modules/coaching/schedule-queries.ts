@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import type { Discipline } from '../../database/tables.generated.ts';
 import type { PageQuery } from '../../http/pagination.ts';
 import { isOnRoster } from './roster-condition.ts';
 
@@ -8,19 +9,31 @@ import { isOnRoster } from './roster-condition.ts';
 const CAMP_LIMIT = 5;
 
 /** A coach's sessions are those of their classes and those that they take as a substitute. */
-function selectSessions(database: Database, coachId: string | null) {
-  const query = database
-    .selectFrom('classSessions as sessions')
-    .innerJoin('classes', 'classes.id', 'sessions.classId')
-    .where('classes.cancelledAt', 'is', null);
-  if (coachId === null) return query;
+function selectSessionSource(database: Database, coachId: string | null) {
+  const sessions = database.selectFrom('classSessions').selectAll('classSessions');
+  if (coachId === null) return sessions;
   // A union uses both indexes; an OR across the two tables would scan every coach's sessions.
-  return query.where(sql<boolean>`sessions.id in (
-    select class_sessions.id from classes
-    join class_sessions on class_id = classes.id where coach_id = ${coachId}
-    union all
-    select id from class_sessions where substitute_coach_id = ${coachId}
-  )`);
+  return sessions
+    .where(
+      'classId',
+      '=',
+      sql<string>`any (array(select id from classes where coach_id = ${coachId}))`,
+    )
+    .where('substituteCoachId', 'is distinct from', coachId)
+    .unionAll(sessions.where('substituteCoachId', '=', coachId));
+}
+
+function selectSessions(database: Database, coachId: string | null) {
+  // The limit makes this a lookup for each session; a plain join hashes the classes of every term.
+  const sessionClass = database
+    .selectFrom('classes')
+    .selectAll()
+    .where('id', '=', sql.ref<string>('sessions.classId'))
+    .where('cancelledAt', 'is', null)
+    .limit(1);
+  return database
+    .selectFrom(selectSessionSource(database, coachId).as('sessions'))
+    .crossJoinLateral(sessionClass.as('classes'));
 }
 
 export function listSessions(
@@ -31,44 +44,49 @@ export function listSessions(
 ) {
   const roster = sql`
     from enrolments where enrolments.class_id = classes.id and ${isOnRoster(date)}`;
-  return selectSessions(database, coachId)
-    .innerJoin('programs', 'programs.id', 'classes.programId')
-    .leftJoin('levels', 'levels.id', 'classes.levelId')
-    .select(['sessions.id', 'classes.name as className', 'discipline', 'levels.name as levelName'])
-    .select([
-      'startTime',
-      'durationMin',
-      'classes.coachId',
-      'substituteCoachId',
-      'sessions.cancelledAt',
-    ])
-    .select([
-      sql<string>`(
+  return (
+    selectSessions(database, coachId)
+      .select(['sessions.id', 'classes.name as className'])
+      .select([
+        'startTime',
+        'durationMin',
+        'classes.coachId',
+        'substituteCoachId',
+        'sessions.cancelledAt',
+      ])
+      // Unlike joins, these subqueries run only for the rows of the page.
+      .select([
+        sql<Discipline>`(select discipline from programs where id = classes.program_id)`.as(
+          'discipline',
+        ),
+        sql<string | null>`(select name from levels where id = classes.level_id)`.as('levelName'),
+        sql<string>`(
         select full_name from user_profiles
         where id = coalesce(sessions.substitute_coach_id, classes.coach_id)
       )`.as('coachName'),
-      sql<number>`(select count(distinct child_id) ${roster})`.as('rosterCount'),
-      sql<number>`(
+        sql<number>`(select count(distinct child_id) ${roster})`.as('rosterCount'),
+        sql<number>`(
         select count(*) from attendance
         where class_id = classes.id and session_date = ${date} and present is not null
           and child_id in (select child_id ${roster})
       )`.as('markedCount'),
-      sql<number>`(
+        sql<number>`(
         select count(*) from absence_reports
         where session_id = sessions.id and child_id in (select child_id ${roster})
       )`.as('reportedAbsenceCount'),
-    ])
-    .where('sessionDate', '=', date)
-    .$if(cursor !== undefined, (query) =>
-      query.where(sql<boolean>`(classes.start_time, sessions.id) > (
+      ])
+      .where('sessionDate', '=', date)
+      .$if(cursor !== undefined, (query) =>
+        query.where(sql<boolean>`(classes.start_time, sessions.id) > (
         select start_time, class_sessions.id from class_sessions
         join classes on classes.id = class_id where class_sessions.id = ${cursor}
       )`),
-    )
-    .orderBy('startTime')
-    .orderBy('sessions.id')
-    .limit(limit + 1)
-    .execute();
+      )
+      .orderBy('startTime')
+      .orderBy('sessions.id')
+      .limit(limit + 1)
+      .execute()
+  );
 }
 
 /** For each of `dates`, whether a session runs on it. */

@@ -25,12 +25,10 @@ export function listUnpaidInvoices(database: Database, failedBefore: Date) {
 }
 
 function updateEndedEnrolments(database: Database, today: string) {
-  const endedClasses = database
-    .selectFrom('classes')
-    .innerJoin('terms', 'terms.id', 'classes.termId')
-    .select('classes.id')
-    .where('terms.endDate', '<', today);
-  const endedCamps = database.selectFrom('camps').select('id').where('camps.endDate', '<', today);
+  const hasEnded = sql<boolean>`(
+    class_term_id = any (array(select id from terms where end_date < ${today}))
+    or camp_id = any (array(select id from camps where end_date < ${today}))
+  )`;
   return database
     .updateTable('enrolments')
     .set({ pendingReason: null, pendingUntil: null, waitlistPos: null })
@@ -39,7 +37,7 @@ function updateEndedEnrolments(database: Database, today: string) {
       'in',
       LIVE_STATUSES.map((status) => sql.lit(status)),
     )
-    .where((eb) => eb('classId', 'in', endedClasses).or('campId', 'in', endedCamps));
+    .where(hasEnded);
 }
 
 /** Completes the enrolments of ended terms and camps; a child who never started is cancelled. */

@@ -11,7 +11,7 @@ const EVENT_ENTRIES = sql`
 function selectTermEntries(timeZone: string) {
   return sql`
     select kind, id, name || suffix, day::timestamp at time zone ${timeZone},
-      (day + 1)::timestamp at time zone ${timeZone}, null, null
+      (day + 1)::timestamp at time zone ${timeZone}, null, null::discipline
     from terms, lateral (
       values ('term_start', ' starts', start_date), ('term_end', ' ends', end_date)
     ) as term_dates (kind, suffix, day)
@@ -51,14 +51,21 @@ export async function listCalendarEntries(
   const direction = isUpcoming ? sql`asc` : sql`desc`;
   const cursorCondition = isUpcoming ? sql`sort_key > ${cursor}` : sql`sort_key < ${cursor}`;
 
+  const order = sql`order by starts_at ${direction}, sort_key ${direction} limit ${limit}`;
+
+  // Each source has its own limit, so that an index can end its scan early.
+  const pages = sources.map(
+    (source) => sql`(
+      select kind, id, title, starts_at, place, discipline, sort_key
+      from (${source}) as entries (kind, id, title, starts_at, ends_at, place, discipline), lateral (
+        select (to_char(starts_at at time zone 'UTC', 'YYYYMMDDHH24MI') || kind || id) collate "C"
+      ) as sort_keys (sort_key)
+      where ${isUpcoming ? sql`ends_at > ${now}` : sql`ends_at <= ${now}`}
+        and ${cursor ? cursorCondition : sql`true`}
+      ${order}
+    )`,
+  );
   const { rows } = await sql<CalendarEntry & { sortKey: string }>`
-    select kind, id, title, starts_at, place, discipline, sort_key
-    from (${sql.join(sources, sql` union all `)}) as entries, lateral (
-      select (to_char(starts_at at time zone 'UTC', 'YYYYMMDDHH24MI') || kind || id) collate "C"
-    ) as sort_keys (sort_key)
-    where ${isUpcoming ? sql`ends_at > ${now}` : sql`ends_at <= ${now}`}
-      and ${cursor ? cursorCondition : sql`true`}
-    order by starts_at ${direction}, sort_key ${direction}
-    limit ${limit}`.execute(database);
+    select * from (${sql.join(pages, sql` union all `)}) as pages ${order}`.execute(database);
   return rows;
 }

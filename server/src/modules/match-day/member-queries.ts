@@ -15,22 +15,21 @@ export interface MemberKey {
  * from its confirmation until it is cancelled or a later term starts, so it covers the holidays.
  */
 function selectQualifyingEnrolments(childId: Expression<string>, today: string) {
+  const termIds = sql<string>`(
+    select id from terms where end_date >= (
+      select coalesce(max(start_date), ${today}) from terms
+      where start_date <= ${today} and archived_at is null
+    )
+  )`;
   return expressionBuilder<DB>()
     .selectFrom('enrolments')
     .innerJoin('classes', 'classes.id', 'enrolments.classId')
     .innerJoin('programs', 'programs.id', 'classes.programId')
-    .innerJoin('terms', 'terms.id', 'classes.termId')
     .where('enrolments.childId', '=', childId)
     .where('enrolments.status', 'in', ['active', 'pending_payment', 'completed'])
     .where('enrolments.startDate', 'is not', null)
     .where('programs.discipline', '=', 'water_polo')
-    .where('terms.endDate', '>=', (eb) =>
-      eb
-        .selectFrom('terms as startedTerms')
-        .select((eb) => eb.fn.coalesce(eb.fn.max('startDate'), eb.val(today)).as('startDate'))
-        .where('startedTerms.startDate', '<=', today)
-        .where('startedTerms.archivedAt', 'is', null),
-    );
+    .where('enrolments.classTermId', 'in', termIds);
 }
 
 /** The number of finished matches in which `childId` was on a sheet of `teamId`. */

@@ -14,14 +14,14 @@ function selectEnrolmentRows(database: Database) {
     .innerJoin('children', 'children.id', 'enrolments.childId')
     .innerJoin('userProfiles', 'userProfiles.id', 'children.parentId')
     .leftJoin('classes', 'classes.id', 'enrolments.classId')
-    .leftJoin('terms', 'terms.id', 'classes.termId')
     .leftJoin('camps', 'camps.id', 'enrolments.campId')
     .innerJoin('programs', (join) =>
       join.on('programs.id', '=', sql<string>`coalesce(classes.program_id, camps.program_id)`),
     )
     .select(['enrolments.id', 'status', 'pendingReason', 'waitlistPos', 'enrolments.createdAt'])
     .select(['childId', CHILD_NAME.as('childName'), 'parentId', 'fullName as parentName'])
-    .select(['email', 'mobile', 'classId', 'termId', 'terms.name as termName', 'discipline'])
+    .select(['email', 'mobile', 'classId', 'termId', 'discipline'])
+    .select(sql<string | null>`(select name from terms where id = class_term_id)`.as('termName'))
     .select(sql<string>`coalesce(classes.name, camps.title)`.as('title'))
     .select([IS_LIVE.as('canCancel'), IS_MOVABLE.as('canMove')])
     .orderBy('enrolments.createdAt', 'desc')

@@ -25,16 +25,16 @@ export function listTeamMatches(database: Database, teamId: string) {
 
 /** For each team, its live match or else its first scheduled match from `since`, in that order. */
 export function listNextMatches(database: Database, teamIds: string[], since: Date) {
-  const matchIds = sql<string>`(
+  const matchIds = sql<string>`any (array(
     select (
       select id from matches
       where (home_team_id = team_id or away_team_id = team_id)
         and (status = 'live' or status = 'scheduled' and starts_at >= ${since})
       order by status = 'live' desc, starts_at limit 1
     ) from unnest(${teamIds}::uuid[]) as team_id
-  )`;
+  ))`;
   return selectMatchSummaries(database)
-    .where('matches.id', 'in', matchIds)
+    .where('matches.id', '=', matchIds)
     .orderBy(sql`matches.status = 'live'`, 'desc')
     .orderBy('matches.startsAt')
     .execute();

@@ -17,7 +17,7 @@ function defineSeasonTables(teamIds: string[]) {
       from matches where status = 'final' and away_team_id = any(${teamIds})
     ),
     events as (
-      select id, match_id, team_id, sequence, period, cap_number, type,
+      select id, match_id, team_id, sequence, period, cap_number, type, played.side as own_side,
         match_events.side = played.side as is_own
       from played join match_events using (match_id)
       where not is_deleted
@@ -69,9 +69,9 @@ export async function listPlayerCounts(database: Database, teamIds: string[]) {
       select distinct on (goal.match_id, goal.team_id, goal.id) goal.team_id, goalkeeper.child_id
       from events as goal
       join appearances as goalkeeper using (match_id, team_id)
-      left join events as save
-        on save.match_id = goal.match_id and save.team_id = goal.team_id
-        and save.is_own and save.type = 'save' and save.cap_number = goalkeeper.cap_number
+      left join match_events as save
+        on save.match_id = goal.match_id and save.side = goal.own_side and not save.is_deleted
+        and save.type = 'save' and save.cap_number = goalkeeper.cap_number
       where not goal.is_own and goal.type in (${sql.join(GOAL_EVENT_TYPES)})
         and goalkeeper.is_goalkeeper
       order by goal.match_id, goal.team_id, goal.id,

@@ -17,6 +17,7 @@ function selectSchoolTeams(database: Database) {
     .innerJoin('userProfiles as coach', 'coach.id', 'teams.coachId')
     .select(['teams.id', 'squadName', 'competitionId', selectMemberCount])
     .select(['competitions.name as competitionName', 'coach.fullName as coachName'])
+    .where('teams.coachId', 'is not', null)
     .orderBy('competitions.endDate', 'desc')
     .orderBy('squadName')
     .orderBy('teams.id')
