@@ -69,7 +69,10 @@ export interface PaymentGateway {
   /** Revoking a revoked mandate succeeds. */
   revokeMandate(providerMethodId: string): Promise<void>;
 
-  /** A repeated `idempotencyKey` returns the same session, which can be paid once. */
+  /**
+   * A repeated `idempotencyKey` returns the same session, which can be paid once. `failed` is
+   * final, so a declined card is not reported while the session can still be paid.
+   */
   createCardCheckoutSession(
     invoiceId: string,
     options: {

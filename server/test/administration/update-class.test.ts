@@ -182,3 +182,13 @@ test("a new weekday keeps today's session if it has started", async () => {
 
   expect(await listSessionDates(server, classRow.id)).toContain('2027-02-02');
 });
+
+test('a new weekday adds no session at a time that has passed today', async () => {
+  server.clock.setVenueTime('2027-02-02', '18:00');
+  const classRow = await createClass(server, { weekday: 4 });
+  await createEnrolledFamily(server, { classId: classRow.id });
+
+  await updateClass(classRow, { weekday: 2 });
+
+  expect((await listSessionDates(server, classRow.id))[0]).toBe('2027-02-09');
+});

@@ -7,7 +7,7 @@ import { administrationProblems } from './problems.ts';
 import { lockProgram, updateProgramRow } from './program-queries.ts';
 import { lockTerm, updateTermRow } from './term-queries.ts';
 
-function requireUnused(currentOffering: { name: string } | undefined): void {
+function assertUnused(currentOffering: { name: string } | undefined): void {
   if (!currentOffering) return;
   throw administrationProblems.create(
     'used_by_current_offering',
@@ -20,8 +20,8 @@ export function setProgramArchived(context: Context, programId: string, isArchiv
   return runInTransaction(context, async ({ database, now, today }) => {
     requireFound(await lockProgram(database, programId), 'program');
     if (isArchived) {
-      requireUnused(await findCurrentClass(database, 'programId', programId, today));
-      requireUnused(await findCurrentCamp(database, programId, today));
+      assertUnused(await findCurrentClass(database, 'programId', programId, today));
+      assertUnused(await findCurrentCamp(database, programId, today));
     }
     await updateProgramRow(database, programId, { archivedAt: isArchived ? now : null });
   });
@@ -30,7 +30,7 @@ export function setProgramArchived(context: Context, programId: string, isArchiv
 export function setLevelArchived(context: Context, levelId: string, isArchived: boolean) {
   return runInTransaction(context, async ({ database, now, today }) => {
     requireFound(await lockLevel(database, levelId), 'level');
-    if (isArchived) requireUnused(await findCurrentClass(database, 'levelId', levelId, today));
+    if (isArchived) assertUnused(await findCurrentClass(database, 'levelId', levelId, today));
     await updateLevelRow(database, levelId, { archivedAt: isArchived ? now : null });
   });
 }
@@ -38,7 +38,7 @@ export function setLevelArchived(context: Context, levelId: string, isArchived: 
 export function setTermArchived(context: Context, termId: string, isArchived: boolean) {
   return runInTransaction(context, async ({ database, now, today }) => {
     requireFound(await lockTerm(database, termId), 'term');
-    if (isArchived) requireUnused(await findCurrentClass(database, 'termId', termId, today));
+    if (isArchived) assertUnused(await findCurrentClass(database, 'termId', termId, today));
     await updateTermRow(database, termId, { archivedAt: isArchived ? now : null });
   });
 }

@@ -3,24 +3,24 @@ import { requireFound } from '../../http/problem.ts';
 import { findCamp, updateCampRow } from './camp-queries.ts';
 import { findClass, updateClassRow } from './class-queries.ts';
 import { lockCamp, lockClass } from './offering-guards.ts';
-import { hasLiveEnrolments, type OfferingState } from './offering-state.ts';
+import { hasLiveEnrolments, type OfferingRow } from './offering-state.ts';
 import { administrationProblems } from './problems.ts';
 import { validateReferences } from './validate-references.ts';
 
-function requireNoLiveEnrolments(offering: OfferingState): void {
+function assertNoLiveEnrolments(offering: OfferingRow): void {
   if (!hasLiveEnrolments(offering)) return;
   const detail = 'class or camp has active, pending or waitlisted enrolments';
   throw administrationProblems.create('has_live_enrolments', detail);
 }
 
 /** A restored class or camp that takes enrolments again needs its coach, program and term. */
-function canTakeEnrolments(offering: OfferingState, today: string): boolean {
+function canTakeEnrolments(offering: OfferingRow, today: string): boolean {
   return !offering.cancelledAt && offering.endDate >= today;
 }
 
 export function archiveClass(context: Context, classId: string) {
   return runInTransaction(context, async (context) => {
-    requireNoLiveEnrolments(await lockClass(context, classId));
+    assertNoLiveEnrolments(await lockClass(context, classId));
     await updateClassRow(context.database, classId, { archivedAt: context.now });
   });
 }
@@ -35,7 +35,7 @@ export function restoreClass(context: Context, classId: string) {
 
 export function archiveCamp(context: Context, campId: string) {
   return runInTransaction(context, async (context) => {
-    requireNoLiveEnrolments(await lockCamp(context, campId));
+    assertNoLiveEnrolments(await lockCamp(context, campId));
     await updateCampRow(context.database, campId, { archivedAt: context.now });
   });
 }

@@ -5,13 +5,13 @@ import { getFirstUnstartedDate } from '../enrolments/offering.ts';
 import { updateCampRow } from './camp-queries.ts';
 import { notifyCoach } from './change-notifications.ts';
 import { updateClassRow } from './class-queries.ts';
-import { lockCamp, lockClass, requireNotCancelled } from './offering-guards.ts';
-import type { OfferingState } from './offering-state.ts';
+import { lockCamp, lockClass, assertNotCancelled } from './offering-guards.ts';
+import type { OfferingRow } from './offering-state.ts';
 import { administrationProblems } from './problems.ts';
 import { cancelSessionsFrom } from './session-queries.ts';
 
-function requireCancellable(offering: OfferingState, today: string): void {
-  requireNotCancelled(offering);
+function assertCancellable(offering: OfferingRow, today: string): void {
+  assertNotCancelled(offering);
   if (offering.endDate >= today) return;
   const detail = `class or camp ended on ${offering.endDate}`;
   throw administrationProblems.create('offering_already_ended', detail);
@@ -21,7 +21,7 @@ export function cancelClass(context: UserContext, classId: string, reason: strin
   return runInTransaction(context, async (context) => {
     const { database, now, today } = context;
     const classRow = await lockClass(context, classId);
-    requireCancellable(classRow, today);
+    assertCancellable(classRow, today);
 
     await updateClassRow(database, classId, { cancelledAt: now });
     await cancelOfferingEnrolments(context, { classId });
@@ -42,7 +42,7 @@ export function cancelClass(context: UserContext, classId: string, reason: strin
 export function cancelCamp(context: UserContext, campId: string, reason: string) {
   return runInTransaction(context, async (context) => {
     const camp = await lockCamp(context, campId);
-    requireCancellable(camp, context.today);
+    assertCancellable(camp, context.today);
 
     await updateCampRow(context.database, campId, { cancelledAt: context.now });
     await cancelOfferingEnrolments(context, { campId });

@@ -7,8 +7,8 @@ import { listSessionDates } from './term-calendar.ts';
 import { findTerm } from './term-queries.ts';
 import { requireReference, validateReferences } from './validate-references.ts';
 
-export function requireSessionDates(dates: string[], className: string): string[] {
-  if (dates.length > 0) return dates;
+export function assertHasSessionDates(dates: string[], className: string): void {
+  if (dates.length > 0) return;
   const detail = 'the term has no open date on weekday';
   throw administrationProblems.createForField('weekday', 'class_without_sessions', detail, {
     className,
@@ -19,7 +19,8 @@ export function createClass(context: Context, input: ClassInput) {
   return runInTransaction(context, async ({ database }) => {
     await validateReferences(database, input);
     const term = requireReference(await findTerm(database, input.termId), 'termId');
-    const dates = requireSessionDates(listSessionDates(term, input.weekday), input.name);
+    const dates = listSessionDates(term, input.weekday);
+assertHasSessionDates(dates, input.name);
 
     const { id } = await insertClass(database, input);
     const sessions = dates.map((sessionDate) => ({ classId: id, sessionDate }));

@@ -5,7 +5,7 @@ import { findTermByName, insertTerm, replaceClosureDates } from './term-queries.
 import type { TermInput } from './term-schemas.ts';
 
 /** Invoices and pickers identify a term by its name alone. */
-export async function requireUnusedTermName(database: Database, name: string, termId?: string) {
+export async function assertUnusedTermName(database: Database, name: string, termId?: string) {
   const namesake = await findTermByName(database, name);
   if (namesake && namesake.id !== termId) {
     throw administrationProblems.createForField(
@@ -18,7 +18,7 @@ export async function requireUnusedTermName(database: Database, name: string, te
 
 export function createTerm(context: Context, { closureDates, ...columns }: TermInput) {
   return runInTransaction(context, async ({ database }) => {
-    await requireUnusedTermName(database, columns.name);
+    await assertUnusedTermName(database, columns.name);
     const term = await insertTerm(database, columns);
     await replaceClosureDates(database, term.id, closureDates);
     return term;

@@ -3,7 +3,7 @@ import { requireFound } from '../../http/problem.ts';
 import { lockOffering } from '../enrolments/offering-queries.ts';
 import { findCamp } from './camp-queries.ts';
 import { findClass } from './class-queries.ts';
-import type { OfferingState } from './offering-state.ts';
+import type { OfferingRow } from './offering-state.ts';
 import { administrationProblems } from './problems.ts';
 import { findSession } from './session-queries.ts';
 
@@ -27,12 +27,12 @@ export async function lockSession(context: Context, sessionId: string) {
   return { session, classRow };
 }
 
-export function requireNotCancelled(offering: OfferingState): void {
+export function assertNotCancelled(offering: OfferingRow): void {
   if (!offering.cancelledAt) return;
   throw administrationProblems.create('offering_already_cancelled', 'class or camp is cancelled');
 }
 
-export function requireCapacityCoversHeld(capacity: number, { heldCount }: OfferingState): void {
+export function assertCapacityCoversHeld(capacity: number, { heldCount }: OfferingRow): void {
   if (capacity >= heldCount) return;
   const detail = `capacity ${capacity} is below the ${heldCount} enrolments that hold it`;
   throw administrationProblems.createForField('capacity', 'capacity_below_held_count', detail, {

@@ -6,7 +6,7 @@ type OfferingStatus = z.infer<typeof offeringStateSchema>['status'];
 type OfferingActions = z.infer<typeof offeringActionsSchema>;
 
 /** A class or a camp. The `endDate` of a class is that of its term. */
-export interface OfferingState {
+export interface OfferingRow {
   endDate: string;
   capacity: number;
   heldCount: number;
@@ -16,18 +16,18 @@ export interface OfferingState {
   archivedAt: Date | null;
 }
 
-export function getOfferingStatus(offering: OfferingState, today: string): OfferingStatus {
+export function getOfferingStatus(offering: OfferingRow, today: string): OfferingStatus {
   if (offering.archivedAt) return 'archived';
   if (offering.cancelledAt) return 'cancelled';
   if (offering.endDate < today) return 'finished';
   return getAvailability(offering, offering.isClosed).status;
 }
 
-export function hasLiveEnrolments(offering: OfferingState): boolean {
+export function hasLiveEnrolments(offering: OfferingRow): boolean {
   return offering.heldCount + offering.waitlistCount > 0;
 }
 
-export function listOfferingActions(offering: OfferingState, today: string): OfferingActions {
+export function listOfferingActions(offering: OfferingRow, today: string): OfferingActions {
   const archiveActions: OfferingActions = hasLiveEnrolments(offering) ? [] : ['archive'];
   switch (getOfferingStatus(offering, today)) {
     case 'archived':

@@ -19,7 +19,7 @@ export async function planSessionDates(
   weekday: number,
   savedClass?: { id: string; termId: string; weekday: number; startTime: string },
 ): Promise<string[]> {
-  const { database, today } = context;
+  const { database } = context;
   const termDates = listSessionDates(term, weekday);
   if (savedClass?.termId !== term.id) return termDates;
 
@@ -32,7 +32,8 @@ export async function planSessionDates(
       (session) => hasSessionStarted(context, savedClass, session.sessionDate) || session.isMarked,
     )
     .map((session) => session.sessionDate);
-  return [...new Set([...keptDates, ...termDates.filter((date) => date >= today)])].sort();
+  const comingDates = termDates.filter((date) => !hasSessionStarted(context, savedClass, date));
+return [...new Set([...keptDates, ...comingDates])].sort();
 }
 
 /** The planned dates, with the closures and cancelled sessions among them shown as skipped. */

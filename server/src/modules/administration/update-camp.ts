@@ -8,15 +8,15 @@ import type { CampInput } from './camp-schemas.ts';
 import {
   createFixedFieldProblem,
   lockCamp,
-  requireCapacityCoversHeld,
-  requireNotCancelled,
+  assertCapacityCoversHeld,
+  assertNotCancelled,
 } from './offering-guards.ts';
 import { hasAnyEnrolment } from './offering-queries.ts';
 import { validateReferences } from './validate-references.ts';
 
 async function validateChange({ database }: Context, savedCamp: CampRow, input: CampInput) {
-  requireNotCancelled(savedCamp);
-  requireCapacityCoversHeld(input.capacity, savedCamp);
+  assertNotCancelled(savedCamp);
+  assertCapacityCoversHeld(input.capacity, savedCamp);
   const hasNewProgram = input.programId !== savedCamp.programId;
   if (hasNewProgram && (await hasAnyEnrolment(database, { campId: savedCamp.id }))) {
     throw createFixedFieldProblem('programId');

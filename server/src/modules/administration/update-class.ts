@@ -6,12 +6,12 @@ import { repriceClassInvoices } from '../enrolments/reprice-class-invoices.ts';
 import { announceNewTime } from './announce-new-time.ts';
 import { findClass, updateClassRow, type ClassRow } from './class-queries.ts';
 import type { ClassInput } from './class-schemas.ts';
-import { requireSessionDates } from './create-class.ts';
+import { assertHasSessionDates } from './create-class.ts';
 import {
   createFixedFieldProblem,
   lockClass,
-  requireCapacityCoversHeld,
-  requireNotCancelled,
+  assertCapacityCoversHeld,
+  assertNotCancelled,
 } from './offering-guards.ts';
 import { hasAnyEnrolment } from './offering-queries.ts';
 import { planSessionDates } from './plan-sessions.ts';
@@ -20,8 +20,8 @@ import { findTerm, lockTerm } from './term-queries.ts';
 import { requireReference, validateReferences } from './validate-references.ts';
 
 async function validateChange({ database }: Context, savedClass: ClassRow, input: ClassInput) {
-  requireNotCancelled(savedClass);
-  requireCapacityCoversHeld(input.capacity, savedClass);
+  assertNotCancelled(savedClass);
+  assertCapacityCoversHeld(input.capacity, savedClass);
   if (!(await hasAnyEnrolment(database, { classId: savedClass.id }))) return;
   if (input.termId !== savedClass.termId) throw createFixedFieldProblem('termId');
   if (input.programId !== savedClass.programId) throw createFixedFieldProblem('programId');
@@ -31,7 +31,7 @@ async function replaceSessions(context: Context, savedClass: ClassRow, input: Cl
   const { database } = context;
   const term = requireReference(await findTerm(database, input.termId), 'termId');
   const dates = await planSessionDates(context, term, input.weekday, savedClass);
-  requireSessionDates(dates, input.name);
+  assertHasSessionDates(dates, input.name);
 
   const savedSessions = await listClassSessions(database, savedClass.id);
   const obsoleteSessions = savedSessions.filter(({ sessionDate }) => !dates.includes(sessionDate));

@@ -3,7 +3,7 @@ import { requireFound } from '../../http/problem.ts';
 import { offerFreeCapacity } from '../enrolments/offer-free-capacity.ts';
 import { repriceClassInvoices } from '../enrolments/reprice-class-invoices.ts';
 import { findClassWithoutSessions, listClassesOwingOffers } from './class-queries.ts';
-import { requireUnusedTermName } from './create-term.ts';
+import { assertUnusedTermName } from './create-term.ts';
 import { notifyTermDateChanges } from './change-notifications.ts';
 import { administrationProblems } from './problems.ts';
 import { deleteUnmarkedSessions, insertSessions, type SessionKey } from './session-queries.ts';
@@ -27,7 +27,7 @@ function listExtraSessions(
   });
 }
 
-async function requireSessionInEveryClass({ database }: Context, termId: string) {
+async function assertSessionInEveryClass({ database }: Context, termId: string) {
   const emptyClass = await findClassWithoutSessions(database, termId);
   if (!emptyClass) return;
   const detail = 'the dates leave a class of the term with no session';
@@ -42,7 +42,7 @@ export function updateTerm(context: Context, termId: string, input: TermInput) {
     const { database } = context;
     const { closureDates, ...columns } = input;
     const savedTerm = requireFound(await lockTerm(database, termId), 'term');
-    if (input.name !== savedTerm.name) await requireUnusedTermName(database, input.name, termId);
+    if (input.name !== savedTerm.name) await assertUnusedTermName(database, input.name, termId);
     const classes = await lockTermClasses(database, termId);
 
     await updateTermRow(database, termId, columns);
@@ -55,7 +55,7 @@ export function updateTerm(context: Context, termId: string, input: TermInput) {
       database,
       listExtraSessions(classes, savedTerm, input),
     );
-    await requireSessionInEveryClass(context, termId);
+    await assertSessionInEveryClass(context, termId);
 
     await repriceClassInvoices(
       context,

@@ -5,7 +5,7 @@ import { prepareQuery } from '../../database/prepared-query.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { PageQuery } from '../../http/pagination.ts';
 
-export const INVOICE_SUMMARY_COLUMNS = [
+const INVOICE_SUMMARY_COLUMNS = [
   'id',
   'number',
   'status',

@@ -73,7 +73,7 @@ const failureShape = {
     .meta({ description: 'When the enrolment is cancelled if the invoice is still unpaid' }),
 };
 
-export const failedInvoiceSchema = invoiceSummarySchema
+const failedInvoiceSchema = invoiceSummarySchema
   .extend(failureShape)
   .meta({ id: 'FailedInvoice' });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, dateSchema, idSchema, inputDateSchema } from '../../http/schemas.ts';
 
-export const swimmingAbilitySchema = z
+const swimmingAbilitySchema = z
   .enum(['none', 'beginner', 'intermediate', 'advanced'])
   .meta({ id: 'SwimmingAbility' });
 

@@ -1,10 +1,11 @@
 import { runInTransaction, type UserContext } from '../../context.ts';
 import { requireFound } from '../../http/problem.ts';
 import { cancelEnrolment } from './cancel-enrolment.ts';
+import { findCandidate } from './candidate-queries.ts';
 import { addCheckoutUrl } from './card-checkout.ts';
 import { confirmEnrolment, type Confirmation } from './confirm-enrolment.ts';
 import { assertNoRefusal, findOfferRefusal } from './eligibility.ts';
-import { findCandidate, type Enrolment } from './enrolment-queries.ts';
+import type { Enrolment } from './enrolment-queries.ts';
 import { lockOwnEnrolment } from './locks.ts';
 import { getOffering } from './offering-queries.ts';
 import { enrolmentProblems } from './problems.ts';

@@ -6,8 +6,9 @@ import { requirePaymentGateway } from '../billing/gateway-access.ts';
 import { insertInvoice } from '../billing/invoice-queries.ts';
 import { findUsableMandate } from '../billing/mandate-queries.ts';
 import { billingProblems } from '../billing/problems.ts';
+import type { Candidate } from './candidate-queries.ts';
 import { chargeInvoiceTask } from './charge-invoice.ts';
-import { insertEnrolment, updateEnrolment, type Candidate } from './enrolment-queries.ts';
+import { insertEnrolment, updateEnrolment } from './enrolment-queries.ts';
 import {
   CARD_HOLD_DURATION_MS,
   createActiveState,

@@ -1,5 +1,5 @@
 import { getAge } from '../../time/dates.ts';
-import type { Candidate } from './enrolment-queries.ts';
+import type { Candidate } from './candidate-queries.ts';
 import {
   hasFreeCapacity,
   listRemainingDates,
@@ -8,7 +8,7 @@ import {
 } from './offering.ts';
 import { enrolmentProblems } from './problems.ts';
 
-export interface Refusal {
+interface Refusal {
   code: 'outside_age_range' | 'enrolment_overlap' | 'enrolment_closed' | 'no_remaining_sessions';
   /** For an overlap, the other class or camp; otherwise the requested one. */
   className: string;
@@ -33,7 +33,7 @@ export function isOverlapping(a: Offering, b: Offering): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
-export function findOverlapRefusal(offering: Offering, child: Candidate): Refusal | null {
+function findOverlapRefusal(offering: Offering, child: Candidate): Refusal | null {
   const overlapping = child.liveEnrolments.find(
     (other) =>
       other.status !== 'waitlisted' &&

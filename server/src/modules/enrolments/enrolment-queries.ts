@@ -1,5 +1,4 @@
-import { sql, type Insertable, type Updateable } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Insertable, Updateable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import { LIVE_STATUSES } from '../../database/enrolment-statuses.ts';
 import type { Enrolments } from '../../database/tables.generated.ts';
@@ -65,34 +64,6 @@ export function listChildEnrolments(database: Database, childId: string) {
     .execute();
 }
 
-function selectCandidates(database: Database, parentId: string) {
-  return database
-    .selectFrom('children')
-    .select(['id', 'parentId', 'firstName', 'lastName', 'dob'])
-    .select((eb) =>
-      jsonArrayFrom(
-        eb
-          .selectFrom('enrolments')
-          .select(['enrolments.id', 'status', 'pendingReason', 'pendingUntil', 'waitlistPos'])
-          .select(enrolmentOffering)
-          .whereRef('childId', '=', 'children.id')
-          .where('status', 'in', LIVE_STATUSES),
-      ).as('liveEnrolments'),
-    )
-    .where('parentId', '=', parentId);
-}
-
-/** A child, with the live enrolments that eligibility depends on. */
-export type Candidate = NonNullable<Awaited<ReturnType<typeof findCandidate>>>;
-
-export function findCandidate(database: Database, parentId: string, childId: string) {
-  return selectCandidates(database, parentId).where('id', '=', childId).executeTakeFirst();
-}
-
-export function listCandidates(database: Database, parentId: string) {
-  return selectCandidates(database, parentId).orderBy('dob').orderBy('id').execute();
-}
-
 export function insertEnrolment(database: Database, values: Insertable<Enrolments>) {
   return database.insertInto('enrolments').values(values).returningAll().executeTakeFirstOrThrow();
 }
@@ -110,41 +81,3 @@ export function updateEnrolment(
     .executeTakeFirstOrThrow();
 }
 
-/** Turns the first `offerCount` waitlist entries into offers, and returns them. */
-export function offerToWaitlist(
-  database: Database,
-  reference: OfferingReference,
-  { offerCount, pendingUntil }: { offerCount: number; pendingUntil: Date },
-) {
-  const firstEntries = database
-    .selectFrom('enrolments')
-    .select('id')
-    .where(matchOffering(reference))
-    .where('status', '=', 'waitlisted')
-    .orderBy('waitlistPos')
-    .limit(offerCount);
-  return database
-    .updateTable('enrolments')
-    .from('children')
-    .set({
-      status: 'pending_payment',
-      pendingReason: 'waitlist_offer',
-      pendingUntil,
-      waitlistPos: null,
-    })
-    .whereRef('children.id', '=', 'enrolments.childId')
-    .where('enrolments.id', 'in', firstEntries)
-    .returning(['enrolments.id', 'parentId', 'firstName'])
-    .execute();
-}
-
-/** Closes the gaps in the waitlist positions. */
-export async function renumberWaitlist(database: Database, reference: OfferingReference) {
-  await sql`
-    update enrolments set waitlist_pos = entries.position
-    from (
-      select id, row_number() over (order by waitlist_pos) as position from enrolments
-      where ${matchOffering(reference)} and status = 'waitlisted'
-    ) as entries
-    where enrolments.id = entries.id and waitlist_pos <> entries.position`.execute(database);
-}

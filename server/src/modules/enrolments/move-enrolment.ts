@@ -5,14 +5,10 @@ import { requireFound } from '../../http/problem.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { lockEnrolmentInvoice, updateInvoice } from '../billing/invoice-queries.ts';
 import { markCancelled } from './cancel-enrolment.ts';
+import { findCandidate } from './candidate-queries.ts';
 import { assertNoRefusal, findRefusal } from './eligibility.ts';
 import { notifyMoved } from './enrolment-notifications.ts';
-import {
-  findCandidate,
-  findEnrolment,
-  insertEnrolment,
-  type Enrolment,
-} from './enrolment-queries.ts';
+import { findEnrolment, insertEnrolment, type Enrolment } from './enrolment-queries.ts';
 import { lockEnrolment } from './locks.ts';
 import { offerFreeCapacity } from './offer-free-capacity.ts';
 import { getOffering } from './offering-queries.ts';

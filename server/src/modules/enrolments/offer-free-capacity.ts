@@ -1,10 +1,10 @@
 import type { Context } from '../../context.ts';
 import { addMilliseconds } from '../../time/clock.ts';
 import { notifyOffers } from './enrolment-notifications.ts';
-import { offerToWaitlist, renumberWaitlist } from './enrolment-queries.ts';
 import { OFFER_DURATION_MS } from './enrolment-states.ts';
 import { getOffering, lockOffering } from './offering-queries.ts';
 import { isOpenForEnrolment, type OfferingReference } from './offering.ts';
+import { offerToWaitlist, renumberWaitlist } from './waitlist-queries.ts';
 
 /**
  * Offers free capacity in waitlist order and renumbers the waitlist. Call it in the transaction of

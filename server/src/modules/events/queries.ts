@@ -2,7 +2,7 @@ import type { Insertable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { DB } from '../../database/tables.generated.ts';
 
-export type EventValues = Insertable<DB['events']>;
+type EventValues = Insertable<DB['events']>;
 
 /** Selects the fields of `eventSchema`. */
 export function selectEvents(database: Database) {
