@@ -1,24 +1,19 @@
 import { expect, test } from 'vitest';
 import { mergeTermTotals, selectTermTotals } from '../../src/modules/administration/term-totals.ts';
+import { EnrolmentClient } from '../enrolments/support.ts';
 import { createClass } from '../factories/catalogue.ts';
 import { useTestServer } from '../support/test-server.ts';
-import {
-  collectInvoices,
-  createEnrolledFamily,
-  createPayingFamily,
-  createWaitingFamily,
-} from './support.ts';
+import { createEnrolledFamily, createWaitingFamily } from './support.ts';
 
 const server = useTestServer();
+const client = new EnrolmentClient(server);
 
 function getTotals(termId: string) {
   return selectTermTotals(server.database, termId).executeTakeFirstOrThrow();
 }
 
 test('merging leaves one row with the same totals', async () => {
-  const { id: classId, termId } = await createClass(server, { capacity: 1 });
-  await createPayingFamily(server, { classId }, 25_000);
-  await collectInvoices(server, '2027-02-02');
+  const { id: classId, termId } = (await client.enrolAndPay({ capacity: 1 })).classRow;
   await createWaitingFamily(server, { classId });
 
   await Promise.all([mergeTermTotals(server.database), mergeTermTotals(server.database)]);

@@ -20,7 +20,7 @@ export function createClass(context: Context, input: ClassInput) {
     await validateReferences(database, input);
     const term = requireReference(await findTerm(database, input.termId), 'termId');
     const dates = listSessionDates(term, input.weekday);
-assertHasSessionDates(dates, input.name);
+    assertHasSessionDates(dates, input.name);
 
     const { id } = await insertClass(database, input);
     const sessions = dates.map((sessionDate) => ({ classId: id, sessionDate }));

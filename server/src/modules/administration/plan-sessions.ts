@@ -33,7 +33,7 @@ export async function planSessionDates(
     )
     .map((session) => session.sessionDate);
   const comingDates = termDates.filter((date) => !hasSessionStarted(context, savedClass, date));
-return [...new Set([...keptDates, ...comingDates])].sort();
+  return [...new Set([...keptDates, ...comingDates])].sort();
 }
 
 /** The planned dates, with the closures and cancelled sessions among them shown as skipped. */

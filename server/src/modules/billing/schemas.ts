@@ -73,9 +73,7 @@ const failureShape = {
     .meta({ description: 'When the enrolment is cancelled if the invoice is still unpaid' }),
 };
 
-const failedInvoiceSchema = invoiceSummarySchema
-  .extend(failureShape)
-  .meta({ id: 'FailedInvoice' });
+const failedInvoiceSchema = invoiceSummarySchema.extend(failureShape).meta({ id: 'FailedInvoice' });
 
 export const billingSummarySchema = z
   .object({

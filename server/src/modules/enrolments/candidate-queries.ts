@@ -30,4 +30,3 @@ export function findCandidate(database: Database, parentId: string, childId: str
 export function listCandidates(database: Database, parentId: string) {
   return selectCandidates(database, parentId).orderBy('dob').orderBy('id').execute();
 }
-
