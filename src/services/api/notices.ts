@@ -5,6 +5,7 @@ import type { Schema } from './types';
 import { useRequestId } from './useRequestId';
 
 export type NoticeGroupType = Exclude<Schema<'AudienceType'>, 'everyone'>;
+export type NoticeInput = Omit<Schema<'NoticeInput'>, 'requestId'>;
 
 export function useNoticeGroupsQuery(type: NoticeGroupType, search = '') {
   return useQuery({
@@ -30,8 +31,7 @@ export function useAudienceQuery(
 export function useSendNoticeMutation() {
   const requestId = useRequestId();
   return useMutation({
-    mutationFn: (body: Schema<'NoticeInput'>) =>
-      api.post('/notices', { body: { ...body, requestId } }),
+    mutationFn: (body: NoticeInput) => api.post('/notices', { body: { ...body, requestId } }),
     meta: { skipsInvalidation: true },
   });
 }

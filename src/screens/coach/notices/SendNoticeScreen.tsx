@@ -9,7 +9,11 @@ import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { useToast } from '../../../components/Toast';
 import { formatCount } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
-import { useAudienceQuery, useSendNoticeMutation } from '../../../services/api/notices';
+import {
+  useAudienceQuery,
+  useSendNoticeMutation,
+  type NoticeInput,
+} from '../../../services/api/notices';
 import { useProfile } from '../../../services/api/profile';
 import type { Schema } from '../../../services/api/types';
 import { GroupField } from './GroupField';
@@ -35,7 +39,7 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
   const toast = useToast();
   const bodyRef = useRef<TextInput>(null);
   const sendNotice = useSendNoticeMutation();
-  const form = useForm<Schema<'NoticeInput'>, Schema<'AudienceSummary'>>({
+  const form = useForm<NoticeInput, Schema<'AudienceSummary'>>({
     initialValues: {
       audienceType: fixedAudienceId ? (classId ? 'class' : 'team') : audienceOptions[0].value,
       audienceId: fixedAudienceId ?? null,
