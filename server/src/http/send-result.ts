@@ -7,8 +7,9 @@ import { noContentSchema } from './schemas.ts';
 function replaceInstants(value: unknown, timeZone: string): void {
   if (typeof value !== 'object' || value === null) return;
   const container = value as Record<string, unknown>;
-  for (const key of Object.keys(container)) {
+  for (const key in container) {
     const member = container[key];
+    if (typeof member !== 'object') continue;
     if (member instanceof Date) container[key] = formatVenueInstant(member, timeZone);
     else replaceInstants(member, timeZone);
   }

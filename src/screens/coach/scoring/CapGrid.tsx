@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { CapBadge } from '../../../components/cards/CapBadge';
 import { Text } from '../../../components/Text';
@@ -15,7 +16,16 @@ interface CapGridProps {
   log: ScoringLog;
   selectedCap: CapKey | null;
   isCompact: boolean;
-  onSelect(cap: CapKey): void;
+  /** Pass a stable function. */
+  setSelectedCap(cap: CapKey | null): void;
+}
+
+interface CapButtonProps extends CapKey, Pick<CapGridProps, 'isCompact' | 'setSelectedCap'> {
+  fullName: string | null;
+  isGoalkeeper: boolean;
+  personalFoulCount: number;
+  isOutOfMatch: boolean;
+  isSelected: boolean;
 }
 
 function FoulDots({ count }: { count: number }) {
@@ -28,10 +38,10 @@ function FoulDots({ count }: { count: number }) {
   );
 }
 
-function CapButton({ log, cap, selectedCap, isCompact, onSelect }: CapGridProps & { cap: CapKey }) {
-  const { fullName, isGoalkeeper } = describeCap(log, cap);
-  const { personalFoulCount = 0, isOutOfMatch = false } = findPlayer(log.state, cap) ?? {};
-  const isSelected = selectedCap?.side === cap.side && selectedCap.capNumber === cap.capNumber;
+/** Its props are primitives, so a tap or an event renders only the caps that it changes. */
+const CapButton = memo(function CapButton(props: CapButtonProps) {
+  const { fullName, isGoalkeeper, personalFoulCount, isOutOfMatch, isSelected, isCompact } = props;
+  const cap = { side: props.side, capNumber: props.capNumber };
   return (
     <Pressable
       role="button"
@@ -43,7 +53,7 @@ function CapButton({ log, cap, selectedCap, isCompact, onSelect }: CapGridProps 
         isSelected && 'selected',
       )}
       className="w-1/3 active:opacity-60"
-      onPress={() => onSelect(cap)}
+      onPress={() => props.setSelectedCap(isSelected ? null : cap)}
     >
       <View
         className={`rounded-card border-2 regular:p-px ${isSelected ? 'border-accent' : 'border-transparent'}`}
@@ -65,17 +75,30 @@ function CapButton({ log, cap, selectedCap, isCompact, onSelect }: CapGridProps 
       </View>
     </Pressable>
   );
-}
+});
 
 /** Three columns a side. The last cell is the bench, for timeouts, cards and unseen scorers. */
-export function CapGrid(props: CapGridProps) {
+export function CapGrid({ log, selectedCap, ...buttonProps }: CapGridProps) {
+  function renderCap(cap: CapKey) {
+    const player = findPlayer(log.state, cap);
+    return (
+      <CapButton
+        key={cap.capNumber ?? 'bench'}
+        {...cap}
+        {...describeCap(log, cap)}
+        {...buttonProps}
+        personalFoulCount={player?.personalFoulCount ?? 0}
+        isOutOfMatch={player?.isOutOfMatch ?? false}
+        isSelected={selectedCap?.side === cap.side && selectedCap.capNumber === cap.capNumber}
+      />
+    );
+  }
+
   return (
     <View className="-mx-1 flex-row gap-1.5">
       {MATCH_SIDES.map((side) => (
         <View key={side} className="flex-1 flex-row flex-wrap content-start">
-          {[...listCapNumbers(props.log, side), null].map((capNumber) => (
-            <CapButton key={capNumber ?? 'bench'} {...props} cap={{ side, capNumber }} />
-          ))}
+          {[...listCapNumbers(log, side), null].map((capNumber) => renderCap({ side, capNumber }))}
         </View>
       ))}
     </View>

@@ -49,11 +49,6 @@ export function ScoringPad({ log, scorer, unsentCount }: ScoringPadProps) {
   const isCompact = size.height < MIN_REGULAR_HEIGHT;
   const syncStatus = describeSyncStatus(isOnline, unsentCount);
 
-  function toggleCap(cap: CapKey) {
-    const isSelected = selectedCap?.side === cap.side && selectedCap.capNumber === cap.capNumber;
-    setSelectedCap(isSelected ? null : cap);
-  }
-
   function recordEvent(cap: CapKey, type: MatchEventType) {
     scorer.addEvent({ ...cap, type, period: log.currentPeriod }, clock.getEventSeconds());
     setSelectedCap(null);
@@ -70,7 +65,12 @@ export function ScoringPad({ log, scorer, unsentCount }: ScoringPadProps) {
           contentContainerClassName={`px-3 regular:px-gutter ${isCompact ? 'gap-1.5' : 'gap-3 pt-1.5'}`}
         >
           <Scoreboard log={log} clock={clock} isCompact={isCompact} />
-          <CapGrid log={log} selectedCap={selectedCap} isCompact={isCompact} onSelect={toggleCap} />
+          <CapGrid
+            log={log}
+            selectedCap={selectedCap}
+            isCompact={isCompact}
+            setSelectedCap={setSelectedCap}
+          />
           <View className="gap-3" style={{ paddingBottom }}>
             <LastEventRow log={log} scorer={scorer} />
             <StatisticPanel
