@@ -171,19 +171,12 @@ describe('a parent', () => {
     });
   });
 
-  test("gets the season with their child's teams", async () => {
-    const { body } = await server.request(parent).get(`/children/${anika.id}/teams`);
-
-    expect(body).toMatchObject([
-      { id: team.id, statistics: { childId: anika.id, goalCount: 1, saveCount: 0 } },
-    ]);
-  });
-
   test("never gets another child's name or ID", async () => {
     const paths = [
       `/teams/${team.id}`,
       `/teams/${team.id}/statistics`,
-      `/children/${anika.id}/teams`,
+      `/matches/${match.id}`,
+      `/matches/${match.id}/scoring`,
     ];
 
     for (const path of paths) {

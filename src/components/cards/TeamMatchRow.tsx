@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { formatTime } from '../../domain/dates';
 import { getTeamScore } from '../../domain/matches';
 import { formatRound, getDisplayName } from '../../domain/matchLabels';
@@ -56,15 +57,20 @@ export function TeamMatchRow({ match: fetchedMatch, teamId, dataUpdatedAt }: Tea
     <Row
       leading={<DateBadge value={match.startsAt} tone={isPending ? 'water_polo' : 'neutral'} />}
       title={`v ${getDisplayName(opponent)}`}
-      subtitle={describeMatch(match, teamId)}
+      subtitle={
+        <View className="items-start gap-1">
+          <Text variant="caption">{describeMatch(match, teamId)}</Text>
+          {!score && <MatchStatusPill status={match.status} />}
+        </View>
+      }
       trailing={
-        match.status !== 'scheduled' && (
+        score && (
           <>
-            {score && <Text variant="figure">{`${score.goalsFor}–${score.goalsAgainst}`}</Text>}
-            {score && match.status !== 'live' ? (
-              <Pill {...RESULT_PILLS[score.result]} />
+            <Text variant="figure">{`${score.goalsFor}–${score.goalsAgainst}`}</Text>
+            {match.status === 'live' ? (
+              <MatchStatusPill status="live" />
             ) : (
-              <MatchStatusPill status={match.status} />
+              <Pill {...RESULT_PILLS[score.result]} />
             )}
           </>
         )

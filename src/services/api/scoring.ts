@@ -37,7 +37,8 @@ export function useScoringQuery(matchId: string, { isPolling = false, isEnabled 
 export function useQueuedScore(matchId: string, dataUpdatedAt: number) {
   const { data: log, unsentCount } = useScoringQuery(matchId, { isEnabled: false });
   const { bodies } = useQueuedChanges(getScoringQueryOptions(matchId).queryKey, dataUpdatedAt);
-  if (!log || bodies.length === 0) return { score: undefined, unsentCount };
+  if (!log || log.match.status === 'scheduled' || bodies.length === 0)
+    return { score: undefined, unsentCount };
   const { status, shootoutWinnerId } = log.match;
   const { home: homeGoals, away: awayGoals } = log.score;
   return { score: { status, homeGoals, awayGoals, shootoutWinnerId }, unsentCount };

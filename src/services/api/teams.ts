@@ -66,11 +66,3 @@ export function useSeasonStatisticsQuery(teamId: string) {
     queryFn: () => api.get('/teams/{teamId}/statistics', { params: { teamId } }),
   });
 }
-
-/** A child's teams, each with the child's season statistics. */
-export function useChildTeamsQuery(childId: string) {
-  return useQuery({
-    queryKey: ['childTeams', childId],
-    queryFn: () => api.get('/children/{childId}/teams', { params: { childId } }),
-  });
-}

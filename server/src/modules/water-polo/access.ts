@@ -12,7 +12,7 @@ export interface TeamAccess {
 }
 
 /** The school's teams among `teamIds` that the user manages or has a child in. */
-export async function listTeamAccess(
+async function listTeamAccess(
   { database, user }: UserContext,
   teamIds: string[],
 ): Promise<TeamAccess[]> {

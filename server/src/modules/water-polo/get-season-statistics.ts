@@ -13,9 +13,9 @@ function toConversion(goalCount: number, exclusionCount: number) {
   return { goalCount, opportunityCount, percentage: toPercentage(goalCount, opportunityCount) };
 }
 
-/** Every player of the teams. The caller removes the children that the user may not see. */
-export async function listPlayerStatistics(database: Database, teamIds: string[]) {
-  const players = await listPlayerCounts(database, teamIds);
+/** Every player of the team. The caller removes the children that the user may not see. */
+async function listPlayerStatistics(database: Database, teamId: string) {
+  const players = await listPlayerCounts(database, [teamId]);
   return players.map((player) => ({
     ...player,
     savePercentage: toPercentage(player.saveCount, player.saveCount + player.concededGoalCount),
@@ -33,7 +33,7 @@ async function getTeamTotals(database: Database, teamId: string) {
 
 export async function getSeasonStatistics(context: UserContext, teamId: string) {
   const { canManage, ownChildren } = await requireTeamAccess(context, teamId);
-  const players = await listPlayerStatistics(context.database, [teamId]);
+  const players = await listPlayerStatistics(context.database, teamId);
   if (canManage) return { players, totals: await getTeamTotals(context.database, teamId) };
 
   const ownChildIds = ownChildren.map((child) => child.id);

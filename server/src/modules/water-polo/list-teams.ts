@@ -2,27 +2,11 @@ import type { Context, UserContext } from '../../context.ts';
 import { createPage, type PageQuery } from '../../http/pagination.ts';
 import { requireFound } from '../../http/problem.ts';
 import { toVenueInstant } from '../../time/venue-time.ts';
-import { listPlayerStatistics } from './get-season-statistics.ts';
 import { listNextMatches } from './match-queries.ts';
 import { isTeamInMatch } from './match-summary.ts';
 import { computeSeasonStandings, listRecentOutcomes } from './season-standings.ts';
 import { listSeasons } from './standings-queries.ts';
-import {
-  findOwnChild,
-  listSchoolTeams,
-  listTeamsOfChild,
-  type SchoolTeam,
-} from './team-queries.ts';
-
-const NO_STATISTICS = {
-  matchCount: 0,
-  goalCount: 0,
-  assistCount: 0,
-  stealCount: 0,
-  exclusionCount: 0,
-  saveCount: 0,
-  savePercentage: null,
-};
+import { listSchoolTeams, type SchoolTeam } from './team-queries.ts';
 
 async function summariseTeams({ database, now, today, timeZone }: Context, teams: SchoolTeam[]) {
   if (teams.length === 0) return [];
@@ -54,20 +38,4 @@ export async function listManagedTeams(context: UserContext, query: PageQuery) {
   const coachId = context.user.role === 'admin' ? null : context.user.id;
   const page = createPage(await listSchoolTeams(context.database, coachId, query), query.limit);
   return { ...page, items: await summariseTeams(context, page.items) };
-}
-
-export async function listChildTeams(context: UserContext, childId: string) {
-  const { database, user } = context;
-  const child = requireFound(await findOwnChild(database, user.id, childId), 'child');
-  const teams = await summariseTeams(context, await listTeamsOfChild(database, childId));
-  if (teams.length === 0) return [];
-
-  const teamIds = teams.map((team) => team.id);
-  const players = await listPlayerStatistics(database, teamIds);
-  return teams.map((team) => ({
-    ...team,
-    statistics: players.find(
-      (player) => player.teamId === team.id && player.childId === childId,
-    ) ?? { ...child, ...NO_STATISTICS },
-  }));
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/schemas.ts';
 
-export const playerStatisticsSchema = z
+const playerStatisticsSchema = z
   .object({
     childId: idSchema,
     firstName: z.string(),

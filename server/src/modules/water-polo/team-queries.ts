@@ -49,29 +49,6 @@ export function listSchoolTeams(database: Database, coachId: string | null, page
     .execute();
 }
 
-/** The teams that the child is a current member of, or was on a published sheet of. */
-export function listTeamsOfChild(database: Database, childId: string) {
-  const teamIds = sql<string>`(
-    select team_id from team_members where child_id = ${childId} and ended_at is null
-    union
-    select team_id from team_sheet_players join team_sheets using (match_id, team_id)
-    where child_id = ${childId} and published_at is not null
-  )`;
-  return selectSchoolTeams(database)
-    .where('competitions.archivedAt', 'is', null)
-    .where('teams.id', 'in', teamIds)
-    .execute();
-}
-
-export function findOwnChild(database: Database, parentId: string, childId: string) {
-  return database
-    .selectFrom('children')
-    .select(['id as childId', 'firstName', 'lastName'])
-    .where('id', '=', childId)
-    .where('parentId', '=', parentId)
-    .executeTakeFirst();
-}
-
 /** The school's teams first. */
 export function listCompetitionTeams(database: Database, competitionId: string) {
   return database

@@ -7,13 +7,12 @@ import { createdRecordSchema } from './competition-schemas.ts';
 import { deleteTeam } from './delete-team.ts';
 import { getSeasonStatistics } from './get-season-statistics.ts';
 import { getTeam } from './get-team.ts';
-import { listChildTeams, listManagedTeams } from './list-teams.ts';
+import { listManagedTeams } from './list-teams.ts';
 import { listTrainingClasses } from './list-training-classes.ts';
 import { createTeam, updateTeam } from './save-team.ts';
 import { seasonStatisticsSchema } from './statistics-schemas.ts';
 import {
   adjustmentInputSchema,
-  childTeamSchema,
   teamDetailSchema,
   teamInputSchema,
   teamOptionsSchema,
@@ -29,14 +28,6 @@ export const teamRoutes = [
     query: pageQuerySchema,
     response: createPageSchema(teamSummarySchema),
     handle: (context, { query }) => listManagedTeams(context, query),
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/children/{childId}/teams',
-    summary: "List a child's teams, with the child's season in each",
-    roles: ALL_ROLES,
-    response: z.array(childTeamSchema),
-    handle: (context, { params }) => listChildTeams(context, params.childId),
   }),
   defineRoute({
     method: 'get',

@@ -3,7 +3,6 @@ import { createTextSchema, idSchema, reasonSchema } from '../../http/schemas.ts'
 import { matchSummarySchema } from './match-summary.ts';
 import { waterPoloProblems } from './problems.ts';
 import { outcomeSchema, standingsSchema } from './standings-schemas.ts';
-import { playerStatisticsSchema } from './statistics-schemas.ts';
 
 export const MAX_TEAM_NAME_LENGTH = 60;
 
@@ -28,10 +27,6 @@ export const teamSummarySchema = z
     nextMatch: matchSummarySchema.nullable(),
   })
   .meta({ id: 'TeamSummary' });
-
-export const childTeamSchema = teamSummarySchema
-  .extend({ statistics: playerStatisticsSchema })
-  .meta({ id: 'ChildTeam' });
 
 export const teamDetailSchema = z
   .object({

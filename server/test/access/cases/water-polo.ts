@@ -13,7 +13,7 @@ const parentOfMember: Ownership = {
     const { team } = await createSchoolMatch(server);
     const { parent, child } = await createFamily(server);
     await createTeamMember(server, team, child);
-    return { owner: parent, ids: { teamId: team.id, childId: child.id } };
+    return { owner: parent, ids: { teamId: team.id } };
   },
 };
 
@@ -21,7 +21,6 @@ export const waterPoloCases: AccessCases = {
   'GET /teams': { callers: STAFF },
   'GET /teams/{teamId}': { callers: CONFIRMED_USERS, ownership: parentOfMember },
   'GET /teams/{teamId}/statistics': { callers: CONFIRMED_USERS, ownership: parentOfMember },
-  'GET /children/{childId}/teams': { callers: CONFIRMED_USERS, ownership: parentOfMember },
   'GET /admin/rule-presets': { callers: ADMINS },
   'GET /admin/competitions': { callers: ADMINS },
   'POST /admin/competitions': { callers: ADMINS },

@@ -60,15 +60,19 @@ export function DrawMatchRow({ match, isResultDue, onPress }: DrawMatchRowProps)
             <TeamLine team={match.awayTeam} side="away" goalCount={match.awayGoals} />
           )}
         </View>
+        <Icon name="chevron-right" color="secondary" />
+      </View>
+      <View className="flex-row items-center gap-2.5">
+        <Text variant="caption" className="flex-1">
+          {describeMatch(match)}
+        </Text>
         {!match.awayTeam && <Pill label="Bye" />}
         {isResultDue ? (
           <Pill label="Result due" tone="warning" />
         ) : (
           <MatchStatusPill status={match.status} />
         )}
-        <Icon name="chevron-right" color="secondary" />
       </View>
-      <Text variant="caption">{describeMatch(match)}</Text>
     </Pressable>
   );
 }

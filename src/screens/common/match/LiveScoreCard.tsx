@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Pill } from '../../../components/Pill';
 import { StatisticPanel } from '../../../components/StatisticPanel';
 import { SummaryCard } from '../../../components/SummaryCard';
@@ -38,15 +39,21 @@ export function LiveScoreCard({ log }: { log: ScoringLog }) {
     ? `Shoot-out ${formatScore(state.shootoutScore)}`
     : `Live · ${formatShortPeriod(currentPeriod, rules.periodCount)}`;
 
+  const statusPill = isLocked ? (
+    <Pill tone="panel" label="Full time" />
+  ) : (
+    <Pill tone="accent" icon={isInShootout ? undefined : 'circle-medium'} label={liveLabel} />
+  );
+
   return (
-    <SummaryCard tone="water_polo" watermark="water-polo" className="gap-3 px-4 pb-4 pt-3">
-      <Scoreline log={log}>
-        {isLocked ? (
-          <Pill tone="panel" label="Full time" />
-        ) : (
-          <Pill tone="accent" icon={isInShootout ? undefined : 'circle-medium'} label={liveLabel} />
-        )}
-      </Scoreline>
+    <SummaryCard tone="water_polo" watermark="water-polo" className="gap-3 px-3 pb-4 pt-3">
+      <View>
+        {/* On a narrow phone the team names need the full width. */}
+        <View className="items-center regular:hidden">{statusPill}</View>
+        <Scoreline log={log}>
+          <View className="hidden regular:flex">{statusPill}</View>
+        </Scoreline>
+      </View>
       {log.isScoreFromEvents && (!isLocked || log.events.length > 0) && (
         <StatisticPanel
           statistics={state.periodScores.map((periodScore, index) => ({

@@ -85,7 +85,7 @@ export function MatchDetailScreen({ route, navigation }: ScreenProps<'MatchDetai
     <QueryScreen
       query={query}
       {...(match ? getMatchHeading(match) : { title: 'Match' })}
-      offlineNote={formatUnsentNote(query.unsentScoringCount, 'scoring change')}
+      offlineNote={formatUnsentNote(query.unsentScoringCount, 'change')}
       renderFooter={(match) => match.actions.canEnterResult && <ResultButtons match={match} />}
       actions={
         match?.actions.canEditMatch && (

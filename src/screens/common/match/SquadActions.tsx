@@ -39,7 +39,6 @@ export function SquadActions({ match, squad }: SquadProps) {
             title="Team sheet"
             subtitle={selectedCount > 0 ? formatCount(selectedCount, 'player') : 'Pick the team'}
             trailing={<Pill {...SHEET_PILLS[squad.sheetStatus]} />}
-            hasChevron
             onPress={() => navigation.navigate('TeamSheet', params)}
           />
         )}
