@@ -124,3 +124,13 @@ test('a closed camp can be reopened', async () => {
 
   expect((await admin.get(`/admin/camps/${id}`)).body.status).toBe('open');
 });
+
+test('the end of a coming camp cannot move into the past', async () => {
+  const admin = await createAdminAgent(server);
+  const camp = await createCamp(server);
+  const input = { ...(await createCampInput()), startDate: '2026-04-12', endDate: '2026-04-13' };
+
+  const response = await admin.put(`/admin/camps/${camp.id}`).send(input);
+
+  expect(listFieldErrors(response)).toEqual(['endDate: end_moved_into_past']);
+});

@@ -153,3 +153,15 @@ test('a later end offers the free capacity of a class whose last session had pas
 
   expect((await getEnrolment(server, enrolment)).pendingReason).toBe('waitlist_offer');
 });
+
+test('the end of a running term with classes cannot move into the past', async () => {
+  const { termId } = await createClass(server);
+  server.clock.setVenueTime('2027-03-10');
+  const admin = await createAdminAgent(server);
+
+  const response = await admin
+    .put(`/admin/terms/${termId}`)
+    .send({ ...termInput, endDate: '2027-03-06', closureDates: [] });
+
+  expect(listFieldErrors(response)).toEqual(['endDate: end_moved_into_past']);
+});

@@ -13,7 +13,11 @@ describe('uploading events', () => {
 
     await uploadEvents([createEvent()]);
 
-    expect((await getScoring()).match).toMatchObject({ status: 'live', homeGoals: 1, awayGoals: 0 });
+    expect((await getScoring()).match).toMatchObject({
+      status: 'live',
+      homeGoals: 1,
+      awayGoals: 0,
+    });
   });
 
   test('an upload sent twice at once stores each event once', async () => {
@@ -118,7 +122,10 @@ describe("a parent's view", () => {
     const other = await createFamily(server, { firstName: 'Billie', lastName: 'Tran' });
     await createTeamMember(server, scoring.team, own.child);
     const key = { matchId: scoring.match.id, teamId: scoring.team.id };
-    await server.database.insertInto('teamSheets').values({ ...key, publishedAt }).execute();
+    await server.database
+      .insertInto('teamSheets')
+      .values({ ...key, publishedAt })
+      .execute();
     await server.database
       .insertInto('teamSheetPlayers')
       .values([

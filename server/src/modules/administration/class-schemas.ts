@@ -61,11 +61,9 @@ export const classInputSchema = z
 export const classListQuerySchema = offeringListQuerySchema.extend({
   termId: idSchema.optional().meta({ description: 'Without it, every term that has not ended' }),
   discipline: disciplineSchema.optional(),
-  childId: idSchema
-    .optional()
-    .meta({
-      description: "Only classes whose age range has this child's age on the term's first day",
-    }),
+  childId: idSchema.optional().meta({
+    description: "Only classes whose age range has this child's age on the term's first day",
+  }),
 });
 
 export const adminClassSchema = offeringStateSchema

@@ -44,3 +44,10 @@ export function createFixedFieldProblem(field: 'termId' | 'programId') {
   const detail = `${field} cannot change once a child has enrolled`;
   return administrationProblems.createForField(field, 'fixed_by_enrolments', detail);
 }
+
+/** An end in the past completes every enrolment, and a completed enrolment never reopens. */
+export function assertEndNotMovedIntoPast(today: string, savedEndDate: string, endDate: string) {
+  if (savedEndDate < today || endDate >= today) return;
+  const detail = `endDate ${endDate} is before today, and the saved one is not`;
+  throw administrationProblems.createForField('endDate', 'end_moved_into_past', detail);
+}

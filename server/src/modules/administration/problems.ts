@@ -4,6 +4,7 @@ export const administrationProblems = defineProblems({
   min_age_above_max_age: 422,
   class_ends_after_midnight: 422,
   date_range_too_long: 422,
+  end_moved_into_past: 422,
   closure_outside_term: 422,
   class_without_sessions: 422,
   reference_unavailable: 422,

@@ -9,13 +9,15 @@ import {
   createFixedFieldProblem,
   lockCamp,
   assertCapacityCoversHeld,
+  assertEndNotMovedIntoPast,
   assertNotCancelled,
 } from './offering-guards.ts';
 import { hasAnyEnrolment } from './offering-queries.ts';
 import { validateReferences } from './validate-references.ts';
 
-async function validateChange({ database }: Context, savedCamp: CampRow, input: CampInput) {
+async function validateChange({ database, today }: Context, savedCamp: CampRow, input: CampInput) {
   assertNotCancelled(savedCamp);
+  assertEndNotMovedIntoPast(today, savedCamp.endDate, input.endDate);
   assertCapacityCoversHeld(input.capacity, savedCamp);
   const hasNewProgram = input.programId !== savedCamp.programId;
   if (hasNewProgram && (await hasAnyEnrolment(database, { campId: savedCamp.id }))) {

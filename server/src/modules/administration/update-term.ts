@@ -5,6 +5,7 @@ import { repriceClassInvoices } from '../enrolments/reprice-class-invoices.ts';
 import { findClassWithoutSessions, listClassesOwingOffers } from './class-queries.ts';
 import { assertUnusedTermName } from './create-term.ts';
 import { notifyTermDateChanges } from './change-notifications.ts';
+import { assertEndNotMovedIntoPast } from './offering-guards.ts';
 import { administrationProblems } from './problems.ts';
 import { deleteUnmarkedSessions, insertSessions, type SessionKey } from './session-queries.ts';
 import { listSessionDates, type TermCalendar } from './term-calendar.ts';
@@ -44,6 +45,8 @@ export function updateTerm(context: Context, termId: string, input: TermInput) {
     const savedTerm = requireFound(await lockTerm(database, termId), 'term');
     if (input.name !== savedTerm.name) await assertUnusedTermName(database, input.name, termId);
     const classes = await lockTermClasses(database, termId);
+    if (classes.length > 0)
+      assertEndNotMovedIntoPast(context.today, savedTerm.endDate, input.endDate);
 
     await updateTermRow(database, termId, columns);
     await replaceClosureDates(database, termId, closureDates);

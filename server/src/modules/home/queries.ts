@@ -25,7 +25,9 @@ export function listLiveEnrolments(database: Database, parentId: string) {
     .leftJoin('classes', 'classes.id', 'enrolments.classId')
     .leftJoin('camps', 'camps.id', 'enrolments.campId')
     .innerJoin('programs', (join) =>
-      join.on((eb) => eb('programs.id', '=', eb.fn.coalesce('classes.programId', 'camps.programId'))),
+      join.on((eb) =>
+        eb('programs.id', '=', eb.fn.coalesce('classes.programId', 'camps.programId')),
+      ),
     )
     .select(['enrolments.id as enrolmentId', 'firstName as childName', 'discipline'])
     .select(['pendingReason', 'pendingUntil', 'waitlistPos'])

@@ -41,7 +41,11 @@ export async function uploadImage({ database, now }: Context, upload: Buffer) {
 
 export async function getImageFile({ database }: Context, imageId: string) {
   const { content } = requireFound(await findImage(database, imageId), 'image');
-  return { content, contentType: 'image/webp', cacheControl: 'private, max-age=31536000, immutable' };
+  return {
+    content,
+    contentType: 'image/webp',
+    cacheControl: 'private, max-age=31536000, immutable',
+  };
 }
 
 export const unusedImageScan: Scan = {

@@ -17,7 +17,10 @@ function createExcerpt(body: string): string {
     .trim();
   const characters = [...text];
   if (characters.length <= MAX_EXCERPT_LENGTH) return text;
-  return `${characters.slice(0, MAX_EXCERPT_LENGTH - 1).join('').trimEnd()}…`;
+  return `${characters
+    .slice(0, MAX_EXCERPT_LENGTH - 1)
+    .join('')
+    .trimEnd()}…`;
 }
 
 function getSeparator(token: { type: string }): string {

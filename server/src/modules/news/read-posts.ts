@@ -3,7 +3,13 @@ import { createPage, type PageQuery } from '../../http/pagination.ts';
 import { requireFound } from '../../http/problem.ts';
 import { markNotificationsRead } from '../notifications/inbox-queries.ts';
 import { getImageUrl } from './images.ts';
-import { findPost, insertRead, listFeaturedPostRows, listPostRows, lockReferencedRow } from './queries.ts';
+import {
+  findPost,
+  insertRead,
+  listFeaturedPostRows,
+  listPostRows,
+  lockReferencedRow,
+} from './queries.ts';
 
 const FEATURED_POST_COUNT = 3;
 

@@ -17,7 +17,11 @@ async function requireGroup(context: UserContext, { audienceType, audienceId }: 
     throw httpProblems.create('forbidden', 'audienceType "everyone" needs the role admin');
   }
   if (!audienceId) {
-    throw httpProblems.createForField('audienceId', 'required', `audienceType "${audienceType}" needs audienceId`);
+    throw httpProblems.createForField(
+      'audienceId',
+      'required',
+      `audienceType "${audienceType}" needs audienceId`,
+    );
   }
   return requireFound(await findGroup(context, audienceType, audienceId), audienceType);
 }
@@ -25,6 +29,14 @@ async function requireGroup(context: UserContext, { audienceType, audienceId }: 
 /** Throws unless the user may send a notice to the audience. */
 export async function resolveAudience(context: UserContext, input: AudienceInput) {
   const group = await requireGroup(context, input);
-  const audience = { audienceType: input.audienceType, audienceId: group.id, senderId: context.user.id };
-  return { audience, name: group.name, recipientCount: await countRecipients(context.database, audience) };
+  const audience = {
+    audienceType: input.audienceType,
+    audienceId: group.id,
+    senderId: context.user.id,
+  };
+  return {
+    audience,
+    name: group.name,
+    recipientCount: await countRecipients(context.database, audience),
+  };
 }

@@ -1,6 +1,12 @@
 import { defineRoute, STAFF_ROLES } from '../../http/route.ts';
 import { listGroups, resolveAudience } from './audiences.ts';
-import { audienceInputSchema, audienceSummarySchema, groupListSchema, groupQuerySchema, noticeInputSchema } from './schemas.ts';
+import {
+  audienceInputSchema,
+  audienceSummarySchema,
+  groupListSchema,
+  groupQuerySchema,
+  noticeInputSchema,
+} from './schemas.ts';
 import { sendNotice } from './send-notice.ts';
 
 export const noticeRoutes = [

@@ -25,7 +25,9 @@ const subjectSchema = z
 export const notificationSchema = z
   .object({
     id: idSchema,
-    category: z.enum(['news', 'events', 'classes', 'payments']).meta({ id: 'NotificationCategory' }),
+    category: z
+      .enum(['news', 'events', 'classes', 'payments'])
+      .meta({ id: 'NotificationCategory' }),
     title: z.string(),
     body: z.string(),
     subject: subjectSchema.nullable(),

@@ -80,7 +80,10 @@ function createCsvFile<Row>(context: Context, name: string, columns: Columns<Row
 }
 
 export async function exportEnrolments(context: Context, filter: EnrolmentFilter) {
-  const rows = await listEnrolmentRows(context.database, { ...filter, limit: MAX_EXPORT_ROW_COUNT });
+  const rows = await listEnrolmentRows(context.database, {
+    ...filter,
+    limit: MAX_EXPORT_ROW_COUNT,
+  });
   return createCsvFile(context, 'enrolments', ENROLMENT_COLUMNS, rows);
 }
 

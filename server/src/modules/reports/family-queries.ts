@@ -34,15 +34,15 @@ export function selectMatchingParentIds(database: Database, search: string) {
 /** By name. A staff member is a family if they have a child. */
 export function listFamilies(database: Database, page: PageQuery & { search?: string }) {
   let query = // Under an OR, PostgreSQL answers an EXISTS by hashing the whole table.
-  database
-    .selectFrom('userProfiles')
-    .select(['id', 'fullName'])
-    .select(
-      sql<string[]>`array(
+    database
+      .selectFrom('userProfiles')
+      .select(['id', 'fullName'])
+      .select(
+        sql<string[]>`array(
         select ${CHILD_NAME} from children where parent_id = user_profiles.id order by dob
       )`.as('childNames'),
-    )
-    .where('fullName', '!=', '').where(sql<boolean>`(
+      )
+      .where('fullName', '!=', '').where(sql<boolean>`(
       role = 'parent' or (select count(*) from children where parent_id = user_profiles.id) > 0
     )`);
   if (page.search) query = query.where('id', 'in', selectMatchingParentIds(database, page.search));

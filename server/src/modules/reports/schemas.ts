@@ -1,10 +1,5 @@
 import { z } from 'zod';
-import {
-  createTextSchema,
-  disciplineSchema,
-  idSchema,
-  instantSchema,
-} from '../../http/schemas.ts';
+import { createTextSchema, disciplineSchema, idSchema, instantSchema } from '../../http/schemas.ts';
 import {
   failureReasonSchema,
   invoiceStatusSchema,

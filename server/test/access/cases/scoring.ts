@@ -32,11 +32,19 @@ export const scoringCases: AccessCases = {
     callers: STAFF,
     ownership: createCoachOwnership({ deviceId, currentPeriod: 1, events: [] }),
   },
-  'PUT /matches/{matchId}/scorer': { callers: STAFF, ownership: createCoachOwnership({ deviceId }) },
+  'PUT /matches/{matchId}/scorer': {
+    callers: STAFF,
+    ownership: createCoachOwnership({ deviceId }),
+  },
   'DELETE /matches/{matchId}/scorer': { callers: STAFF, ownership: createCoachOwnership() },
   'POST /matches/{matchId}/finalise': { callers: STAFF, ownership: createCoachOwnership(score) },
   'PUT /matches/{matchId}/result': {
     callers: STAFF,
-    ownership: createCoachOwnership({ outcome: 'played', ...score, shootoutWinner: null, reason: '' }),
+    ownership: createCoachOwnership({
+      outcome: 'played',
+      ...score,
+      shootoutWinner: null,
+      reason: '',
+    }),
   },
 };

@@ -10,6 +10,7 @@ export const administrationMessages = {
   min_age_above_max_age: "The youngest age can't be above the oldest.",
   class_ends_after_midnight: 'The class must finish before midnight.',
   date_range_too_long: "That's too long after the first day. Check the month and year.",
+  end_moved_into_past: 'That date has passed, so it would end every enrolment. Check the year.',
   closure_outside_term: 'Closed days must be between the first and last day of term.',
   class_without_sessions: ({ className }) => `${className} would have no sessions in this term.`,
   reference_unavailable: ({ field }) =>
