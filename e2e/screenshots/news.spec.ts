@@ -1,14 +1,16 @@
 import type { Route } from '@playwright/test';
+import type { DevelopmentServer } from '../../server/dev/development-server.ts';
 import { createCamp, createClass } from '../../server/test/factories/catalogue.ts';
 import { createEnrolment } from '../../server/test/factories/enrolments.ts';
 import { createFamily } from '../../server/test/factories/users.ts';
 import { expect, test } from '../support/fixtures.ts';
 
+function setSchoolName({ database }: DevelopmentServer) {
+  return database.updateTable('settings').set({ schoolName: 'Wattle Bay Aquatics' }).execute();
+}
+
 test('a new family', async ({ server, openApp }) => {
-  await server.database
-    .updateTable('settings')
-    .set({ schoolName: 'Wattle Bay Aquatics' })
-    .execute();
+  await setSchoolName(server);
   const phone = await openApp((await createFamily(server)).parent, {
     sessionStorage: { 'permission:push': 'denied' },
   });
@@ -24,10 +26,7 @@ test('a new family', async ({ server, openApp }) => {
 });
 
 test('pending actions on Home', async ({ server, openApp }) => {
-  await server.database
-    .updateTable('settings')
-    .set({ schoolName: 'Wattle Bay Aquatics' })
-    .execute();
+  await setSchoolName(server);
   const { parent, child } = await createFamily(server, { firstName: 'Alexandria-Rose' });
   const pending = {
     childId: child.id,
@@ -65,6 +64,7 @@ test('pending actions on Home', async ({ server, openApp }) => {
 });
 
 test('loading, a server error, and offline with nothing cached', async ({ server, openApp }) => {
+  await setSchoolName(server);
   const phone = await openApp((await createFamily(server)).parent);
   await expect(phone.getText('No enrolments yet')).toBeVisible();
   const heldRoute = new Promise<Route>(

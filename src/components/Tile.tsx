@@ -13,14 +13,17 @@ interface TileProps {
   title: string;
   subtitle: string;
   badge?: string;
+  /** Makes room for a long badge on a phone under 360 points wide. The watermark stays. */
+  isIconHiddenWhenNarrow?: boolean;
   onPress(): void;
 }
 
-export function Tile({ tone, icon, title, subtitle, badge, onPress }: TileProps) {
+export function Tile(props: TileProps) {
+  const { tone, icon, title, subtitle, badge, isIconHiddenWhenNarrow, onPress } = props;
   return (
     <SummaryCard tone={tone} watermark={icon} onPress={onPress} className="grow gap-3.5 p-3.5">
       <View className="flex-row flex-wrap items-center justify-between gap-1">
-        <IconSquare icon={icon} tone="glass" />
+        <IconSquare icon={icon} tone="glass" isHiddenWhenNarrow={isIconHiddenWhenNarrow} />
         {badge ? <Pill label={badge} tone="panel" /> : null}
       </View>
       <View>

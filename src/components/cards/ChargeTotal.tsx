@@ -9,7 +9,9 @@ export function ChargeTotal({ charge }: { charge: Charge }) {
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2">
       <View className="shrink grow">
-        <Text color="ink">{describeQuantity(charge)}</Text>
+        <Text variant="label" weight="medium" color="ink">
+          {describeQuantity(charge)}
+        </Text>
         <Text variant="caption">
           {gstCents > 0 ? `Includes ${formatMoney(gstCents)} GST` : 'GST-free'}
         </Text>

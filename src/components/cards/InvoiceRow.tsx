@@ -1,14 +1,13 @@
-import { View } from 'react-native';
-import { IconSquare } from '../IconSquare';
-import { Pill } from '../Pill';
-import { Row } from '../Row';
-import { Text } from '../Text';
 import { formatDate } from '../../domain/dates';
 import { getInvoiceActivity, getInvoicePill } from '../../domain/invoices';
 import { formatMoney } from '../../domain/money';
 import { joinDetails } from '../../domain/text';
 import type { Schema } from '../../services/api/types';
 import { activityIcons } from '../../theme/tokens';
+import { IconSquare } from '../IconSquare';
+import { Pill } from '../Pill';
+import { Row } from '../Row';
+import { Text } from '../Text';
 
 interface InvoiceRowProps {
   invoice: Schema<'InvoiceSummary'>;
@@ -21,11 +20,7 @@ export function InvoiceRow({ invoice, text, onPress }: InvoiceRowProps) {
   const activity = getInvoiceActivity(invoice);
   return (
     <Row
-      leading={
-        <View className="hidden regular:flex">
-          <IconSquare icon={activityIcons[activity]} tone={activity} />
-        </View>
-      }
+      leading={<IconSquare icon={activityIcons[activity]} tone={activity} isHiddenWhenNarrow />}
       title={invoice.title}
       subtitle={joinDetails(invoice.childName, formatDate(invoice.dueDate))}
       {...text}

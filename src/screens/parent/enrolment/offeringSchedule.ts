@@ -6,7 +6,6 @@ import {
   formatTimeRange,
   formatWeekday,
 } from '../../../domain/dates';
-import { joinDetails, preventLineBreaks } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 
 type Offering = Schema<'EnrolmentOffering'>;
@@ -35,11 +34,9 @@ export function listCampStatistics({ startDate, startTime, endTime }: Offering):
   ];
 }
 
+/** The days on one line and the times on another. */
 export function formatSchedule(offering: Offering): string {
-  return joinDetails(
-    formatDays(offering),
-    preventLineBreaks(formatTimeRange(offering.startTime, offering.endTime)),
-  );
+  return `${formatDays(offering)}\n${formatTimeRange(offering.startTime, offering.endTime)}`;
 }
 
 export function toOfferingReference({ kind, id }: Offering) {

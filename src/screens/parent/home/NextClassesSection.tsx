@@ -36,6 +36,7 @@ export function NextClassesSection({
                 title={nextClass.childName}
                 subtitle={joinDetails(formatTime(nextClass.startTime), nextClass.offeringName)}
                 badge={formatRelativeDay(nextClass.date, today, 'shortWeekday')}
+                isIconHiddenWhenNarrow
                 onPress={() => openEnrolment(nextClass.enrolmentId)}
               />
             ))}
