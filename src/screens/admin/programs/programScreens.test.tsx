@@ -47,6 +47,7 @@ test('a renamed and moved skill is saved with its ID', async () => {
   await pressButton('Reorder');
   await pressButton('Move Lob down');
   await pressButton('Save level');
+  await screen.findByText('Level saved');
 
   const skills = [
     { id: 'drive', name: 'Drives' },
