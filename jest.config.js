@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -27,4 +29,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: Math.min(availableParallelism(), 4),
+  testTimeout: 60_000,
+};

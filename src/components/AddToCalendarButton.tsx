@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useDevice } from '../contexts/DeviceContext';
 import type { CalendarEvent } from '../services/device/Device';
 import { Button, type ButtonProps } from './Button';
@@ -12,8 +13,10 @@ interface AddToCalendarButtonProps extends Pick<ButtonProps, 'variant'> {
 export function AddToCalendarButton({ event, variant, onDone }: AddToCalendarButtonProps) {
   const { calendar } = useDevice();
   const toast = useToast();
+  const [isOpening, setIsOpening] = useState(false);
 
   async function addEvent() {
+    setIsOpening(true);
     try {
       const outcome = await calendar.addEvent(event);
       if (outcome === 'saved') toast.showSuccess('Added to your calendar');
@@ -21,6 +24,7 @@ export function AddToCalendarButton({ event, variant, onDone }: AddToCalendarBut
     } catch {
       toast.showError("Your calendar didn't open. Please try again.");
     }
+    setIsOpening(false);
     onDone?.();
   }
 
@@ -29,6 +33,7 @@ export function AddToCalendarButton({ event, variant, onDone }: AddToCalendarBut
       label="Add to calendar"
       icon="calendar-plus"
       variant={variant}
+      isLoading={isOpening}
       onPress={() => void addEvent()}
     />
   );

@@ -1,9 +1,8 @@
 import { memo } from 'react';
 import { Platform } from 'react-native';
 import RenderHtml, { type MixedStyleDeclaration } from 'react-native-render-html';
-import { useDevice } from '../contexts/DeviceContext';
 import { colors, fonts } from '../theme/tokens';
-import { useToast } from './Toast';
+import { useOpenUrl } from './useOpenUrl';
 
 /** No italic weight of Inter is bundled, and iOS does not synthesise one. */
 const ITALIC_FONT = Platform.OS === 'ios' ? 'System' : 'sans-serif';
@@ -62,12 +61,8 @@ const TAG_STYLES: Record<string, MixedStyleDeclaration> = {
 
 /** Renders the server's HTML of a news post. Memoised, because each render parses the HTML. */
 export const RichText = memo(function RichText({ html }: { html: string }) {
-  const { links } = useDevice();
-  const toast = useToast();
-
-  function openLink(_event: unknown, url: string) {
-    links.openUrl(url).catch(() => toast.showError("That link didn't open."));
-  }
+  const openUrl = useOpenUrl();
+  const openLink = (_event: unknown, url: string) => openUrl(url);
 
   // React 19 ignores the library's defaultProps, so the last three props restate its defaults.
   return (
