@@ -6,6 +6,7 @@
 alter table enrolments add column class_term_id uuid;
 alter table invoices add column billed_term_id uuid;
 create index on enrolments (class_term_id, created_at, id);
+create index on enrolments (class_term_id, status, created_at, id);
 create index on enrolments (child_id, class_term_id);
 create index on invoices (billed_term_id, number);
 

@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createAdmin } from '../factories/users.ts';
 import { useTestServer } from '../support/test-server.ts';
@@ -41,4 +42,19 @@ test('the export of failed invoices has only those, with their cause and deadlin
   expect(await exportRecords('/admin/invoices/export?status=failed')).toMatchObject([
     { Cause: 'Insufficient funds', 'Cancels on': '2027-02-16' },
   ]);
+});
+
+/** Inserts `count` cancelled enrolments of one child, all with the same creation time. */
+async function insertCancelledEnrolments(count: number) {
+  await createInvoicedFamily(server);
+  await sql`
+    insert into enrolments (child_id, class_id, status, created_at)
+    select child_id, class_id, 'cancelled', created_at from enrolments, generate_series(1, ${count})
+  `.execute(server.database);
+}
+
+test('an export of several batches has each row once', async () => {
+  await insertCancelledEnrolments(1200);
+
+  expect(await exportRecords('/admin/enrolments/export?status=cancelled')).toHaveLength(1200);
 });

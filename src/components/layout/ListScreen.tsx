@@ -10,6 +10,9 @@ import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './ScreenF
 import { getVisibleData, useRefreshControl, type ScreenQuery } from './screenQuery';
 import { StaleDataBanner } from './StaleDataBanner';
 
+/** In screen heights. Every mounted row renders again when a page loads; the default mounts 21. */
+const WINDOW_SIZE = 5;
+
 interface Paging {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
@@ -85,6 +88,7 @@ export function ListScreen<Item>({
         keyExtractor={getKey}
         renderItem={renderEntry}
         initialNumToRender={14}
+        windowSize={WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={padding}

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import type { Discipline } from '../../database/tables.generated.ts';
 import type { PageQuery } from '../../http/pagination.ts';
 import { CHILD_NAME, selectMatchingChildIds } from './family-queries.ts';
 import type { EnrolmentFilter } from './schemas.ts';
@@ -15,12 +16,14 @@ function selectEnrolmentRows(database: Database) {
     .innerJoin('userProfiles', 'userProfiles.id', 'children.parentId')
     .leftJoin('classes', 'classes.id', 'enrolments.classId')
     .leftJoin('camps', 'camps.id', 'enrolments.campId')
-    .innerJoin('programs', (join) =>
-      join.on('programs.id', '=', sql<string>`coalesce(classes.program_id, camps.program_id)`),
-    )
     .select(['enrolments.id', 'status', 'pendingReason', 'waitlistPos', 'enrolments.createdAt'])
     .select(['childId', CHILD_NAME.as('childName'), 'parentId', 'fullName as parentName'])
-    .select(['email', 'mobile', 'classId', 'termId', 'discipline'])
+    .select(['email', 'mobile', 'classId', 'termId'])
+    .select(
+      sql<Discipline>`(select discipline from programs where id = coalesce(classes.program_id, camps.program_id))`.as(
+        'discipline',
+      ),
+    )
     .select(sql<string | null>`(select name from terms where id = class_term_id)`.as('termName'))
     .select(sql<string>`coalesce(classes.name, camps.title)`.as('title'))
     .select([IS_LIVE.as('canCancel'), IS_MOVABLE.as('canMove')])
@@ -34,7 +37,13 @@ export function listEnrolmentRows(database: Database, filter: EnrolmentFilter & 
   if (search) query = query.where('childId', 'in', selectMatchingChildIds(database, search));
   if (status) query = query.where('status', '=', status);
   if (termId) query = query.where('classTermId', '=', termId);
-  if (discipline) query = query.where('discipline', '=', discipline);
+  if (discipline) {
+    // A join to programs makes the planner sort a whole term instead of reading its index in order.
+    const programIds = sql`array(select id from programs where discipline = ${discipline})`;
+    query = query.where(
+      sql<boolean>`(classes.program_id = any (${programIds}) or camps.program_id = any (${programIds}))`,
+    );
+  }
   if (cursor) {
     query = query.where(sql<boolean>`
       (enrolments.created_at, enrolments.id) < (select created_at, id from enrolments where id = ${cursor})`);

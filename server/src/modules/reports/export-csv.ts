@@ -1,6 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { Context } from '../../context.ts';
+import { createPage, type PageQuery } from '../../http/pagination.ts';
 import { getVenueDate } from '../../time/venue-time.ts';
 import { listEnrolmentRows, type EnrolmentRow } from './enrolment-queries.ts';
 import { listInvoiceRows, type InvoiceRow } from './invoice-queries.ts';
@@ -8,6 +9,11 @@ import { reportProblems } from './problems.ts';
 import type { EnrolmentFilter, InvoiceFilter } from './schemas.ts';
 
 export const MAX_EXPORT_ROW_COUNT = 20_000;
+
+/** Divides MAX_EXPORT_ROW_COUNT. */
+const BATCH_SIZE = 500;
+
+const CSV_OPTIONS = { record_delimiter: 'windows', quoted_match: /[\r\n]/, escape_formulas: true };
 
 /** Keyed by the column's heading. */
 type Columns<Row> = Record<string, (row: Row, timeZone: string) => string | number | null>;
@@ -60,37 +66,40 @@ const FAILURE_COLUMNS: Columns<InvoiceRow> = {
   'Cancels on': (row, timeZone) => row.heldUntil && getVenueDate(row.heldUntil, timeZone),
 };
 
-function createCsvFile<Row>(context: Context, name: string, columns: Columns<Row>, rows: Row[]) {
-  if (rows.length > MAX_EXPORT_ROW_COUNT) {
-    const detail = `the filter matches more than ${MAX_EXPORT_ROW_COUNT} rows`;
-    throw reportProblems.create('export_too_large', detail, { limit: MAX_EXPORT_ROW_COUNT });
-  }
+/** Reads and formats BATCH_SIZE rows at a time, which bounds memory and lets other requests run. */
+async function createCsvFile<Row extends { id: string }>(
+  context: Context,
+  name: string,
+  columns: Columns<Row>,
+  listRows: (page: PageQuery) => Promise<Row[]>,
+) {
   const getters = Object.values(columns);
-  const records = rows.map((row) => getters.map((getCell) => getCell(row, context.timeZone)));
-  return {
-    content: stringify([Object.keys(columns), ...records], {
-      bom: true,
-      record_delimiter: 'windows',
-      quoted_match: /[\r\n]/,
-      escape_formulas: true,
-    }),
-    contentType: 'text/csv',
-    fileName: `${name}-${context.today}.csv`,
-  };
+  let content = stringify([Object.keys(columns)], { ...CSV_OPTIONS, bom: true });
+  let cursor: string | undefined;
+  for (let rowCount = 0; rowCount < MAX_EXPORT_ROW_COUNT; rowCount += BATCH_SIZE) {
+    const { items, nextCursor } = createPage(
+      await listRows({ cursor, limit: BATCH_SIZE }),
+      BATCH_SIZE,
+    );
+    const records = items.map((row) => getters.map((getCell) => getCell(row, context.timeZone)));
+    content += stringify(records, CSV_OPTIONS);
+    if (!nextCursor)
+      return { content, contentType: 'text/csv', fileName: `${name}-${context.today}.csv` };
+    cursor = nextCursor;
+  }
+  const detail = `the filter matches more than ${MAX_EXPORT_ROW_COUNT} rows`;
+  throw reportProblems.create('export_too_large', detail, { limit: MAX_EXPORT_ROW_COUNT });
 }
 
-export async function exportEnrolments(context: Context, filter: EnrolmentFilter) {
-  const rows = await listEnrolmentRows(context.database, {
-    ...filter,
-    limit: MAX_EXPORT_ROW_COUNT,
-  });
-  return createCsvFile(context, 'enrolments', ENROLMENT_COLUMNS, rows);
+export function exportEnrolments(context: Context, filter: EnrolmentFilter) {
+  const listRows = (page: PageQuery) => listEnrolmentRows(context.database, { ...filter, ...page });
+  return createCsvFile(context, 'enrolments', ENROLMENT_COLUMNS, listRows);
 }
 
 /** An export of failed invoices also has each one's cause and deadline. */
-export async function exportInvoices(context: Context, filter: InvoiceFilter) {
-  const rows = await listInvoiceRows(context.database, { ...filter, limit: MAX_EXPORT_ROW_COUNT });
+export function exportInvoices(context: Context, filter: InvoiceFilter) {
+  const listRows = (page: PageQuery) => listInvoiceRows(context.database, { ...filter, ...page });
   return filter.status === 'failed'
-    ? createCsvFile(context, 'failed-payments', FAILURE_COLUMNS, rows)
-    : createCsvFile(context, 'invoices', INVOICE_COLUMNS, rows);
+    ? createCsvFile(context, 'failed-payments', FAILURE_COLUMNS, listRows)
+    : createCsvFile(context, 'invoices', INVOICE_COLUMNS, listRows);
 }
