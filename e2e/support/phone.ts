@@ -118,6 +118,8 @@ export class Phone {
     const { violations } = await new AxeBuilder({ page: this.page })
       .withTags(ACCESSIBILITY_TAGS)
       .disableRules(WEB_ONLY_RULES)
+      // A toast fades in and out, so its contrast depends on the moment of the check.
+      .exclude('[data-testid="toast"]')
       .setLegacyMode()
       .analyze();
     const findings = violations.flatMap(({ id, nodes }) =>

@@ -17,6 +17,7 @@ function ToastView({ type, message }: { type?: string; message: ReactNode }) {
   return (
     <View
       role="alert"
+      testID="toast"
       className={`mx-gutter mt-2 max-w-72 flex-row items-center gap-2 rounded-control px-4 py-3 ${isError ? 'bg-danger' : 'bg-ink'}`}
       style={{ boxShadow: shadows.floating }}
     >
