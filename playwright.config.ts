@@ -21,6 +21,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   workers: Math.min(availableParallelism(), 4),
   timeout: 180_000,
   expect: { timeout: 20_000 },
