@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
-import { createCamp, createProgram } from '../factories/catalogue.ts';
+import { createCamp } from '../factories/catalogue.ts';
 import { createEnrolment } from '../factories/enrolments.ts';
 import { useTestServer } from '../support/test-server.ts';
 import {
   createAdminAgent,
+  createCampInput,
   createEnrolledFamily,
   createWaitingFamily,
   getEnrolment,
@@ -13,23 +14,9 @@ import {
 
 const server = useTestServer();
 
-async function createCampInput() {
-  return {
-    title: 'Try diving',
-    programId: (await createProgram(server)).id,
-    startDate: '2027-04-12',
-    endDate: '2027-04-13',
-    startTime: '09:00',
-    endTime: '12:00',
-    priceCents: 125_050,
-    capacity: 16,
-    whatToBring: ['Towel', 'A "big" lunch, packed'],
-  };
-}
-
 test('a camp needs no coach and no age bounds', async () => {
   const admin = await createAdminAgent(server);
-  const input = await createCampInput();
+  const input = await createCampInput(server);
 
   const { body } = await admin.post('/admin/camps').send(input).expect(200);
 
@@ -52,7 +39,7 @@ test.each([
 
   const response = await admin
     .post('/admin/camps')
-    .send({ ...(await createCampInput()), ...overrides });
+    .send({ ...(await createCampInput(server)), ...overrides });
 
   expect([...new Set(listFieldErrors(response))]).toEqual([expectedError]);
 });
@@ -128,7 +115,11 @@ test('a closed camp can be reopened', async () => {
 test('the end of a coming camp cannot move into the past', async () => {
   const admin = await createAdminAgent(server);
   const camp = await createCamp(server);
-  const input = { ...(await createCampInput()), startDate: '2026-04-12', endDate: '2026-04-13' };
+  const input = {
+    ...(await createCampInput(server)),
+    startDate: '2026-04-12',
+    endDate: '2026-04-13',
+  };
 
   const response = await admin.put(`/admin/camps/${camp.id}`).send(input);
 

@@ -25,6 +25,21 @@ export async function createClassInput(server: TestServer) {
   };
 }
 
+/** A valid body for POST /admin/camps. */
+export async function createCampInput(server: TestServer) {
+  return {
+    title: 'Try diving',
+    programId: (await createProgram(server)).id,
+    startDate: '2027-04-12',
+    endDate: '2027-04-13',
+    startTime: '09:00',
+    endTime: '12:00',
+    priceCents: 125_050,
+    capacity: 16,
+    whatToBring: ['Towel', 'A "big" lunch, packed'],
+  };
+}
+
 export async function createEnrolledFamily(
   server: TestServer,
   values: Overrides<'enrolments'>,

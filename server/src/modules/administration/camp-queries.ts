@@ -38,8 +38,14 @@ export async function listCampRows(database: Database, filter: CampListQuery) {
   return query.execute();
 }
 
+/** Returns undefined if `values.id` is in use. */
 export function insertCamp(database: Database, values: Insertable<DB['camps']>) {
-  return database.insertInto('camps').values(values).returning('id').executeTakeFirstOrThrow();
+  return database
+    .insertInto('camps')
+    .values(values)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
 }
 
 export async function updateCampRow(

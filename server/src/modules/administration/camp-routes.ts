@@ -2,7 +2,12 @@ import { createPageSchema } from '../../http/pagination.ts';
 import { ADMIN_ROLES, defineRoute } from '../../http/route.ts';
 import { noContentSchema } from '../../http/schemas.ts';
 import { archiveCamp, restoreCamp } from './archive-offering.ts';
-import { adminCampDetailSchema, adminCampSchema, campInputSchema } from './camp-schemas.ts';
+import {
+  adminCampDetailSchema,
+  adminCampSchema,
+  campInputSchema,
+  newCampSchema,
+} from './camp-schemas.ts';
 import { cancelCamp } from './cancel-offering.ts';
 import { setCampClosed } from './close-offering.ts';
 import { createCamp } from './create-camp.ts';
@@ -33,7 +38,7 @@ export const campRoutes = [
     path: '/admin/camps',
     summary: 'Create a camp',
     roles: ADMIN_ROLES,
-    body: campInputSchema,
+    body: newCampSchema,
     response: savedRecordSchema,
     handle: (context, { body }) => createCamp(context, body),
   }),

@@ -4,22 +4,19 @@ import {
   centsSchema,
   createTextSchema,
   dateSchema,
-  disciplineSchema,
   idSchema,
   inputDateSchema,
   timeSchema,
 } from '../../http/schemas.ts';
-import { addDays } from '../../time/dates.ts';
-import { administrationProblems } from './problems.ts';
+import { ageRangeCheck, createDateRangeChecks, runWhenValid } from './input-checks.ts';
 import {
+  adminOfferingSchema,
   ageSchema,
   capacitySchema,
+  clientIdSchema,
   nameSchema,
-  offeringActionsSchema,
-  offeringEnrolmentsSchema,
-  offeringListQuerySchema,
-  offeringStateSchema,
-  runWhenValid,
+  offeringDetailShape,
+  type offeringListQuerySchema,
 } from './schemas.ts';
 
 const MAX_CAMP_DAY_COUNT = 60;
@@ -40,44 +37,23 @@ export const campInputSchema = z
     details: createTextSchema(4000, 0).default(''),
     whatToBring: z.array(nameSchema).max(30).default([]),
   })
-  .refine((camp) => camp.endDate >= camp.startDate, {
-    ...httpProblems.createIssue('end_before_start', 'endDate is before startDate', 'endDate'),
-    ...runWhenValid('startDate', 'endDate'),
-  })
-  .refine((camp) => camp.endDate < addDays(camp.startDate, MAX_CAMP_DAY_COUNT), {
-    ...administrationProblems.createIssue(
-      'date_range_too_long',
-      `a camp has at most ${MAX_CAMP_DAY_COUNT} days`,
-      'endDate',
-    ),
-    ...runWhenValid('startDate', 'endDate'),
-  })
+  .check(...createDateRangeChecks(MAX_CAMP_DAY_COUNT))
   .refine((camp) => camp.endTime > camp.startTime, {
     ...httpProblems.createIssue('end_before_start', 'endTime is not after startTime', 'endTime'),
     ...runWhenValid('startTime', 'endTime'),
   })
-  .refine((camp) => camp.minAge === null || camp.maxAge === null || camp.minAge <= camp.maxAge, {
-    ...administrationProblems.createIssue(
-      'min_age_above_max_age',
-      'minAge is above maxAge',
-      'minAge',
-    ),
-    ...runWhenValid('minAge', 'maxAge'),
-  })
+  .check(ageRangeCheck)
   .meta({ id: 'CampInput' });
 
-export const adminCampSchema = offeringStateSchema
+export const newCampSchema = campInputSchema.safeExtend({ id: clientIdSchema });
+
+export const adminCampSchema = adminOfferingSchema
   .extend({
-    id: idSchema,
     title: z.string(),
-    programId: idSchema,
-    programName: z.string(),
-    discipline: disciplineSchema,
     coachId: idSchema.nullable(),
     coachName: z.string().nullable(),
     startDate: dateSchema,
     endDate: dateSchema,
-    startTime: z.string(),
     endTime: z.string(),
     priceCents: z.int(),
     minAge: z.int().nullable(),
@@ -85,15 +61,10 @@ export const adminCampSchema = offeringStateSchema
   })
   .meta({ id: 'AdminCamp' });
 
-export const adminCampDetailSchema = z
-  .object({
-    ...adminCampSchema.shape,
-    ...offeringEnrolmentsSchema.shape,
-    details: z.string(),
-    whatToBring: z.array(z.string()),
-    actions: offeringActionsSchema,
-  })
+export const adminCampDetailSchema = adminCampSchema
+  .extend({ ...offeringDetailShape, details: z.string(), whatToBring: z.array(z.string()) })
   .meta({ id: 'AdminCampDetail' });
 
 export type CampInput = z.output<typeof campInputSchema>;
+export type NewCamp = z.output<typeof newCampSchema>;
 export type CampListQuery = z.output<typeof offeringListQuerySchema>;

@@ -49,8 +49,14 @@ export async function listClassRows(database: Database, filter: ClassListQuery, 
   return query.execute();
 }
 
+/** Returns undefined if `values.id` is in use. */
 export function insertClass(database: Database, values: Insertable<DB['classes']>) {
-  return database.insertInto('classes').values(values).returning('id').executeTakeFirstOrThrow();
+  return database
+    .insertInto('classes')
+    .values(values)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
 }
 
 export async function updateClassRow(

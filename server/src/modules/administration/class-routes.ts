@@ -8,6 +8,7 @@ import {
   adminClassSchema,
   classInputSchema,
   classListQuerySchema,
+  newClassSchema,
 } from './class-schemas.ts';
 import { setClassClosed } from './close-offering.ts';
 import { createClass } from './create-class.ts';
@@ -37,7 +38,7 @@ export const classRoutes = [
     path: '/admin/classes',
     summary: 'Create a class',
     roles: ADMIN_ROLES,
-    body: classInputSchema,
+    body: newClassSchema,
     response: savedRecordSchema,
     handle: (context, { body }) => createClass(context, body),
   }),

@@ -7,16 +7,16 @@ import {
   idSchema,
   timeSchema,
 } from '../../http/schemas.ts';
+import { ageRangeCheck, runWhenValid } from './input-checks.ts';
 import { administrationProblems } from './problems.ts';
 import {
+  adminOfferingSchema,
   ageSchema,
   capacitySchema,
+  clientIdSchema,
   nameSchema,
-  offeringActionsSchema,
-  offeringEnrolmentsSchema,
+  offeringDetailShape,
   offeringListQuerySchema,
-  offeringStateSchema,
-  runWhenValid,
 } from './schemas.ts';
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -37,14 +37,7 @@ export const classInputSchema = z
     minAge: ageSchema,
     maxAge: ageSchema,
   })
-  .refine((input) => input.minAge <= input.maxAge, {
-    ...administrationProblems.createIssue(
-      'min_age_above_max_age',
-      'minAge is above maxAge',
-      'minAge',
-    ),
-    ...runWhenValid('minAge', 'maxAge'),
-  })
+  .check(ageRangeCheck)
   .refine(
     (input) => moment.duration(input.startTime).asMinutes() + input.durationMin < MINUTES_PER_DAY,
     {
@@ -58,6 +51,8 @@ export const classInputSchema = z
   )
   .meta({ id: 'ClassInput' });
 
+export const newClassSchema = classInputSchema.safeExtend({ id: clientIdSchema });
+
 export const classListQuerySchema = offeringListQuerySchema.extend({
   termId: idSchema.optional().meta({ description: 'Without it, every term that has not ended' }),
   discipline: disciplineSchema.optional(),
@@ -66,13 +61,9 @@ export const classListQuerySchema = offeringListQuerySchema.extend({
   }),
 });
 
-export const adminClassSchema = offeringStateSchema
+export const adminClassSchema = adminOfferingSchema
   .extend({
-    id: idSchema,
     name: z.string(),
-    programId: idSchema,
-    programName: z.string(),
-    discipline: disciplineSchema,
     levelId: idSchema.nullable(),
     levelName: z.string().nullable(),
     termId: idSchema,
@@ -80,7 +71,6 @@ export const adminClassSchema = offeringStateSchema
     coachId: idSchema,
     coachName: z.string(),
     weekday: z.int(),
-    startTime: z.string(),
     durationMin: z.int(),
     pricePerSessionCents: z.int(),
     minAge: z.int(),
@@ -101,13 +91,8 @@ const adminSessionSchema = z
   })
   .meta({ id: 'AdminSession' });
 
-export const adminClassDetailSchema = z
-  .object({
-    ...adminClassSchema.shape,
-    ...offeringEnrolmentsSchema.shape,
-    actions: offeringActionsSchema,
-    sessions: z.array(adminSessionSchema),
-  })
+export const adminClassDetailSchema = adminClassSchema
+  .extend({ ...offeringDetailShape, sessions: z.array(adminSessionSchema) })
   .meta({ id: 'AdminClassDetail' });
 
 export const sessionPreviewQuerySchema = z.object({
@@ -126,5 +111,6 @@ export const sessionPreviewSchema = z
 export const substituteInputSchema = z.object({ coachId: idSchema.nullable() });
 
 export type ClassInput = z.output<typeof classInputSchema>;
+export type NewClass = z.output<typeof newClassSchema>;
 export type ClassListQuery = z.output<typeof classListQuerySchema>;
 export type SessionPreviewQuery = z.output<typeof sessionPreviewQuerySchema>;

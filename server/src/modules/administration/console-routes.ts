@@ -1,6 +1,6 @@
 import { ADMIN_ROLES, defineRoute } from '../../http/route.ts';
+import { consoleSummarySchema } from './console-schemas.ts';
 import { getConsoleSummary } from './get-console-summary.ts';
-import { consoleSummarySchema } from './schemas.ts';
 
 export const consoleRoutes = [
   defineRoute({

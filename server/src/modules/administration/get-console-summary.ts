@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { findConsoleTerm, getFailedPaymentTotals, getRecordCounts } from './console-queries.ts';
-import type { consoleSummarySchema } from './schemas.ts';
+import type { consoleSummarySchema } from './console-schemas.ts';
 import { getWeekNumber } from './term-calendar.ts';
 import { selectTermTotals } from './term-totals.ts';
 

@@ -20,8 +20,14 @@ export function listLevels(database: Database, programId: string) {
     .execute();
 }
 
+/** Returns undefined if `values.id` is in use. */
 export function insertLevel(database: Database, values: Insertable<DB['levels']>) {
-  return database.insertInto('levels').values(values).returning('id').executeTakeFirstOrThrow();
+  return database
+    .insertInto('levels')
+    .values(values)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
 }
 
 export async function updateLevelRow(

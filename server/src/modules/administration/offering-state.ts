@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import { getAvailability } from '../catalogue/availability.ts';
-import type { offeringActionsSchema, offeringStateSchema } from './schemas.ts';
+import type { adminOfferingSchema, offeringActionsSchema } from './schemas.ts';
 
-type OfferingStatus = z.infer<typeof offeringStateSchema>['status'];
+type OfferingStatus = z.infer<typeof adminOfferingSchema>['status'];
 type OfferingActions = z.infer<typeof offeringActionsSchema>;
 
 /** A class or a camp. The `endDate` of a class is that of its term. */

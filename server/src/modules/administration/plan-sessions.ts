@@ -5,9 +5,18 @@ import { hasSessionStarted } from '../enrolments/offering.ts';
 import { findClass } from './class-queries.ts';
 import type { SessionPreviewQuery } from './class-schemas.ts';
 import { hasAnyEnrolment } from './offering-queries.ts';
+import { administrationProblems } from './problems.ts';
 import { listClassSessions } from './session-queries.ts';
 import { listSessionDates, type TermCalendar } from './term-calendar.ts';
 import { findTerm } from './term-queries.ts';
+
+export function assertHasSessionDates(dates: string[], className: string): void {
+  if (dates.length > 0) return;
+  const detail = 'the term has no open date on weekday';
+  throw administrationProblems.createForField('weekday', 'class_without_sessions', detail, {
+    className,
+  });
+}
 
 /**
  * The session dates that a class has once it is saved in `term` on `weekday`. When the weekday of

@@ -44,8 +44,14 @@ export function lockProgram(database: Database, programId: string) {
     .executeTakeFirst();
 }
 
+/** Returns undefined if `values.id` is in use. */
 export function insertProgram(database: Database, values: Insertable<DB['programs']>) {
-  return database.insertInto('programs').values(values).returning('id').executeTakeFirstOrThrow();
+  return database
+    .insertInto('programs')
+    .values(values)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
 }
 
 export async function updateProgramRow(

@@ -2,17 +2,19 @@ import { z } from 'zod';
 import { ADMIN_ROLES, defineRoute } from '../../http/route.ts';
 import { noContentSchema } from '../../http/schemas.ts';
 import { setLevelArchived, setProgramArchived } from './archive-catalogue-record.ts';
-import { insertProgram, listPrograms } from './program-queries.ts';
+import { listPrograms } from './program-queries.ts';
 import {
   adminProgramSchema,
   levelInputSchema,
   levelOrderInputSchema,
+  newLevelSchema,
+  newProgramSchema,
   programInputSchema,
 } from './program-schemas.ts';
 import { reorderLevels } from './reorder-levels.ts';
 import { createLevel, updateLevel } from './save-level.ts';
+import { createProgram, updateProgram } from './save-program.ts';
 import { archivedInputSchema, savedRecordSchema } from './schemas.ts';
-import { updateProgram } from './update-program.ts';
 
 export const programRoutes = [
   defineRoute({
@@ -28,9 +30,9 @@ export const programRoutes = [
     path: '/admin/programs',
     summary: 'Create a program',
     roles: ADMIN_ROLES,
-    body: programInputSchema,
+    body: newProgramSchema,
     response: savedRecordSchema,
-    handle: ({ database }, { body }) => insertProgram(database, body),
+    handle: (context, { body }) => createProgram(context, body),
   }),
   defineRoute({
     method: 'put',
@@ -56,7 +58,7 @@ export const programRoutes = [
     path: '/admin/programs/{programId}/levels',
     summary: 'Add a level to a program',
     roles: ADMIN_ROLES,
-    body: levelInputSchema,
+    body: newLevelSchema,
     response: savedRecordSchema,
     handle: (context, { params, body }) => createLevel(context, params.programId, body),
   }),

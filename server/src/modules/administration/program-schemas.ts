@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, disciplineSchema, idSchema } from '../../http/schemas.ts';
-import { nameSchema } from './schemas.ts';
+import { clientIdSchema, nameSchema } from './schemas.ts';
 
 const streamSchema = z.enum(['learn', 'competitive', 'non_competitive', 'interschool', 'national']);
 
@@ -14,6 +14,8 @@ export const programInputSchema = z
   })
   .meta({ id: 'ProgramInput' });
 
+export const newProgramSchema = programInputSchema.extend({ id: clientIdSchema });
+
 export const levelInputSchema = z
   .object({
     name: nameSchema,
@@ -23,6 +25,8 @@ export const levelInputSchema = z
       .meta({ description: 'In order. A skill keeps its ticks as long as its ID is sent' }),
   })
   .meta({ id: 'LevelInput' });
+
+export const newLevelSchema = levelInputSchema.extend({ id: clientIdSchema });
 
 export const levelOrderInputSchema = z.object({ levelIds: z.array(idSchema).min(1).max(100) });
 
@@ -49,4 +53,6 @@ export const adminProgramSchema = z
   .meta({ id: 'AdminProgram' });
 
 export type ProgramInput = z.output<typeof programInputSchema>;
+export type NewProgram = z.output<typeof newProgramSchema>;
 export type LevelInput = z.output<typeof levelInputSchema>;
+export type NewLevel = z.output<typeof newLevelSchema>;

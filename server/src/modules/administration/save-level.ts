@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { runInTransaction, type Context } from '../../context.ts';
 import { httpProblems, requireFound } from '../../http/problem.ts';
 import {
@@ -9,7 +10,7 @@ import {
   updateLevelRow,
 } from './level-queries.ts';
 import { lockProgram } from './program-queries.ts';
-import type { LevelInput } from './program-schemas.ts';
+import type { LevelInput, NewLevel } from './program-schemas.ts';
 
 async function saveSkills(context: Context, levelId: string, skills: LevelInput['skills']) {
   const unusedSkillIds = new Set(await listSkillIds(context.database, levelId));
@@ -22,13 +23,18 @@ async function saveSkills(context: Context, levelId: string, skills: LevelInput[
   await replaceSkills(context.database, levelId, skills, context.now);
 }
 
-/** Adds a level above the program's highest. */
-export function createLevel(context: Context, programId: string, { name, skills }: LevelInput) {
+/** Adds a level above the program's highest. A repeat of `id` edits the level. */
+export function createLevel(
+  context: Context,
+  programId: string,
+  { id = randomUUID(), name, skills }: NewLevel,
+) {
   return runInTransaction(context, async (context) => {
     requireFound(await lockProgram(context.database, programId), 'program');
     const levels = await listLevels(context.database, programId);
     const order = (levels.at(-1)?.order ?? 0) + 1;
-    const level = await insertLevel(context.database, { programId, name, order });
+    const level = await insertLevel(context.database, { id, programId, name, order });
+    if (!level) return updateLevel(context, id, { name, skills });
     await saveSkills(context, level.id, skills);
     return level;
   });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import {
   createTextSchema,
-  dateSchema,
+  disciplineSchema,
   idSchema,
   instantSchema,
   reasonSchema,
@@ -13,12 +13,10 @@ export const nameSchema = createTextSchema(120);
 export const capacitySchema = z.int().min(1).max(60);
 export const ageSchema = z.int().min(0).max(19);
 
-/** An option of zod's `refine`: a comparison runs once `fields` are valid, whatever the others are. */
-export function runWhenValid(...fields: string[]) {
-  const isAboutOtherField = ({ path = [] }: z.core.$ZodRawIssue) =>
-    path.length > 0 && !fields.includes(String(path[0]));
-  return { when: ({ issues }: z.core.ParsePayload) => issues.every(isAboutOtherField) };
-}
+/** The `id` of a request that creates a record. */
+export const clientIdSchema = idSchema
+  .optional()
+  .meta({ description: 'Chosen by the client, so that a repeated request edits the first record' });
 
 export const savedRecordSchema = z.object({ id: idSchema });
 export const archivedInputSchema = z.object({ isArchived: z.boolean() });
@@ -31,7 +29,12 @@ export const offeringListQuerySchema = pageQuerySchema.extend({
 });
 
 /** The fields that an administrator sees of both a class and a camp. */
-export const offeringStateSchema = z.object({
+export const adminOfferingSchema = z.object({
+  id: idSchema,
+  programId: idSchema,
+  programName: z.string(),
+  discipline: disciplineSchema,
+  startTime: z.string(),
   status: z
     .enum(['open', 'full', 'closed', 'finished', 'cancelled', 'archived'])
     .meta({ id: 'AdminOfferingStatus' }),
@@ -58,10 +61,12 @@ const offeringEnrolmentSchema = z
   })
   .meta({ id: 'AdminOfferingEnrolment' });
 
-export const offeringEnrolmentsSchema = z.object({
+/** What the detail of a class or a camp adds to its list row. */
+export const offeringDetailShape = {
+  actions: offeringActionsSchema,
   roster: z.array(offeringEnrolmentSchema),
   waitlist: z.array(offeringEnrolmentSchema).meta({ description: 'In the order of the offers' }),
-});
+};
 
 export const offeringUpdateSchema = z
   .object({
@@ -72,44 +77,3 @@ export const offeringUpdateSchema = z
       .meta({ description: 'Children whose other class or camp overlaps the new time' }),
   })
   .meta({ id: 'AdminOfferingUpdate' });
-
-export const consoleSummarySchema = z
-  .object({
-    missingSetupSteps: z.array(
-      z.enum(['settings', 'term', 'program', 'coach', 'class']).meta({ id: 'ConsoleSetupStep' }),
-    ),
-    term: z
-      .object({
-        id: idSchema,
-        name: z.string(),
-        startDate: dateSchema,
-        endDate: dateSchema,
-        weekNumber: z.int().nullable().meta({ description: 'Null outside the term' }),
-        weekCount: z.int(),
-        hasEnded: z.boolean(),
-        classCount: z.int(),
-        enrolledCount: z.int(),
-        waitingCount: z.int(),
-        percentFull: z.int().nullable().meta({ description: 'Null without a class' }),
-        collectedCents: z.int(),
-      })
-      .nullable(),
-    failedPayments: z.object({
-      count: z.int(),
-      amountCents: z.int(),
-      firstDeadline: instantSchema.nullable(),
-    }),
-    counts: z.object({
-      teams: z.int(),
-      recentEnrolments: z.int().meta({ description: 'Created in the last seven days' }),
-      openCamps: z.int(),
-      programs: z.int(),
-      terms: z.int(),
-      staff: z.int(),
-      processingInvoices: z.int(),
-      upcomingEvents: z.int(),
-      venues: z.int(),
-    }),
-    lastPostAt: instantSchema.nullable(),
-  })
-  .meta({ id: 'ConsoleSummary' });

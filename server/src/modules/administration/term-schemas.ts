@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { httpProblems } from '../../http/problem.ts';
 import { dateSchema, idSchema, inputDateSchema } from '../../http/schemas.ts';
-import { addDays } from '../../time/dates.ts';
+import { createDateRangeChecks, runWhenValid } from './input-checks.ts';
 import { administrationProblems } from './problems.ts';
-import { nameSchema, runWhenValid } from './schemas.ts';
+import { nameSchema } from './schemas.ts';
 
 const MAX_TERM_DAY_COUNT = 366;
 
@@ -14,18 +13,7 @@ export const termInputSchema = z
     endDate: inputDateSchema,
     closureDates: z.array(inputDateSchema).max(100).default([]),
   })
-  .refine((term) => term.endDate >= term.startDate, {
-    ...httpProblems.createIssue('end_before_start', 'endDate is before startDate', 'endDate'),
-    ...runWhenValid('startDate', 'endDate'),
-  })
-  .refine((term) => term.endDate < addDays(term.startDate, MAX_TERM_DAY_COUNT), {
-    ...administrationProblems.createIssue(
-      'date_range_too_long',
-      `a term has at most ${MAX_TERM_DAY_COUNT} days`,
-      'endDate',
-    ),
-    ...runWhenValid('startDate', 'endDate'),
-  })
+  .check(...createDateRangeChecks(MAX_TERM_DAY_COUNT))
   .refine(
     (term) => term.closureDates.every((date) => date >= term.startDate && date <= term.endDate),
     {

@@ -6,7 +6,6 @@ import { repriceClassInvoices } from '../enrolments/reprice-class-invoices.ts';
 import { announceNewTime } from './announce-new-time.ts';
 import { findClass, updateClassRow, type ClassRow } from './class-queries.ts';
 import type { ClassInput } from './class-schemas.ts';
-import { assertHasSessionDates } from './create-class.ts';
 import {
   createFixedFieldProblem,
   lockClass,
@@ -14,7 +13,7 @@ import {
   assertNotCancelled,
 } from './offering-guards.ts';
 import { hasAnyEnrolment } from './offering-queries.ts';
-import { planSessionDates } from './plan-sessions.ts';
+import { assertHasSessionDates, planSessionDates } from './plan-sessions.ts';
 import { deleteUnmarkedSessions, insertSessions, listClassSessions } from './session-queries.ts';
 import { findTerm, lockTerm } from './term-queries.ts';
 import { requireReference, validateReferences } from './validate-references.ts';

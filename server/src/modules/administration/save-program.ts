@@ -1,8 +1,20 @@
+import { randomUUID } from 'node:crypto';
 import { runInTransaction, type Context } from '../../context.ts';
 import { requireFound } from '../../http/problem.ts';
 import { administrationProblems } from './problems.ts';
-import { hasProgramHistory, lockProgram, updateProgramRow } from './program-queries.ts';
-import type { ProgramInput } from './program-schemas.ts';
+import {
+  hasProgramHistory,
+  insertProgram,
+  lockProgram,
+  updateProgramRow,
+} from './program-queries.ts';
+import type { NewProgram, ProgramInput } from './program-schemas.ts';
+
+/** A repeat of `id` edits the program. */
+export async function createProgram(context: Context, { id = randomUUID(), ...input }: NewProgram) {
+  const newProgram = await insertProgram(context.database, { ...input, id });
+  return newProgram ?? updateProgram(context, id, input);
+}
 
 export function updateProgram(context: Context, programId: string, input: ProgramInput) {
   return runInTransaction(context, async ({ database }) => {
