@@ -5,7 +5,7 @@ import { useToast } from '../../components/Toast';
 
 interface ArchiveButtonProps {
   /** Such as "term". */
-  noun: string;
+  recordName: string;
   isArchived: boolean;
   /** What archiving does, for the confirmation. */
   effect: string;
@@ -13,13 +13,13 @@ interface ArchiveButtonProps {
 }
 
 /** Archives a record after a confirmation, or restores it. */
-export function ArchiveButton({ noun, isArchived, effect, mutation }: ArchiveButtonProps) {
+export function ArchiveButton({ recordName, isArchived, effect, mutation }: ArchiveButtonProps) {
   const toast = useToast();
 
   function confirmArchive() {
     return requestConfirmation({
       icon: 'archive-outline',
-      title: `Archive this ${noun}?`,
+      title: `Archive this ${recordName}?`,
       message: `${effect} You can restore it later.`,
       confirmLabel: 'Archive',
     });
@@ -35,7 +35,7 @@ export function ArchiveButton({ noun, isArchived, effect, mutation }: ArchiveBut
 
   return (
     <OnlineButton
-      label={`${isArchived ? 'Restore' : 'Archive'} ${noun}`}
+      label={`${isArchived ? 'Restore' : 'Archive'} ${recordName}`}
       icon={isArchived ? 'archive-arrow-up-outline' : 'archive-outline'}
       variant="secondary"
       isLoading={mutation.isPending}

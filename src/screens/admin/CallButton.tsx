@@ -9,11 +9,13 @@ export function CallButton({ name, phoneNumber }: { name: string; phoneNumber: s
   const toast = useToast();
   if (!phoneNumber) return null;
 
-  const call = () =>
+  const startCall = () =>
     links
       .openUrl(`tel:${phoneNumber}`)
       .catch(() =>
         toast.showError(`This device can't make calls. Ring ${formatPhone(phoneNumber)}.`),
       );
-  return <IconButton icon="phone-outline" label={`Call ${name}`} onPress={() => void call()} />;
+  return (
+    <IconButton icon="phone-outline" label={`Call ${name}`} onPress={() => void startCall()} />
+  );
 }

@@ -1,4 +1,7 @@
+import type { PropsWithChildren } from 'react';
+import { ChipRow } from '../../components/Chip';
 import type { EmptyStateProps } from '../../components/EmptyState';
+import { SearchField } from '../../components/fields/SearchField';
 import { FilterSelect } from '../../components/fields/Select';
 import { DISCIPLINE_NAMES } from '../../domain/text';
 import { useAdminTermsQuery } from '../../services/api/adminTerms';
@@ -11,6 +14,21 @@ export function getNoMatchState(pluralNoun: string): EmptyStateProps {
     title: `No ${pluralNoun} match`,
     message: 'Try another search or filter.',
   };
+}
+
+interface FilterBarProps extends PropsWithChildren {
+  searchLabel: string;
+  onSearch(text: string): void;
+}
+
+/** A search field above `children`, the list's filters. */
+export function FilterBar({ searchLabel, onSearch, children }: FilterBarProps) {
+  return (
+    <>
+      <SearchField label={searchLabel} onSearch={onSearch} />
+      <ChipRow>{children}</ChipRow>
+    </>
+  );
 }
 
 interface FilterProps<Value> {

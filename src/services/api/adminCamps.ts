@@ -21,10 +21,10 @@ export function useAdminCampQuery(campId: string) {
   return useQuery({ queryKey: ['adminCamp', campId], queryFn: () => fetchCamp(campId) });
 }
 
-export function useEditedCampQuery(campId: string) {
+export function useEditableCampQuery(campId: string) {
   return useQuery({
     ...UNCACHED,
-    queryKey: ['editedCamp', campId],
+    queryKey: ['editableCamp', campId],
     queryFn: () => fetchCamp(campId),
   });
 }

@@ -27,10 +27,10 @@ export function useAdminClassQuery(classId: string) {
   return useQuery({ queryKey: ['adminClass', classId], queryFn: () => fetchClass(classId) });
 }
 
-export function useEditedClassQuery(classId: string) {
+export function useEditableClassQuery(classId: string) {
   return useQuery({
     ...UNCACHED,
-    queryKey: ['editedClass', classId],
+    queryKey: ['editableClass', classId],
     queryFn: () => fetchClass(classId),
   });
 }

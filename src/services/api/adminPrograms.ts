@@ -19,10 +19,10 @@ export function useAdminProgramQuery(programId: string) {
   });
 }
 
-export function useEditedProgramQuery(programId: string) {
+export function useEditableProgramQuery(programId: string) {
   return useQuery({
     ...UNCACHED,
-    queryKey: ['editedProgram', programId],
+    queryKey: ['editableProgram', programId],
     queryFn: programsQueryOptions.queryFn,
     select: (programs) => programs.find((program) => program.id === programId),
   });

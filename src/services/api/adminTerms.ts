@@ -16,10 +16,10 @@ export function useAdminTermQuery(termId: string) {
   });
 }
 
-export function useEditedTermQuery(termId: string) {
+export function useEditableTermQuery(termId: string) {
   return useQuery({
     ...UNCACHED,
-    queryKey: ['editedTerm', termId],
+    queryKey: ['editableTerm', termId],
     queryFn: termsQueryOptions.queryFn,
     select: (terms) => terms.find((term) => term.id === termId),
   });

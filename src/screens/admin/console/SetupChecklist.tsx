@@ -9,44 +9,51 @@ import type { Schema } from '../../../services/api/types';
 
 type StepName = Schema<'ConsoleSetupStep'>;
 
-const STEPS: { name: StepName; icon: IconName; title: string; subtitle: string; action: string }[] =
-  [
-    {
-      name: 'settings',
-      icon: 'school-outline',
-      title: 'School details',
-      subtitle: 'Name, venue, contact and ABN',
-      action: 'Enter school details',
-    },
-    {
-      name: 'term',
-      icon: 'calendar-range',
-      title: 'First term',
-      subtitle: 'Its dates and closed days',
-      action: 'Add a term',
-    },
-    {
-      name: 'program',
-      icon: 'stairs-up',
-      title: 'First program',
-      subtitle: 'With its levels and skills',
-      action: 'Add a program',
-    },
-    {
-      name: 'coach',
-      icon: 'whistle-outline',
-      title: 'First coach',
-      subtitle: 'Invited by email',
-      action: 'Invite a coach',
-    },
-    {
-      name: 'class',
-      icon: 'calendar-clock',
-      title: 'First class',
-      subtitle: 'Then families can enrol',
-      action: 'Add a class',
-    },
-  ];
+interface SetupStep {
+  name: StepName;
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  actionLabel: string;
+}
+
+const STEPS: SetupStep[] = [
+  {
+    name: 'settings',
+    icon: 'school-outline',
+    title: 'School details',
+    subtitle: 'Name, venue, contact and ABN',
+    actionLabel: 'Enter school details',
+  },
+  {
+    name: 'term',
+    icon: 'calendar-range',
+    title: 'First term',
+    subtitle: 'Its dates and closed days',
+    actionLabel: 'Add a term',
+  },
+  {
+    name: 'program',
+    icon: 'stairs-up',
+    title: 'First program',
+    subtitle: 'With its levels and skills',
+    actionLabel: 'Add a program',
+  },
+  {
+    name: 'coach',
+    icon: 'whistle-outline',
+    title: 'First coach',
+    subtitle: 'Invited by email',
+    actionLabel: 'Invite a coach',
+  },
+  {
+    name: 'class',
+    icon: 'calendar-clock',
+    title: 'First class',
+    subtitle: 'Then families can enrol',
+    actionLabel: 'Add a class',
+  },
+];
 
 interface SetupChecklistProps {
   missingSteps: StepName[];
@@ -55,7 +62,7 @@ interface SetupChecklistProps {
 
 export function SetupChecklist({ missingSteps, termId }: SetupChecklistProps) {
   const navigation = useNavigation();
-  const doneCount = STEPS.length - missingSteps.length;
+  const completedCount = STEPS.length - missingSteps.length;
   const nextStep = STEPS.find(({ name }) => missingSteps.includes(name));
   const openStep: Record<StepName, () => void> = {
     settings: () => navigation.navigate('SchoolSettings'),
@@ -68,9 +75,9 @@ export function SetupChecklist({ missingSteps, termId }: SetupChecklistProps) {
   return (
     <>
       <SummaryCard tone="brand" watermark="flag-checkered">
-        <SummaryHeader eyebrow={`${doneCount} of ${STEPS.length} done`} title="Get set up" />
-        <Meter value={doneCount} max={STEPS.length} tone="accent" />
-        {nextStep && <Button label={nextStep.action} onPress={openStep[nextStep.name]} />}
+        <SummaryHeader eyebrow={`${completedCount} of ${STEPS.length} done`} title="Get set up" />
+        <Meter value={completedCount} max={STEPS.length} tone="accent" />
+        {nextStep && <Button label={nextStep.actionLabel} onPress={openStep[nextStep.name]} />}
       </SummaryCard>
       <RowGroup>
         {STEPS.map(({ name, icon, title, subtitle }) =>

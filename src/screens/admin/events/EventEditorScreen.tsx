@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { DateField, TimeField } from '../../../components/fields/DateField';
 import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
-import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm, type Draft } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
@@ -18,6 +17,7 @@ import {
 import { useNoticeGroupsQuery } from '../../../services/api/notices';
 import type { Schema } from '../../../services/api/types';
 import { DeleteButton } from '../DeleteButton';
+import { useChainedFields } from '../useChainedFields';
 
 type SchoolEvent = Schema<'SchoolEvent'>;
 type EventInput = Schema<'SchoolEventInput'>;
@@ -38,7 +38,6 @@ function getInitialValues(event: SchoolEvent | undefined): Draft<EventInput> {
 function EventForm({ event }: { event?: SchoolEvent }) {
   const navigation = useNavigation();
   const toast = useToast();
-  const getFocusProps = useFocusChain(['title', 'place']);
   const programs = useNoticeGroupsQuery('program').data?.items ?? [];
   const saveEvent = useSaveEventMutation(event?.id);
   const deleteEvent = useDeleteEventMutation();
@@ -50,6 +49,7 @@ function EventForm({ event }: { event?: SchoolEvent }) {
       navigation.goBack();
     },
   });
+  const getInputProps = useChainedFields(form, ['title', 'place']);
   const { startDate, startTime, endDate } = form.values;
 
   /** The end date follows the start date until the user makes them differ. */
@@ -65,18 +65,12 @@ function EventForm({ event }: { event?: SchoolEvent }) {
       form={form}
       submitLabel={event ? 'Save changes' : 'Publish'}
     >
-      <TextField
-        label="Title"
-        placeholder="House swimming carnival"
-        {...getFocusProps('title')}
-        {...form.getFieldProps('title')}
-      />
+      <TextField label="Title" placeholder="House swimming carnival" {...getInputProps('title')} />
       <TextField
         label="Where"
         icon="map-marker-outline"
         placeholder="Main pool"
-        {...getFocusProps('place')}
-        {...form.getFieldProps('place')}
+        {...getInputProps('place')}
       />
       <View className="gap-gap regular:flex-row">
         <DateField
@@ -130,7 +124,7 @@ function EventForm({ event }: { event?: SchoolEvent }) {
   );
 }
 
-function ExistingEventForm({ eventId }: { eventId: string }) {
+function SavedEventForm({ eventId }: { eventId: string }) {
   return (
     <QueryGate query={useEditableEventQuery(eventId)} eyebrow="Events" title="Edit event">
       {(event) => <EventForm event={event} />}
@@ -140,5 +134,5 @@ function ExistingEventForm({ eventId }: { eventId: string }) {
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const eventId = route.params?.eventId;
-  return eventId ? <ExistingEventForm eventId={eventId} /> : <EventForm />;
+  return eventId ? <SavedEventForm eventId={eventId} /> : <EventForm />;
 }

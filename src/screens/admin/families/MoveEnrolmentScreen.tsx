@@ -1,19 +1,17 @@
 import { useState } from 'react';
 import { RowGroup } from '../../../components/Card';
-import { ChipRow } from '../../../components/Chip';
-import { SearchField } from '../../../components/fields/SearchField';
 import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
 import { Pill } from '../../../components/Pill';
 import { DetailRow, Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { formatAgeRange } from '../../../domain/ageRange';
 import { formatWeekday } from '../../../domain/dates';
 import { getFirstName, joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAdminClassesQuery } from '../../../services/api/adminClasses';
 import { useMoveEnrolmentMutation } from '../../../services/api/adminEnrolments';
 import type { Schema } from '../../../services/api/types';
-import { formatAgeRange } from '../../../domain/ageRange';
-import { DisciplineFilter, getNoMatchState } from '../ListFilters';
+import { DisciplineFilter, FilterBar, getNoMatchState } from '../ListFilters';
 import { formatClassTime, getStatusPill, isRunning } from '../offerings/offerings';
 import { ReasonSheet } from '../ReasonSheet';
 
@@ -68,10 +66,9 @@ export function MoveEnrolmentScreen({ navigation, route }: ScreenProps<'MoveEnro
         query={query}
         listHeader={
           <>
-            <SearchField label="Search by class or coach" onSearch={setSearch} />
-            <ChipRow>
+            <FilterBar searchLabel="Search by class or coach" onSearch={setSearch}>
               <DisciplineFilter value={discipline} onChange={setDiscipline} />
-            </ChipRow>
+            </FilterBar>
             <Text variant="caption">Choose from the classes for {firstName}&apos;s age.</Text>
           </>
         }

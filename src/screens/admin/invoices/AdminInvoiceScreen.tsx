@@ -17,8 +17,8 @@ import { formatPhone, joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAdminInvoiceQuery } from '../../../services/api/adminInvoices';
 import type { Schema } from '../../../services/api/types';
-import { AuditEntryRow } from '../reports/AuditEntryRow';
 import { CallButton } from '../CallButton';
+import { AuditEntryRow } from '../reports/AuditEntryRow';
 import { RefundSheet, VoidSheet } from './InvoiceSheets';
 
 type Invoice = Schema<'AdminInvoiceDetail'>;

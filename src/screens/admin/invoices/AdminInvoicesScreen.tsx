@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { InvoiceRow } from '../../../components/cards/InvoiceRow';
-import { ChipRow } from '../../../components/Chip';
-import { SearchField } from '../../../components/fields/SearchField';
 import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
 import { INVOICE_STATUS_PILLS } from '../../../domain/invoices';
 import { joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { fetchInvoicesCsv, useInvoiceReportQuery } from '../../../services/api/reports';
 import type { Schema } from '../../../services/api/types';
-import { getNoMatchState, ListFilter, TermFilter } from '../ListFilters';
+import { FilterBar, getNoMatchState, ListFilter, TermFilter } from '../ListFilters';
 import { ExportButton } from '../reports/ExportButton';
 
 export function AdminInvoicesScreen({ navigation }: ScreenProps<'AdminInvoices'>) {
@@ -25,18 +23,15 @@ export function AdminInvoicesScreen({ navigation }: ScreenProps<'AdminInvoices'>
       actions={<ExportButton name="invoices" fetchCsv={() => fetchInvoicesCsv(filter)} />}
       query={query}
       listHeader={
-        <>
-          <SearchField label="Search by name or number" onSearch={setSearch} />
-          <ChipRow>
-            <TermFilter value={termId} onChange={setTermId} />
-            <ListFilter
-              label="Status"
-              labelsByValue={INVOICE_STATUS_PILLS}
-              value={status}
-              onChange={setStatus}
-            />
-          </ChipRow>
-        </>
+        <FilterBar searchLabel="Search by name or number" onSearch={setSearch}>
+          <TermFilter value={termId} onChange={setTermId} />
+          <ListFilter
+            label="Status"
+            labelsByValue={INVOICE_STATUS_PILLS}
+            value={status}
+            onChange={setStatus}
+          />
+        </FilterBar>
       }
       items={listPageItems(query.data)}
       getKey={(invoice) => invoice.id}

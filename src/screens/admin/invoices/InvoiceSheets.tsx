@@ -1,6 +1,5 @@
 import { FormSheet } from '../../../components/fields/FormSheet';
 import { MoneyField } from '../../../components/fields/NumberField';
-import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm } from '../../../components/fields/useForm';
 import { useToast } from '../../../components/Toast';
 import { formatMoney } from '../../../domain/money';
@@ -13,6 +12,7 @@ import type { Schema } from '../../../services/api/types';
 import { useRequestId } from '../../../services/api/useRequestId';
 import { IrreversibleBanner } from '../IrreversibleBanner';
 import { ReasonField, ReasonSheet } from '../ReasonSheet';
+import { useChainedFields } from '../useChainedFields';
 
 interface InvoiceSheetProps {
   invoice: Schema<'AdminInvoiceDetail'>;
@@ -30,7 +30,7 @@ export function RefundSheet({ invoice, onClose }: InvoiceSheetProps) {
       onClose();
     },
   });
-  const getFocusProps = useFocusChain(['amountCents', 'reason']);
+  const getInputProps = useChainedFields(form, ['amountCents', 'reason']);
 
   return (
     <FormSheet
@@ -42,10 +42,9 @@ export function RefundSheet({ invoice, onClose }: InvoiceSheetProps) {
       <MoneyField
         label="Amount"
         hint={`Up to ${formatMoney(invoice.refundableCents)}. A refund can't be undone.`}
-        {...form.getFieldProps('amountCents')}
-        {...getFocusProps('amountCents')}
+        {...getInputProps('amountCents')}
       />
-      <ReasonField {...form.getFieldProps('reason')} {...getFocusProps('reason')} />
+      <ReasonField {...getInputProps('reason')} />
     </FormSheet>
   );
 }

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { ChipRow } from '../../../components/Chip';
-import { SearchField } from '../../../components/fields/SearchField';
 import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
@@ -19,7 +17,7 @@ import { fetchInvoicesCsv, useInvoiceReportQuery } from '../../../services/api/r
 import type { Schema } from '../../../services/api/types';
 import { CallButton } from '../CallButton';
 import { EnrolmentSubtitle } from '../EnrolmentSubtitle';
-import { getNoMatchState, ListFilter, TermFilter } from '../ListFilters';
+import { FilterBar, getNoMatchState, ListFilter, TermFilter } from '../ListFilters';
 import { ExportButton } from '../reports/ExportButton';
 
 /** Totals of all failed payments, whatever the list's filters. */
@@ -100,8 +98,7 @@ export function PaymentFailuresScreen({ navigation }: ScreenProps<'PaymentFailur
       listHeader={
         <>
           <FailureSummary />
-          <SearchField label="Search by name or number" onSearch={setSearch} />
-          <ChipRow>
+          <FilterBar searchLabel="Search by name or number" onSearch={setSearch}>
             <TermFilter value={termId} onChange={setTermId} />
             <ListFilter
               label="Cause"
@@ -109,7 +106,7 @@ export function PaymentFailuresScreen({ navigation }: ScreenProps<'PaymentFailur
               value={failureReason}
               onChange={setFailureReason}
             />
-          </ChipRow>
+          </FilterBar>
         </>
       }
       items={listPageItems(query.data)}

@@ -103,7 +103,7 @@ function PostForm({ post }: { post?: Schema<'EditableNewsPost'> }) {
   );
 }
 
-function ExistingPostForm({ postId }: { postId: string }) {
+function SavedPostForm({ postId }: { postId: string }) {
   return (
     <QueryGate query={useEditablePostQuery(postId)} eyebrow="News" title="Edit post">
       {(post) => <PostForm post={post} />}
@@ -113,5 +113,5 @@ function ExistingPostForm({ postId }: { postId: string }) {
 
 export function NewsEditorScreen({ route }: ScreenProps<'NewsEditor'>) {
   const postId = route.params?.postId;
-  return postId ? <ExistingPostForm postId={postId} /> : <PostForm />;
+  return postId ? <SavedPostForm postId={postId} /> : <PostForm />;
 }

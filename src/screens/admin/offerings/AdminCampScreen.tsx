@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { RowGroup } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { DetailRow } from '../../../components/Row';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { formatAgeRange } from '../../../domain/ageRange';
 import { formatDateRange, formatTimeRange } from '../../../domain/dates';
@@ -11,17 +9,9 @@ import { formatShortMoney } from '../../../domain/money';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAdminCampQuery, useCampMutations } from '../../../services/api/adminCamps';
 import type { Schema } from '../../../services/api/types';
-import { RosterList, Waitlist } from './EnrolmentLists';
 import { OfferingActions } from './OfferingActions';
+import { OfferingSegments } from './OfferingSegments';
 import { OfferingSummary } from './OfferingSummary';
-
-const SEGMENTS = [
-  { value: 'roster', label: 'Roster' },
-  { value: 'waitlist', label: 'Waitlist' },
-  { value: 'details', label: 'Details' },
-] as const;
-
-type Segment = (typeof SEGMENTS)[number]['value'];
 
 function CampDetails({ camp }: { camp: Schema<'AdminCampDetail'> }) {
   const mutations = useCampMutations(camp.id);
@@ -37,7 +27,7 @@ function CampDetails({ camp }: { camp: Schema<'AdminCampDetail'> }) {
         )}
       </RowGroup>
       {camp.details ? <Text>{camp.details}</Text> : null}
-      <OfferingActions noun="camp" offering={camp} mutations={mutations} />
+      <OfferingActions recordName="camp" offering={camp} mutations={mutations} />
     </>
   );
 }
@@ -45,7 +35,6 @@ function CampDetails({ camp }: { camp: Schema<'AdminCampDetail'> }) {
 export function AdminCampScreen({ navigation, route }: ScreenProps<'AdminCamp'>) {
   const { campId } = route.params;
   const query = useAdminCampQuery(campId);
-  const [segment, setSegment] = useState<Segment>('roster');
 
   return (
     <QueryScreen
@@ -71,10 +60,11 @@ export function AdminCampScreen({ navigation, route }: ScreenProps<'AdminCamp'>)
             subtitle={formatTimeRange(camp.startTime, camp.endTime)}
             price={{ label: 'Price', value: formatShortMoney(camp.priceCents) }}
           />
-          <SegmentedControl<Segment> options={SEGMENTS} value={segment} onChange={setSegment} />
-          {segment === 'roster' && <RosterList enrolments={camp.roster} tone="camp" />}
-          {segment === 'waitlist' && <Waitlist enrolments={camp.waitlist} tone="camp" />}
-          {segment === 'details' && <CampDetails camp={camp} />}
+          <OfferingSegments
+            offering={camp}
+            tone="camp"
+            otherSegments={[{ label: 'Details', content: <CampDetails camp={camp} /> }]}
+          />
         </>
       )}
     </QueryScreen>

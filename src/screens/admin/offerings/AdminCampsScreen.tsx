@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { ChipRow } from '../../../components/Chip';
-import { SearchField } from '../../../components/fields/SearchField';
 import { IconButton } from '../../../components/IconButton';
 import { listPageItems, ListScreen } from '../../../components/layout/ListScreen';
 import { formatDate, formatDateRange } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAdminCampsQuery } from '../../../services/api/adminCamps';
-import { ArchivedFilter, getNoMatchState } from '../ListFilters';
+import { ArchivedFilter, FilterBar, getNoMatchState } from '../ListFilters';
 import { OfferingCard } from './OfferingCard';
 
 export function AdminCampsScreen({ navigation }: ScreenProps<'AdminCamps'>) {
@@ -23,12 +21,9 @@ export function AdminCampsScreen({ navigation }: ScreenProps<'AdminCamps'>) {
       title="Camps"
       actions={<IconButton icon="plus" label="Add a camp" onPress={addCamp} />}
       listHeader={
-        <>
-          <SearchField label="Search by camp or coach" onSearch={setSearch} />
-          <ChipRow>
-            <ArchivedFilter value={isArchived} onChange={setIsArchived} />
-          </ChipRow>
-        </>
+        <FilterBar searchLabel="Search by camp or coach" onSearch={setSearch}>
+          <ArchivedFilter value={isArchived} onChange={setIsArchived} />
+        </FilterBar>
       }
       query={query}
       items={listPageItems(query.data)}

@@ -1,31 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { DetailRow } from '../../../components/Row';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { formatAgeRange } from '../../../domain/ageRange';
 import { formatWeekday } from '../../../domain/dates';
 import { formatShortMoney } from '../../../domain/money';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAdminClassQuery, useClassMutations } from '../../../services/api/adminClasses';
 import type { Schema } from '../../../services/api/types';
-import { RosterList, Waitlist } from './EnrolmentLists';
 import { OfferingActions } from './OfferingActions';
 import { formatClassTime, isRunning } from './offerings';
+import { OfferingSegments } from './OfferingSegments';
 import { OfferingSummary } from './OfferingSummary';
 import { SessionList } from './SessionList';
-
-const SEGMENTS = [
-  { value: 'roster', label: 'Roster' },
-  { value: 'waitlist', label: 'Waitlist' },
-  { value: 'sessions', label: 'Dates' },
-  { value: 'details', label: 'Details' },
-] as const;
-
-type Segment = (typeof SEGMENTS)[number]['value'];
 
 function ClassDetails({ classDetail }: { classDetail: Schema<'AdminClassDetail'> }) {
   const navigation = useNavigation();
@@ -47,7 +36,7 @@ function ClassDetails({ classDetail }: { classDetail: Schema<'AdminClassDetail'>
           onPress={() => navigation.navigate('SendNotice', { classId: classDetail.id })}
         />
       )}
-      <OfferingActions noun="class" offering={classDetail} mutations={mutations} />
+      <OfferingActions recordName="class" offering={classDetail} mutations={mutations} />
     </>
   );
 }
@@ -55,7 +44,6 @@ function ClassDetails({ classDetail }: { classDetail: Schema<'AdminClassDetail'>
 export function AdminClassScreen({ navigation, route }: ScreenProps<'AdminClass'>) {
   const { classId } = route.params;
   const query = useAdminClassQuery(classId);
-  const [segment, setSegment] = useState<Segment>('roster');
 
   return (
     <QueryScreen
@@ -84,15 +72,14 @@ export function AdminClassScreen({ navigation, route }: ScreenProps<'AdminClass'
               value: formatShortMoney(classDetail.pricePerSessionCents),
             }}
           />
-          <SegmentedControl<Segment> options={SEGMENTS} value={segment} onChange={setSegment} />
-          {segment === 'roster' && (
-            <RosterList enrolments={classDetail.roster} tone={classDetail.discipline} />
-          )}
-          {segment === 'waitlist' && (
-            <Waitlist enrolments={classDetail.waitlist} tone={classDetail.discipline} />
-          )}
-          {segment === 'sessions' && <SessionList classDetail={classDetail} />}
-          {segment === 'details' && <ClassDetails classDetail={classDetail} />}
+          <OfferingSegments
+            offering={classDetail}
+            tone={classDetail.discipline}
+            otherSegments={[
+              { label: 'Dates', content: <SessionList classDetail={classDetail} /> },
+              { label: 'Details', content: <ClassDetails classDetail={classDetail} /> },
+            ]}
+          />
         </>
       )}
     </QueryScreen>

@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { ChipRow } from '../../../components/Chip';
-import { SearchField } from '../../../components/fields/SearchField';
 import { IconButton } from '../../../components/IconButton';
 import { listPageItems, ListScreen } from '../../../components/layout/ListScreen';
 import { formatWeekday } from '../../../domain/dates';
@@ -8,7 +6,13 @@ import { joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAdminClassesQuery } from '../../../services/api/adminClasses';
 import type { Schema } from '../../../services/api/types';
-import { ArchivedFilter, DisciplineFilter, getNoMatchState, TermFilter } from '../ListFilters';
+import {
+  ArchivedFilter,
+  DisciplineFilter,
+  FilterBar,
+  getNoMatchState,
+  TermFilter,
+} from '../ListFilters';
 import { OfferingCard } from './OfferingCard';
 import { formatClassTime } from './offerings';
 
@@ -27,14 +31,11 @@ export function AdminClassesScreen({ navigation, route }: ScreenProps<'AdminClas
       title="Classes"
       actions={<IconButton icon="plus" label="Add a class" onPress={addClass} />}
       listHeader={
-        <>
-          <SearchField label="Search by class or coach" onSearch={setSearch} />
-          <ChipRow>
-            <TermFilter unfilteredLabel="Current and coming" value={termId} onChange={setTermId} />
-            <DisciplineFilter value={discipline} onChange={setDiscipline} />
-            <ArchivedFilter value={isArchived} onChange={setIsArchived} />
-          </ChipRow>
-        </>
+        <FilterBar searchLabel="Search by class or coach" onSearch={setSearch}>
+          <TermFilter unfilteredLabel="Current and coming" value={termId} onChange={setTermId} />
+          <DisciplineFilter value={discipline} onChange={setDiscipline} />
+          <ArchivedFilter value={isArchived} onChange={setIsArchived} />
+        </FilterBar>
       }
       query={query}
       items={listPageItems(query.data)}

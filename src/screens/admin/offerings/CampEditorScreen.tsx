@@ -1,25 +1,23 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { DateField, TimeField } from '../../../components/fields/DateField';
-import { MoneyField, NumberField } from '../../../components/fields/NumberField';
+import { MoneyField } from '../../../components/fields/NumberField';
 import { TextField } from '../../../components/fields/TextField';
-import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm, type Draft } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
 import { SectionHeader } from '../../../components/SectionHeader';
 import type { ScreenProps } from '../../../navigation/types';
-import { useEditedCampQuery, useSaveCampMutation } from '../../../services/api/adminCamps';
+import { useEditableCampQuery, useSaveCampMutation } from '../../../services/api/adminCamps';
 import type { Schema } from '../../../services/api/types';
-import { AgeFields } from './AgeFields';
-import { pickValues } from './offerings';
+import { pickValues } from '../pickValues';
+import { useChainedFields } from '../useChainedFields';
+import { CAPACITY_FIELD_NAMES, CapacityFields } from './CapacityFields';
 import { CoachField, ProgramField } from './ReferenceFields';
 import { useEditorExit } from './useEditorExit';
 
 /** `whatToBring` is edited as text, one item a line. */
 type CampValues = Omit<Schema<'CampInput'>, 'whatToBring'> & { whatToBring: string };
-
-const NUMBER_FIELDS = ['minAge', 'maxAge', 'capacity', 'priceCents'] as const;
 
 const NEW_CAMP: Draft<CampValues> = {
   title: '',
@@ -56,11 +54,7 @@ function CampForm({ camp }: { camp?: Schema<'AdminCampDetail'> }) {
     onSuccess: exitEditor,
   });
   const { values, getFieldProps } = form;
-  const getFocusProps = useFocusChain(NUMBER_FIELDS);
-  const getNumberProps = (name: (typeof NUMBER_FIELDS)[number]) => ({
-    ...getFieldProps(name),
-    ...getFocusProps(name),
-  });
+  const getNumberProps = useChainedFields(form, [...CAPACITY_FIELD_NAMES, 'priceCents']);
   const hasEnrolments = Boolean(camp?.heldCount);
 
   return (
@@ -96,12 +90,7 @@ function CampForm({ camp }: { camp?: Schema<'AdminCampDetail'> }) {
       </View>
 
       <SectionHeader title="Spots and price" />
-      <AgeFields
-        minAge={getNumberProps('minAge')}
-        maxAge={getNumberProps('maxAge')}
-        note="Optional. Age on the first day."
-      />
-      <NumberField label="Spots" hint="From 1 to 60." {...getNumberProps('capacity')} />
+      <CapacityFields ageHint="Optional. Age on the first day." getFieldProps={getNumberProps} />
       <MoneyField
         label="Price"
         hint={hasEnrolments ? 'A new price applies to new bookings only.' : 'For the whole camp.'}
@@ -123,7 +112,7 @@ function CampForm({ camp }: { camp?: Schema<'AdminCampDetail'> }) {
 
 function SavedCampForm({ campId }: { campId: string }) {
   return (
-    <QueryGate query={useEditedCampQuery(campId)} eyebrow="Camps" title="Edit camp">
+    <QueryGate query={useEditableCampQuery(campId)} eyebrow="Camps" title="Edit camp">
       {(camp) => <CampForm camp={camp} />}
     </QueryGate>
   );

@@ -4,17 +4,17 @@ import { TimeField } from '../../../components/fields/DateField';
 import { MoneyField, NumberField } from '../../../components/fields/NumberField';
 import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
-import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm, type Draft } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { formatWeekday } from '../../../domain/dates';
 import type { ScreenProps } from '../../../navigation/types';
-import { useEditedClassQuery, useSaveClassMutation } from '../../../services/api/adminClasses';
+import { useEditableClassQuery, useSaveClassMutation } from '../../../services/api/adminClasses';
 import type { Schema } from '../../../services/api/types';
-import { AgeFields } from './AgeFields';
-import { pickValues } from './offerings';
+import { pickValues } from '../pickValues';
+import { useChainedFields } from '../useChainedFields';
+import { CAPACITY_FIELD_NAMES, CapacityFields } from './CapacityFields';
 import { CoachField, LevelField, ProgramField, TermField } from './ReferenceFields';
 import { SessionPreview } from './SessionPreview';
 import { useEditorExit } from './useEditorExit';
@@ -23,14 +23,6 @@ const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((value) => ({
   value,
   label: formatWeekday(value),
 }));
-
-const NUMBER_FIELDS = [
-  'durationMin',
-  'minAge',
-  'maxAge',
-  'capacity',
-  'pricePerSessionCents',
-] as const;
 
 const NEW_CLASS: Draft<Schema<'ClassInput'>> = {
   name: '',
@@ -47,13 +39,13 @@ const NEW_CLASS: Draft<Schema<'ClassInput'>> = {
   maxAge: null,
 };
 
-function ClassForm({
-  savedClass,
-  termId,
-}: {
+interface ClassFormProps {
   savedClass?: Schema<'AdminClassDetail'>;
+  /** Preselects the term of a new class. */
   termId?: string;
-}) {
+}
+
+function ClassForm({ savedClass, termId }: ClassFormProps) {
   const navigation = useNavigation();
   const mutation = useSaveClassMutation(savedClass?.id);
   const { exitEditor, overlapDialog } = useEditorExit((classId) =>
@@ -67,11 +59,11 @@ function ClassForm({
     onSuccess: exitEditor,
   });
   const { values, getFieldProps } = form;
-  const getFocusProps = useFocusChain(NUMBER_FIELDS);
-  const getNumberProps = (name: (typeof NUMBER_FIELDS)[number]) => ({
-    ...getFieldProps(name),
-    ...getFocusProps(name),
-  });
+  const getNumberProps = useChainedFields(form, [
+    'durationMin',
+    ...CAPACITY_FIELD_NAMES,
+    'pricePerSessionCents',
+  ]);
   const hasEnrolments = Boolean(savedClass?.heldCount);
 
   function changeProgram(programId: string | null) {
@@ -112,12 +104,7 @@ function ClassForm({
       </View>
 
       <SectionHeader title="Spots and price" />
-      <AgeFields
-        minAge={getNumberProps('minAge')}
-        maxAge={getNumberProps('maxAge')}
-        note="Age on the first day of term."
-      />
-      <NumberField label="Spots" hint="From 1 to 60." {...getNumberProps('capacity')} />
+      <CapacityFields ageHint="Age on the first day of term." getFieldProps={getNumberProps} />
       <MoneyField
         label="Price a session"
         hint={hasEnrolments ? 'A new price applies to new enrolments only.' : undefined}
@@ -136,7 +123,7 @@ function ClassForm({
 
 function SavedClassForm({ classId }: { classId: string }) {
   return (
-    <QueryGate query={useEditedClassQuery(classId)} eyebrow="Classes" title="Edit class">
+    <QueryGate query={useEditableClassQuery(classId)} eyebrow="Classes" title="Edit class">
       {(savedClass) => <ClassForm savedClass={savedClass} />}
     </QueryGate>
   );

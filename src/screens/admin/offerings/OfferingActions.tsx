@@ -12,13 +12,13 @@ import { ReasonSheet } from '../ReasonSheet';
 import type { OfferingDetail } from './offerings';
 
 interface OfferingActionsProps {
-  noun: 'class' | 'camp';
+  recordName: 'class' | 'camp';
   offering: OfferingDetail;
   mutations: ReturnType<typeof useClassMutations>;
 }
 
 /** The actions that the server allows on a class or camp, other than editing. */
-export function OfferingActions({ noun, offering, mutations }: OfferingActionsProps) {
+export function OfferingActions({ recordName, offering, mutations }: OfferingActionsProps) {
   const toast = useToast();
   const isOnline = useIsOnline();
   const [isCancelling, setIsCancelling] = useState(false);
@@ -45,7 +45,7 @@ export function OfferingActions({ noun, offering, mutations }: OfferingActionsPr
       )}
       {(isArchived || actions.includes('archive')) && (
         <ArchiveButton
-          noun={noun}
+          recordName={recordName}
           isArchived={isArchived}
           effect="Families and coaches no longer see it."
           mutation={mutations.archive}
@@ -53,7 +53,7 @@ export function OfferingActions({ noun, offering, mutations }: OfferingActionsPr
       )}
       {actions.includes('cancel') && (
         <OnlineButton
-          label={`Cancel ${noun}`}
+          label={`Cancel ${recordName}`}
           icon="cancel"
           variant="danger"
           onPress={() => setIsCancelling(true)}
@@ -61,9 +61,9 @@ export function OfferingActions({ noun, offering, mutations }: OfferingActionsPr
       )}
       {isCancelling && (
         <ReasonSheet
-          title={`Cancel this ${noun}?`}
+          title={`Cancel this ${recordName}?`}
           reasonHint="The coach is told, and it's kept in the activity log."
-          submitLabel={`Cancel the ${noun}`}
+          submitLabel={`Cancel the ${recordName}`}
           submitVariant="danger"
           successMessage="Cancelled"
           submit={mutations.cancel.mutateAsync}

@@ -14,8 +14,8 @@ import { useStaffMemberQuery, useStaffQuery } from '../../../services/api/staff'
 
 type ReferenceFieldProps = FieldProps<string | null> & { hint?: string };
 
-function getEmptyMessage(query: { data: unknown; error: unknown }, noun: string): string {
-  if (query.data) return `Add a ${noun} from the Console first.`;
+function getEmptyMessage(query: { data: unknown; error: unknown }, recordName: string): string {
+  if (query.data) return `Add a ${recordName} from the Console first.`;
   return query.error ? getErrorMessage(query.error) : 'Loading…';
 }
 

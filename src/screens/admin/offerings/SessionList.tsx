@@ -91,11 +91,11 @@ export function SessionList({ classDetail }: { classDetail: Schema<'AdminClassDe
     );
   }
 
-  const comingSessions = classDetail.sessions.filter((session) => !session.isPast);
+  const upcomingSessions = classDetail.sessions.filter((session) => !session.isPast);
   const pastSessions = classDetail.sessions.filter((session) => session.isPast);
   return (
     <>
-      {comingSessions.length > 0 && renderSessions(comingSessions)}
+      {upcomingSessions.length > 0 && renderSessions(upcomingSessions)}
       {pastSessions.length > 0 && <SectionHeader title="Earlier" />}
       {pastSessions.length > 0 && renderSessions(pastSessions)}
     </>

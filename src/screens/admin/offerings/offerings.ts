@@ -37,19 +37,3 @@ export function getStatusPill({
 export function formatClassTime({ startTime, durationMin }: Schema<'AdminClass'>): string {
   return formatTimeRange(startTime, addMinutes(startTime, durationMin));
 }
-
-export function describeOverlaps(overlaps: Schema<'AdminOfferingUpdate'>['overlaps']): string {
-  const sentences = overlaps.map(
-    ({ childName, otherName }) => `${childName} also has ${otherName}.`,
-  );
-  return [...sentences, 'Families have been told.'].join('\n');
-}
-
-/** The fields of `record` that `template` has, so that a form sends neither roster nor sessions. */
-export function pickValues<Values extends object>(
-  record: NoInfer<Values>,
-  template: Values,
-): Values {
-  const entries = Object.entries(record).filter(([name]) => name in template);
-  return Object.fromEntries(entries) as Values;
-}

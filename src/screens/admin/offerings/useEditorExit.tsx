@@ -5,9 +5,15 @@ import { Dialog } from '../../../components/Dialog';
 import { useToast } from '../../../components/Toast';
 import { formatCount } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
-import { describeOverlaps } from './offerings';
 
 type SaveResult = { id: string } | Schema<'AdminOfferingUpdate'>;
+
+function describeOverlaps(overlaps: Schema<'AdminOfferingUpdate'>['overlaps']): string {
+  const sentences = overlaps.map(
+    ({ childName, otherName }) => `${childName} also has ${otherName}.`,
+  );
+  return [...sentences, 'Families have been told.'].join('\n');
+}
 
 /** Leaves an editor after a save. Overlaps are first reported in `overlapDialog`, which it renders. */
 export function useEditorExit(openCreatedOffering: (id: string) => void) {

@@ -70,7 +70,7 @@ export function AdminProgramScreen({ navigation, route }: ScreenProps<'AdminProg
           {program.description ? <Text>{program.description}</Text> : null}
           <LevelList program={program} />
           <ArchiveButton
-            noun="program"
+            recordName="program"
             isArchived={program.isArchived}
             effect="Children keep their progress, but no class or camp can use it."
             mutation={archiveMutation}

@@ -7,7 +7,7 @@ import { useToast } from '../../../components/Toast';
 import type { ScreenProps } from '../../../navigation/types';
 import {
   useArchiveLevelMutation,
-  useEditedProgramQuery,
+  useEditableProgramQuery,
   useSaveLevelMutation,
 } from '../../../services/api/adminPrograms';
 import type { Schema } from '../../../services/api/types';
@@ -17,7 +17,7 @@ import { SkillsField, type SkillDraft } from './SkillsField';
 function LevelArchiveButton({ level }: { level: Schema<'AdminLevel'> }) {
   return (
     <ArchiveButton
-      noun="level"
+      recordName="level"
       isArchived={level.isArchived}
       effect="Children at this level keep it, but nobody can be moved to it."
       mutation={useArchiveLevelMutation(level.id)}
@@ -60,7 +60,7 @@ export function LevelEditorScreen({ route }: ScreenProps<'LevelEditor'>) {
   const { programId, levelId } = route.params;
   return (
     <QueryGate
-      query={useEditedProgramQuery(programId)}
+      query={useEditableProgramQuery(programId)}
       title={levelId ? 'Edit level' : 'New level'}
     >
       {(program) => <LevelForm program={program} levelId={levelId} />}

@@ -3,17 +3,27 @@ import { RowGroup } from '../../../components/Card';
 import { SelectField, type Option } from '../../../components/fields/Select';
 import { SwitchRow } from '../../../components/fields/SwitchRow';
 import { TextField } from '../../../components/fields/TextField';
-import { useForm } from '../../../components/fields/useForm';
+import { useForm, type Draft } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
 import { useToast } from '../../../components/Toast';
 import { DISCIPLINE_NAMES } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
-import { useEditedProgramQuery, useSaveProgramMutation } from '../../../services/api/adminPrograms';
+import {
+  useEditableProgramQuery,
+  useSaveProgramMutation,
+} from '../../../services/api/adminPrograms';
 import type { Schema } from '../../../services/api/types';
+import { pickValues } from '../pickValues';
 import { STREAM_NAMES } from './programs';
 
-const NEW_PROGRAM = { name: '', discipline: null, stream: null, description: '', isTaxable: true };
+const NEW_PROGRAM: Draft<Schema<'ProgramInput'>> = {
+  name: '',
+  discipline: null,
+  stream: null,
+  description: '',
+  isTaxable: true,
+};
 
 function listOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
@@ -24,7 +34,7 @@ function ProgramForm({ program }: { program?: Schema<'AdminProgram'> }) {
   const toast = useToast();
   const mutation = useSaveProgramMutation(program?.id);
   const form = useForm({
-    initialValues: program ?? NEW_PROGRAM,
+    initialValues: program ? pickValues(program, NEW_PROGRAM) : NEW_PROGRAM,
     submit: (values: Schema<'ProgramInput'>) => mutation.mutateAsync(values),
     onSuccess({ id }) {
       toast.showSuccess('Program saved');
@@ -70,7 +80,7 @@ function ProgramForm({ program }: { program?: Schema<'AdminProgram'> }) {
 
 function SavedProgramForm({ programId }: { programId: string }) {
   return (
-    <QueryGate query={useEditedProgramQuery(programId)} eyebrow="Programs" title="Edit program">
+    <QueryGate query={useEditableProgramQuery(programId)} eyebrow="Programs" title="Edit program">
       {(program) => <ProgramForm program={program} />}
     </QueryGate>
   );

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
-import { ChipRow } from '../../../components/Chip';
-import { SearchField } from '../../../components/fields/SearchField';
 import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
 import { Row } from '../../../components/Row';
 import { formatDate } from '../../../domain/dates';
@@ -10,7 +8,13 @@ import type { ScreenProps } from '../../../navigation/types';
 import { fetchEnrolmentsCsv, useEnrolmentReportQuery } from '../../../services/api/reports';
 import type { Schema } from '../../../services/api/types';
 import { EnrolmentSubtitle, getStatusNote } from '../EnrolmentSubtitle';
-import { DisciplineFilter, getNoMatchState, ListFilter, TermFilter } from '../ListFilters';
+import {
+  DisciplineFilter,
+  FilterBar,
+  getNoMatchState,
+  ListFilter,
+  TermFilter,
+} from '../ListFilters';
 import { ExportButton } from './ExportButton';
 
 const STATUS_LABELS: Record<Schema<'EnrolmentStatus'>, string> = {
@@ -36,19 +40,16 @@ export function AdminEnrolmentsScreen({ navigation }: ScreenProps<'AdminEnrolmen
       actions={<ExportButton name="enrolments" fetchCsv={() => fetchEnrolmentsCsv(filter)} />}
       query={query}
       listHeader={
-        <>
-          <SearchField label="Search by child or parent" onSearch={setSearch} />
-          <ChipRow>
-            <TermFilter value={termId} onChange={setTermId} />
-            <ListFilter
-              label="Status"
-              labelsByValue={STATUS_LABELS}
-              value={status}
-              onChange={setStatus}
-            />
-            <DisciplineFilter value={discipline} onChange={setDiscipline} />
-          </ChipRow>
-        </>
+        <FilterBar searchLabel="Search by child or parent" onSearch={setSearch}>
+          <TermFilter value={termId} onChange={setTermId} />
+          <ListFilter
+            label="Status"
+            labelsByValue={STATUS_LABELS}
+            value={status}
+            onChange={setStatus}
+          />
+          <DisciplineFilter value={discipline} onChange={setDiscipline} />
+        </FilterBar>
       }
       items={listPageItems(query.data)}
       getKey={(enrolment) => enrolment.id}

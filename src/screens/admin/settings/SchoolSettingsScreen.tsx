@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { NumberField } from '../../../components/fields/NumberField';
 import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
-import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
@@ -16,6 +15,7 @@ import {
   useUpdateSettingsMutation,
 } from '../../../services/api/settings';
 import type { Schema } from '../../../services/api/types';
+import { useChainedFields } from '../useChainedFields';
 import { listTimeZoneOptions } from './timeZones';
 
 const HEADER = { eyebrow: 'Console', title: 'School settings' };
@@ -42,50 +42,46 @@ function SettingsForm({ settings }: { settings: Schema<'Settings'> }) {
       navigation.goBack();
     },
   });
-  const getFocusProps = useFocusChain(FIELD_NAMES);
-  const getProps = <Name extends (typeof FIELD_NAMES)[number]>(name: Name) => ({
-    ...form.getFieldProps(name),
-    ...getFocusProps(name),
-  });
+  const getInputProps = useChainedFields(form, FIELD_NAMES);
 
   return (
     <FormScreen {...HEADER} form={form} submitLabel="Save settings">
-      <TextField label="School name" kind="name" {...getProps('schoolName')} />
+      <TextField label="School name" kind="name" {...getInputProps('schoolName')} />
       <TextField
         label="ABN"
         inputMode="numeric"
         hint="Printed on receipts, with the school's name."
-        {...getProps('abn')}
+        {...getInputProps('abn')}
       />
       <TextField
         label="Contact email"
         kind="email"
         icon="email-outline"
-        {...getProps('contactEmail')}
+        {...getInputProps('contactEmail')}
       />
       <TextField
         label="Contact phone"
         kind="phone"
         icon="phone-outline"
-        {...getProps('contactPhone')}
+        {...getInputProps('contactPhone')}
       />
 
       <SectionHeader title="Venue" />
-      <TextField label="Venue name" kind="name" {...getProps('venueName')} />
-      <TextField label="Address" autoComplete="street-address" {...getProps('venueAddress')} />
+      <TextField label="Venue name" kind="name" {...getInputProps('venueName')} />
+      <TextField label="Address" autoComplete="street-address" {...getInputProps('venueAddress')} />
       <View className="gap-1.5">
         <View className="flex-row gap-3">
           <NumberField
             label="Latitude"
             isSigned
             className="flex-1"
-            {...getProps('venueLatitude')}
+            {...getInputProps('venueLatitude')}
           />
           <NumberField
             label="Longitude"
             isSigned
             className="flex-1"
-            {...getProps('venueLongitude')}
+            {...getInputProps('venueLongitude')}
           />
         </View>
         <Text variant="caption">

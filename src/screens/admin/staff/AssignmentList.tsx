@@ -7,7 +7,10 @@ import type { Schema } from '../../../services/api/types';
 
 type Assignment = Schema<'StaffAssignment'>;
 
-const TYPES: Record<Assignment['type'], Pick<RowProps, 'icon' | 'tone'> & { label: string }> = {
+const ASSIGNMENT_TYPES: Record<
+  Assignment['type'],
+  Pick<RowProps, 'icon' | 'tone'> & { label: string }
+> = {
   class: { label: 'Class', icon: 'calendar-clock', tone: 'brand' },
   camp: { label: 'Camp', icon: 'tent', tone: 'camp' },
   team: { label: 'Team', icon: 'water-polo', tone: 'water_polo' },
@@ -37,10 +40,10 @@ export function AssignmentList({ assignments }: { assignments: Assignment[] }) {
         {assignments.map(({ type, id, name, periodName }) => (
           <Row
             key={`${id} ${periodName}`}
-            icon={TYPES[type].icon}
-            tone={TYPES[type].tone}
+            icon={ASSIGNMENT_TYPES[type].icon}
+            tone={ASSIGNMENT_TYPES[type].tone}
             title={name}
-            subtitle={joinDetails(TYPES[type].label, periodName)}
+            subtitle={joinDetails(ASSIGNMENT_TYPES[type].label, periodName)}
             onPress={() => openAssignment(type, id)}
           />
         ))}

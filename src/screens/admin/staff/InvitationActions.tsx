@@ -12,11 +12,11 @@ import type { Schema } from '../../../services/api/types';
 export function InvitationActions({ member }: { member: Schema<'StaffMember'> }) {
   const navigation = useNavigation();
   const toast = useToast();
-  const resendInvitation = useResendInvitationMutation(member.id);
-  const cancelInvitation = useCancelInvitationMutation(member.id);
+  const resendMutation = useResendInvitationMutation(member.id);
+  const cancelMutation = useCancelInvitationMutation(member.id);
 
-  function sendAgain() {
-    resendInvitation.mutate(undefined, {
+  function resendInvitation() {
+    resendMutation.mutate(undefined, {
       onSuccess: () => toast.showSuccess('Invitation sent again'),
       onError: toast.showError,
     });
@@ -32,7 +32,7 @@ export function InvitationActions({ member }: { member: Schema<'StaffMember'> })
     });
     if (!isConfirmed) return;
     try {
-      await cancelInvitation.mutateAsync();
+      await cancelMutation.mutateAsync();
       toast.showSuccess('Invitation cancelled');
       navigation.goBack();
     } catch (error) {
@@ -49,13 +49,13 @@ export function InvitationActions({ member }: { member: Schema<'StaffMember'> })
       />
       <OnlineButton
         label="Send invitation again"
-        isLoading={resendInvitation.isPending}
-        onPress={sendAgain}
+        isLoading={resendMutation.isPending}
+        onPress={resendInvitation}
       />
       <OnlineButton
         label="Cancel invitation"
         variant="secondary"
-        isLoading={cancelInvitation.isPending}
+        isLoading={cancelMutation.isPending}
         onPress={() => void confirmCancellation()}
       />
     </>

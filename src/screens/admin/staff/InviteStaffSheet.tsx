@@ -1,10 +1,10 @@
 import { FormSheet } from '../../../components/fields/FormSheet';
 import { TextField } from '../../../components/fields/TextField';
-import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm } from '../../../components/fields/useForm';
 import { useToast } from '../../../components/Toast';
 import { useInviteStaffMemberMutation, type StaffInvitation } from '../../../services/api/staff';
 import type { Schema } from '../../../services/api/types';
+import { useChainedFields } from '../useChainedFields';
 import { RoleField } from './RoleField';
 
 export function InviteStaffSheet({ onClose }: { onClose(): void }) {
@@ -17,24 +17,17 @@ export function InviteStaffSheet({ onClose }: { onClose(): void }) {
       onClose();
     },
   });
-  const getFocusProps = useFocusChain(['fullName', 'email']);
+  const getInputProps = useChainedFields(form, ['fullName', 'email']);
 
   return (
     <FormSheet title="Invite staff" form={form} submitLabel="Send invitation" onClose={onClose}>
-      <TextField
-        label="Full name"
-        kind="name"
-        autoComplete="off"
-        {...form.getFieldProps('fullName')}
-        {...getFocusProps('fullName')}
-      />
+      <TextField label="Full name" kind="name" autoComplete="off" {...getInputProps('fullName')} />
       <TextField
         label="Email"
         kind="email"
         autoComplete="off"
         hint="If they're already a parent here, use that account's email."
-        {...form.getFieldProps('email')}
-        {...getFocusProps('email')}
+        {...getInputProps('email')}
       />
       <RoleField<Schema<'StaffRole'>>
         label="Role"

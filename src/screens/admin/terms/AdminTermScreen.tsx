@@ -110,7 +110,7 @@ export function AdminTermScreen({ navigation, route }: ScreenProps<'AdminTerm'>)
             ))}
           </RowGroup>
           <ArchiveButton
-            noun="term"
+            recordName="term"
             isArchived={term.status === 'archived'}
             effect="Its history stays, but no class can be added to it."
             mutation={archiveMutation}

@@ -2,23 +2,31 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { Banner } from '../../../components/Banner';
 import { DateField } from '../../../components/fields/DateField';
 import { TextField } from '../../../components/fields/TextField';
-import { useForm } from '../../../components/fields/useForm';
+import { useForm, type Draft } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useToast } from '../../../components/Toast';
 import type { ScreenProps } from '../../../navigation/types';
-import { useEditedTermQuery, useSaveTermMutation } from '../../../services/api/adminTerms';
+import { useEditableTermQuery, useSaveTermMutation } from '../../../services/api/adminTerms';
 import type { Schema } from '../../../services/api/types';
+import { pickValues } from '../pickValues';
 import { ClosureDatesField } from './ClosureDatesField';
 import { describeTermUpdate } from './termText';
+
+const NEW_TERM: Draft<Schema<'TermInput'>> = {
+  name: '',
+  startDate: null,
+  endDate: null,
+  closureDates: [],
+};
 
 function TermForm({ term }: { term?: Schema<'AdminTerm'> }) {
   const navigation = useNavigation();
   const toast = useToast();
   const mutation = useSaveTermMutation(term?.id);
   const form = useForm({
-    initialValues: term ?? { name: '', startDate: null, endDate: null, closureDates: [] },
+    initialValues: term ? pickValues(term, NEW_TERM) : NEW_TERM,
     submit: (values: Schema<'TermInput'>) => mutation.mutateAsync(values),
     onSuccess(result) {
       if ('addedSessionCount' in result) {
@@ -58,7 +66,7 @@ function TermForm({ term }: { term?: Schema<'AdminTerm'> }) {
 
 function SavedTermForm({ termId }: { termId: string }) {
   return (
-    <QueryGate query={useEditedTermQuery(termId)} eyebrow="Terms" title="Edit term">
+    <QueryGate query={useEditableTermQuery(termId)} eyebrow="Terms" title="Edit term">
       {(term) => <TermForm term={term} />}
     </QueryGate>
   );
