@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import type { SMTPError } from 'nodemailer/lib/smtp-connection/index.js';
 import type { Config } from '../config.ts';
 
 export interface Mail {
@@ -13,6 +14,17 @@ export interface Mailer {
 
 const SMTP_TIMEOUT_MS = 10_000;
 
+/**
+ * An SMTP reply, and nodemailer's own check of the envelope, can quote the recipient. Those errors
+ * keep only their codes, and no `cause`, because the logger would print it.
+ */
+function removeRecipient(error: SMTPError): Error {
+  const { code, command, response, responseCode } = error;
+  if (response === undefined && code !== 'EENVELOPE') return error;
+  const message = `SMTP command "${command}" failed with ${code}, reply code ${responseCode ?? 'none'}`;
+  return Object.assign(new Error(message), { code });
+}
+
 export function createSmtpMailer(config: Config): Mailer {
   const transport = createTransport({
     url: config.SMTP_URL,
@@ -22,7 +34,9 @@ export function createSmtpMailer(config: Config): Mailer {
   });
   return {
     async send(mail) {
-      await transport.sendMail({ from: config.MAIL_FROM, ...mail });
+      await transport.sendMail({ from: config.MAIL_FROM, ...mail }).catch((error: SMTPError) => {
+        throw removeRecipient(error);
+      });
     },
   };
 }

@@ -17,7 +17,7 @@ function createTaskList(tasks: Task[], dependencies: Dependencies): TaskList {
         await task.run(await loadContext(dependencies), payload);
       } catch (err) {
         dependencies.logger.error({ err, task: task.name, attempt: job.attempts }, 'job failed');
-        // The queue stores this message for good, and an SMTP error quotes the recipient.
+        // The queue stores this message for good, and a provider's error can quote personal data.
         throw new Error('task failed; see the server log', { cause: err });
       }
     };

@@ -88,6 +88,13 @@ export class TestServer {
     return user ? agent.auth(user.token, { type: 'bearer' }) : agent;
   }
 
+  /** The number of SQL statements that `action` executes. */
+  async countStatements(action: () => PromiseLike<unknown>): Promise<number> {
+    const initialCount = this.statementCount;
+    await action();
+    return this.statementCount - initialCount;
+  }
+
   /** Runs every queued job once, including those that are waiting for a retry. */
   async runJobs(): Promise<void> {
     await sql`update graphile_worker._private_jobs set run_at = now()`.execute(this.database);

@@ -4,32 +4,15 @@ import { REDACTION } from '../children/redaction-queries.ts';
 export function findContactDetails(database: Database, userId: string) {
   return database
     .selectFrom('userProfiles')
-    .select(['email', 'fullName', 'mobile', 'emergencyName', 'emergencyPhone', 'createdAt'])
+    .select(['email', 'fullName', 'mobile', 'createdAt', 'nameChangedAt', 'mobileChangedAt'])
     .where('id', '=', userId)
     .executeTakeFirst();
-}
-
-/** True if a user other than `userId` has `fullName` or `mobile`. */
-export async function hasOtherAccount(
-  database: Database,
-  userId: string,
-  fullName: string,
-  mobile: string,
-) {
-  const account = await database
-    .selectFrom('userProfiles')
-    .select('id')
-    .where('id', '<>', userId)
-    .where((eb) => eb.or({ fullName, mobile }))
-    .limit(1)
-    .executeTakeFirst();
-  return account !== undefined;
 }
 
 export function listChildren(database: Database, parentId: string) {
   return database
     .selectFrom('children')
-    .select(['id', 'firstName', 'lastName'])
+    .select(['id', 'firstName', 'lastName', 'createdAt', 'nameChangedAt'])
     .where('parentId', '=', parentId)
     .execute();
 }

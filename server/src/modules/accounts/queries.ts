@@ -1,4 +1,6 @@
+import { getChangeTime } from '../../database/change-time.ts';
 import type { Database } from '../../database/connection.ts';
+import type { ProfileInput } from './schemas.ts';
 
 export function findProfile(database: Database, userId: string) {
   return database
@@ -25,4 +27,22 @@ export function findEmergencyContact(database: Database, userId: string) {
     .select(['emergencyName', 'emergencyPhone'])
     .where('id', '=', userId)
     .executeTakeFirst();
+}
+
+export async function updateProfileRow(
+  database: Database,
+  userId: string,
+  values: ProfileInput,
+  now: Date,
+): Promise<void> {
+  const { fullName, mobile } = values;
+  await database
+    .updateTable('userProfiles')
+    .set({
+      ...values,
+      nameChangedAt: getChangeTime('nameChangedAt', { fullName }, now),
+      mobileChangedAt: getChangeTime('mobileChangedAt', { mobile }, now),
+    })
+    .where('id', '=', userId)
+    .execute();
 }

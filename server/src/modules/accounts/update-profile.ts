@@ -1,10 +1,11 @@
 import type { UserContext } from '../../context.ts';
 import { updateAccount } from '../auth/queries.ts';
 import { getProfile } from './get-profile.ts';
+import { updateProfileRow } from './queries.ts';
 import type { NotifyPrefsInput, ProfileInput } from './schemas.ts';
 
 export async function updateProfile(context: UserContext, input: ProfileInput) {
-  await updateAccount(context.database, context.user.id, input);
+  await updateProfileRow(context.database, context.user.id, input, context.now);
   return getProfile(context);
 }
 

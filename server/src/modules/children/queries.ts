@@ -1,4 +1,5 @@
-import { sql, type Insertable, type Updateable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
+import { getChangeTime } from '../../database/change-time.ts';
 import type { Database } from '../../database/connection.ts';
 import { LIVE_STATUSES } from '../../database/enrolment-statuses.ts';
 import type { Children } from '../../database/tables.generated.ts';
@@ -28,10 +29,11 @@ export function insertChild(database: Database, values: Insertable<Children>) {
   return database.insertInto('children').values(values).returningAll().executeTakeFirstOrThrow();
 }
 
-export function updateChildRow(database: Database, childId: string, values: Updateable<Children>) {
+export function updateChildRow(database: Database, childId: string, values: ChildInput, now: Date) {
+  const { firstName, lastName } = values;
   return database
     .updateTable('children')
-    .set(values)
+    .set({ ...values, nameChangedAt: getChangeTime('nameChangedAt', { firstName, lastName }, now) })
     .where('id', '=', childId)
     .returningAll()
     .executeTakeFirst();

@@ -1,18 +1,65 @@
-// PostgreSQL regular expressions for the personal data that a deletion removes from text.
+/** A personal detail that a deletion removes from text. */
+export interface RedactionPattern {
+  /** A case-sensitive PostgreSQL regular expression. */
+  source: string;
+  /** When the detail was entered. A parent can enter any words, so older text is left alone. */
+  since: Date;
+}
 
-export function escapePattern(text: string): string {
+function escapeText(text: string): string {
   return text.replaceAll(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 }
 
-/** A single word, such as "Anika" or "Mum", identifies nobody and also occurs in others' text. */
-export function createNamePatterns(names: string[]): string[] {
-  return names.filter((name) => name.includes(' ')).map(escapePattern);
+function matchAnyCase(text: string): string {
+  return escapeText(text).replaceAll(
+    /\p{Cased}/gu,
+    (letter) => `[${letter.toLowerCase()}${letter.toUpperCase()}]`,
+  );
 }
 
-/** Each matches an E.164 number as people type it, such as 0412 345 678. */
-export function createPhonePatterns(phoneNumbers: string[]): string[] {
-  return phoneNumbers.filter(Boolean).map((phoneNumber) => {
-    const digits = [...phoneNumber.replace(/^\+(61)?/, '')];
-    return `(\\+61 ?|\\(?0|\\+)?${digits.join('[ )-]*')}`;
+/** The first and the last word need a capital, as in "Anna de Vries" and unlike "The pool". */
+function matchProperName(name: string): string {
+  const words = name.split(/ +/);
+  const wordSources = words.map((word, index) => {
+    if (index > 0 && index < words.length - 1) return matchAnyCase(word);
+    const [initial = '', ...letters] = word;
+    return escapeText(initial.toUpperCase()) + matchAnyCase(letters.join(''));
   });
+  return wordSources.join(' +');
+}
+
+/** Empty for a single word, such as "Summer" or "Will", which also occurs in unrelated text. */
+export function createFullNamePatterns(name: string, since: Date): RedactionPattern[] {
+  return name.includes(' ') ? [{ source: matchProperName(name), since }] : [];
+}
+
+export function createChildPatterns(child: {
+  firstName: string;
+  lastName: string;
+  nameChangedAt: Date | null;
+  createdAt: Date;
+}): RedactionPattern[] {
+  const since = child.nameChangedAt ?? child.createdAt;
+  return createFullNamePatterns(`${child.firstName} ${child.lastName}`, since);
+}
+
+/** Only for text that is about the family. */
+export function createFirstNamePattern(firstName: string, since: Date): RedactionPattern {
+  return { source: matchProperName(firstName), since };
+}
+
+export function createEmailPattern(email: string, since: Date): RedactionPattern {
+  return { source: matchAnyCase(email), since };
+}
+
+/** Matches an E.164 number as people type it, such as 0412 345 678. Empty without a number. */
+export function createPhonePatterns(phoneNumber: string, since: Date): RedactionPattern[] {
+  if (phoneNumber === '') return [];
+  const digits = [...phoneNumber.replace(/^\+(61)?/, '')];
+  return [{ source: `(\\+61 ?|\\(?0|\\+)?${digits.join('[ )-]*')}`, since }];
+}
+
+/** Matches the sender's name in the last line of a notice. */
+export function createSignaturePattern(fullName: string, since: Date): RedactionPattern {
+  return { source: `(?<=From )${escapeText(fullName)}(?= to )`, since };
 }

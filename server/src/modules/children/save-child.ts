@@ -40,8 +40,9 @@ export function createChild(context: UserContext, input: ChildInput) {
 }
 
 export async function updateChild(context: UserContext, childId: string, input: ChildInput) {
+  const { database, now, today } = context;
   const child = await requireOwnChild(context, childId);
-  if (input.dob !== child.dob) assertAgeInRange(input.dob, context.today);
-  const updatedChild = await updateChildRow(context.database, childId, toColumns(input));
-  return toChildResponse(requireFound(updatedChild, 'child'), context.today);
+  if (input.dob !== child.dob) assertAgeInRange(input.dob, today);
+  const updatedChild = await updateChildRow(database, childId, toColumns(input), now);
+  return toChildResponse(requireFound(updatedChild, 'child'), today);
 }

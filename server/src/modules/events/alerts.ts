@@ -2,21 +2,25 @@ import type { Selectable } from 'kysely';
 import type { Context, UserContext } from '../../context.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { formatDateTime } from '../../display-format.ts';
-import { createBroadcast, type BroadcastMessage } from '../notifications/create-broadcast.ts';
+import {
+  createBroadcasts,
+  type BroadcastMessage,
+  type NewBroadcast,
+} from '../notifications/create-broadcast.ts';
 
 type EventRow = Selectable<DB['events']>;
+type AlertMessage = Omit<BroadcastMessage, 'category'>;
 
 /** An event of a program alerts that program's families; any other alerts everyone. */
-async function sendAlert(
-  context: Context,
-  event: EventRow,
-  senderId: string | null,
-  message: Omit<BroadcastMessage, 'category'>,
-): Promise<void> {
-  if (event.endsAt <= context.now) return;
+function buildAlert(event: EventRow, senderId: string | null, message: AlertMessage): NewBroadcast {
   const audienceType = event.programId ? 'program' : 'everyone';
-  const audience = { audienceType, audienceId: event.programId, senderId } as const;
-  await createBroadcast(context, audience, { ...message, category: 'events' });
+  return { ...message, category: 'events', audienceType, audienceId: event.programId, senderId };
+}
+
+/** Sends nothing about an event that has ended. */
+async function sendAlert(context: UserContext, event: EventRow, message: AlertMessage) {
+  if (event.endsAt <= context.now) return;
+  await createBroadcasts(context, [buildAlert(event, context.user.id, message)]);
 }
 
 function describeEvent(event: EventRow, timeZone: string): string {
@@ -38,7 +42,7 @@ function describeChanges(previous: EventRow, event: EventRow, timeZone: string):
 }
 
 export function alertPublication(context: UserContext, event: EventRow) {
-  return sendAlert(context, event, context.user.id, {
+  return sendAlert(context, event, {
     title: `New event: ${event.title}`,
     body: describeEvent(event, context.timeZone),
     subject: { type: 'event', id: event.id },
@@ -49,7 +53,7 @@ export function alertPublication(context: UserContext, event: EventRow) {
 export async function alertChange(context: UserContext, previous: EventRow, event: EventRow) {
   const changes = describeChanges(previous, event, context.timeZone);
   if (changes.length === 0) return;
-  await sendAlert(context, event, context.user.id, {
+  await sendAlert(context, event, {
     title: `Changed: ${event.title}`,
     body: changes.join(' '),
     subject: { type: 'event', id: event.id },
@@ -57,16 +61,19 @@ export async function alertChange(context: UserContext, previous: EventRow, even
 }
 
 export function alertCancellation(context: UserContext, event: EventRow) {
-  return sendAlert(context, event, context.user.id, {
+  return sendAlert(context, event, {
     title: `Cancelled: ${event.title}`,
     body: `It was planned for ${describeEvent(event, context.timeZone)}.`,
   });
 }
 
-export function alertDayBefore(context: Context, event: EventRow) {
-  return sendAlert(context, event, null, {
-    title: `Tomorrow: ${event.title}`,
-    body: describeEvent(event, context.timeZone),
-    subject: { type: 'event', id: event.id },
-  });
+export function alertDayBefore(context: Context, events: EventRow[]) {
+  const alerts = events.map((event) =>
+    buildAlert(event, null, {
+      title: `Tomorrow: ${event.title}`,
+      body: describeEvent(event, context.timeZone),
+      subject: { type: 'event', id: event.id },
+    }),
+  );
+  return createBroadcasts(context, alerts);
 }

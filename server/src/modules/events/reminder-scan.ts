@@ -17,7 +17,7 @@ export const eventReminderScan: Scan = {
     const tomorrowEnd = toVenueInstant(addDays(today, 2), '00:00', timeZone);
     await runInTransaction(context, async (context) => {
       const events = await claimReminders(context.database, tomorrowStart, tomorrowEnd);
-      for (const event of events) await alertDayBefore(context, event);
+      await alertDayBefore(context, events);
     });
   },
 };

@@ -63,9 +63,10 @@ export function buildSelectionNotifications(
 
 /** Tells the coach that a player on a published sheet cannot play. */
 export function buildWithdrawalNotification(player: Player, timeZone: string): NewNotification {
-  return buildMatchNotification(player, timeZone, {
+  const notification = buildMatchNotification(player, timeZone, {
     userId: player.coachId,
     title: `${player.firstName} ${player.lastName} can't play`,
     detail: 'Check the team sheet.',
   });
+  return { ...notification, namedChildId: player.childId };
 }

@@ -95,6 +95,11 @@ export async function deleteEntries(
 ): Promise<void> {
   await database
     .deleteFrom('teamSheetPlayers')
-    .where((eb) => eb.or(entries.map(({ matchId, childId }) => eb.and({ matchId, childId }))))
+    .where(
+      sql<boolean>`(match_id, child_id) in (select * from unnest(
+        ${entries.map((entry) => entry.matchId)}::uuid[],
+        ${entries.map((entry) => entry.childId)}::uuid[]
+      ))`,
+    )
     .execute();
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { runInTransaction, type UserContext } from '../../context.ts';
-import { createBroadcast } from '../notifications/create-broadcast.ts';
+import { createBroadcasts } from '../notifications/create-broadcast.ts';
 import { renderBody } from './markdown.ts';
 import { newsProblems } from './problems.ts';
 import { insertPost, insertRead, lockReferencedRow, updatePostRow } from './queries.ts';
@@ -26,16 +26,17 @@ export function publishPost(context: UserContext, { id = randomUUID(), ...input 
     if (!post) return updatePost(context, id, input);
 
     await insertRead(database, { userId: user.id, postId: id, readAt: now });
-    await createBroadcast(
-      context,
-      { audienceType: 'everyone', audienceId: null, senderId: user.id },
+    await createBroadcasts(context, [
       {
+        audienceType: 'everyone',
+        audienceId: null,
+        senderId: user.id,
         category: 'news',
         title: values.title,
         body: values.excerpt,
         subject: { type: 'news_post', id },
       },
-    );
+    ]);
     return getPost(context, id);
   });
 }

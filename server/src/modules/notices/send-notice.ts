@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { runInTransaction, type UserContext } from '../../context.ts';
-import { createBroadcast } from '../notifications/create-broadcast.ts';
+import { createBroadcasts } from '../notifications/create-broadcast.ts';
 import { resolveAudience } from './audiences.ts';
 import { noticeProblems } from './problems.ts';
 import { getSender, insertNoticeRequest } from './queries.ts';
@@ -21,11 +21,14 @@ export function sendNotice(context: UserContext, input: NoticeInput) {
     if (await isRepeatedRequest(context, input)) return { name, recipientCount };
 
     const sender = await getSender(context);
-    await createBroadcast(context, audience, {
-      category: 'classes',
-      title: input.title,
-      body: `${input.body}\nFrom ${sender.fullName} to ${name}`,
-    });
+    await createBroadcasts(context, [
+      {
+        ...audience,
+        category: 'classes',
+        title: input.title,
+        body: `${input.body}\nFrom ${sender.fullName} to ${name}`,
+      },
+    ]);
     return { name, recipientCount };
   });
 }

@@ -2,8 +2,8 @@ import type { Insertable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { DB } from '../../database/tables.generated.ts';
 
-export function insertBroadcast(database: Database, values: Insertable<DB['broadcasts']>) {
-  return database.insertInto('broadcasts').values(values).returning('id').executeTakeFirstOrThrow();
+export function insertBroadcasts(database: Database, rows: Insertable<DB['broadcasts']>[]) {
+  return database.insertInto('broadcasts').values(rows).returning('id as broadcastId').execute();
 }
 
 export function lockBroadcast(database: Database, broadcastId: string) {

@@ -3,14 +3,16 @@ import { enqueueJobs, type Task } from '../../jobs/task.ts';
 import { lockRecipientIds, type Audience } from './audience-queries.ts';
 import {
   deleteBroadcast,
-  insertBroadcast,
+  insertBroadcasts,
   lockBroadcast,
   setLastRecipient,
 } from './broadcast-queries.ts';
 import { createNotifications, type NewNotification } from './create-notifications.ts';
 import { getSubject } from './subject.ts';
 
-export type BroadcastMessage = Omit<NewNotification, 'userId' | 'isEmailed'>;
+export type BroadcastMessage = Omit<NewNotification, 'userId' | 'namedChildId' | 'isEmailed'>;
+
+export type NewBroadcast = Audience & BroadcastMessage;
 
 export const RECIPIENT_BATCH_SIZE = 500;
 
@@ -53,17 +55,17 @@ export const sendBroadcastTask: Task<{ broadcastId: string }> = {
   },
 };
 
-/** Enqueues one notification for each member of `audience`. Call it in the causing transaction. */
-export async function createBroadcast(
-  { database }: Context,
-  audience: Audience,
-  { subject, ...message }: BroadcastMessage,
+/** Enqueues one notification for each member of each audience. Call it in the causing transaction. */
+export async function createBroadcasts(
+  { database, now }: Context,
+  broadcasts: NewBroadcast[],
 ): Promise<void> {
-  const broadcast = await insertBroadcast(database, {
-    ...audience,
-    ...message,
+  if (broadcasts.length === 0) return;
+  const rows = broadcasts.map(({ subject, ...columns }) => ({
+    ...columns,
     subjectType: subject?.type,
     subjectId: subject?.id,
-  });
-  await enqueueJobs(database, sendBroadcastTask, [{ broadcastId: broadcast.id }]);
+    createdAt: now,
+  }));
+  await enqueueJobs(database, sendBroadcastTask, await insertBroadcasts(database, rows));
 }
