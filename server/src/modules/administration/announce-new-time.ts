@@ -3,9 +3,9 @@ import type { Database } from '../../database/connection.ts';
 import { formatDate, formatTime, formatWeekday } from '../../display-format.ts';
 import { isOverlapping } from '../enrolments/eligibility.ts';
 import { getOffering } from '../enrolments/offering-queries.ts';
-import type { Offering } from '../enrolments/offering.ts';
+import type { Offering, OfferingReference } from '../enrolments/offering.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
-import { listHeldOfferings, listLiveParentIds, type OfferingId } from './offering-queries.ts';
+import { listHeldOfferings, listLiveParentIds } from './offering-queries.ts';
 
 /** Such as "Tuesdays, 4:00 pm to 5:00 pm" or "Mon 12 Apr to Wed 14 Apr, 9:00 am to 3:00 pm". */
 function formatSchedule({ weekday, startDate, endDate, startTime, endTime }: Offering): string {
@@ -15,8 +15,8 @@ function formatSchedule({ weekday, startDate, endDate, startTime, endTime }: Off
   return `${days}, ${formatTime(startTime)} to ${formatTime(endTime)}`;
 }
 
-async function listOverlaps(database: Database, offeringId: OfferingId, offering: Offering) {
-  const rows = await listHeldOfferings(database, offeringId);
+async function listOverlaps(database: Database, reference: OfferingReference, offering: Offering) {
+  const rows = await listHeldOfferings(database, reference);
   return rows
     .filter((row) => row.offering.id !== offering.id && isOverlapping(row.offering, offering))
     .map(({ parentId, childName, offering }) => ({
@@ -29,17 +29,17 @@ async function listOverlaps(database: Database, offeringId: OfferingId, offering
 /** If the schedule differs from `oldOffering`'s, tells each family, with its own overlaps. */
 export async function announceNewTime(
   context: Context,
-  offeringId: OfferingId,
+  reference: OfferingReference,
   oldOffering: Offering,
 ) {
   const { database } = context;
-  const offering = await getOffering(database, offeringId);
+  const offering = await getOffering(database, reference);
   const oldSchedule = formatSchedule(oldOffering);
   const newSchedule = formatSchedule(offering);
   if (newSchedule === oldSchedule) return { notifiedFamilyCount: 0, overlaps: [] };
 
-  const overlaps = await listOverlaps(database, offeringId, offering);
-  const parentIds = await listLiveParentIds(database, offeringId);
+  const overlaps = await listOverlaps(database, reference, offering);
+  const parentIds = await listLiveParentIds(database, reference);
   await createNotifications(
     context,
     parentIds.map((userId) => ({

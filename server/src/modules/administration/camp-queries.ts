@@ -1,8 +1,8 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { selectEnrolmentCounts } from '../../database/enrolment-counts.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { CampListQuery } from './camp-schemas.ts';
-import { selectEnrolmentCounts } from './offering-queries.ts';
 import { createSearchCondition } from './offering-search.ts';
 
 function selectCamps(database: Database) {
@@ -12,7 +12,7 @@ function selectCamps(database: Database) {
     .leftJoin('userProfiles as coaches', 'coaches.id', 'camps.coachId')
     .selectAll('camps')
     .select(['programs.name as programName', 'discipline', 'coaches.fullName as coachName'])
-    .select(selectEnrolmentCounts('camps'));
+    .select(selectEnrolmentCounts('campId', 'camps.id'));
 }
 
 export type CampRow = NonNullable<Awaited<ReturnType<typeof findCamp>>>;

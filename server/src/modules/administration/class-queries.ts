@@ -1,8 +1,8 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { selectEnrolmentCounts } from '../../database/enrolment-counts.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { ClassListQuery } from './class-schemas.ts';
-import { selectEnrolmentCounts } from './offering-queries.ts';
 import { createSearchCondition } from './offering-search.ts';
 
 function selectClasses(database: Database) {
@@ -15,7 +15,7 @@ function selectClasses(database: Database) {
     .selectAll('classes')
     .select(['programs.name as programName', 'discipline', 'levels.name as levelName'])
     .select(['terms.name as termName', 'terms.endDate', 'coaches.fullName as coachName'])
-    .select(selectEnrolmentCounts('classes'));
+    .select(selectEnrolmentCounts('classId', 'classes.id'));
 }
 
 export type ClassRow = NonNullable<Awaited<ReturnType<typeof findClass>>>;
@@ -97,19 +97,4 @@ export function findClassWithoutSessions(database: Database, termId: string) {
       eb.not(eb.exists(eb.selectFrom('classSessions').whereRef('classId', '=', 'classes.id'))),
     )
     .executeTakeFirst();
-}
-
-/** Those of `classIds` that have both free capacity and a waitlist. */
-export function listClassesOwingOffers(database: Database, classIds: string[]) {
-  const classes = selectClasses(database).where(
-    'classes.id',
-    '=',
-    sql<string>`any(${classIds}::uuid[])`,
-  );
-  return database
-    .selectFrom(classes.as('counted'))
-    .select('id')
-    .where('waitlistCount', '>', 0)
-    .whereRef('heldCount', '<', 'capacity')
-    .execute();
 }

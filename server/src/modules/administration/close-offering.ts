@@ -8,7 +8,7 @@ export function setClassClosed(context: Context, classId: string, isClosed: bool
   return runInTransaction(context, async (context) => {
     assertNotCancelled(await lockClass(context, classId));
     await updateClassRow(context.database, classId, { isClosed });
-    await offerFreeCapacity(context, { classId });
+    await offerFreeCapacity(context, [{ classId }]);
   });
 }
 
@@ -16,6 +16,6 @@ export function setCampClosed(context: Context, campId: string, isClosed: boolea
   return runInTransaction(context, async (context) => {
     assertNotCancelled(await lockCamp(context, campId));
     await updateCampRow(context.database, campId, { isClosed });
-    await offerFreeCapacity(context, { campId });
+    await offerFreeCapacity(context, [{ campId }]);
   });
 }

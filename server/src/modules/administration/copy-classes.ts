@@ -27,14 +27,11 @@ export function copyClasses(context: UserContext, termId: string, sourceTermId: 
       (candidate) => !candidate.isInTarget && getDates(candidate.weekday).length > 0,
     );
 
-    const copies = await insertClassCopies(
-      database,
-      sources.map(({ isInTarget, hasCoach, ...columns }) => ({
-        ...columns,
-        termId,
-        coachId: hasCoach ? columns.coachId : user.id,
-      })),
-    );
+    const sourceIds = sources.map((source) => source.id);
+    const copies = await insertClassCopies(database, sourceIds, {
+      termId,
+      fallbackCoachId: user.id,
+    });
     const sessions = copies.flatMap(({ id, weekday }) =>
       getDates(weekday).map((sessionDate) => ({ classId: id, sessionDate })),
     );

@@ -1,15 +1,16 @@
 import type { Context } from '../../context.ts';
 import { requireFound } from '../../http/problem.ts';
 import { getAge } from '../../time/dates.ts';
+import type { OfferingReference } from '../enrolments/offering.ts';
 import { findCamp } from './camp-queries.ts';
 import { findClass } from './class-queries.ts';
-import { listOfferingEnrolmentRows, type OfferingId } from './offering-queries.ts';
+import { listOfferingEnrolmentRows } from './offering-queries.ts';
 import { getOfferingStatus, listOfferingActions } from './offering-state.ts';
 import { listClassSessions } from './session-queries.ts';
 import { canAssignSubstitute, canCancelSession } from './session-rules.ts';
 
-async function getRosterAndWaitlist({ database, today }: Context, offering: OfferingId) {
-  const rows = await listOfferingEnrolmentRows(database, offering);
+async function getRosterAndWaitlist({ database, today }: Context, reference: OfferingReference) {
+  const rows = await listOfferingEnrolmentRows(database, reference);
   const enrolments = rows.map((row) => ({ ...row, age: getAge(row.dob, today) }));
   return {
     roster: enrolments.filter((enrolment) => enrolment.status !== 'waitlisted'),

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.ts';
 import { requireFound } from '../../http/problem.ts';
-import { lockOffering } from '../enrolments/offering-queries.ts';
+import { lockOfferings } from '../enrolments/offering-queries.ts';
 import { findCamp } from './camp-queries.ts';
 import { findClass } from './class-queries.ts';
 import type { OfferingRow } from './offering-state.ts';
@@ -9,13 +9,13 @@ import { findSession } from './session-queries.ts';
 
 /** The class with its counts, which cannot grow until the caller's transaction ends. */
 export async function lockClass(context: Context, classId: string) {
-  await lockOffering(context.database, { classId });
+  await lockOfferings(context.database, [{ classId }]);
   return requireFound(await findClass(context.database, classId), 'class');
 }
 
 /** The camp with its counts, which cannot grow until the caller's transaction ends. */
 export async function lockCamp(context: Context, campId: string) {
-  await lockOffering(context.database, { campId });
+  await lockOfferings(context.database, [{ campId }]);
   return requireFound(await findCamp(context.database, campId), 'camp');
 }
 

@@ -1,37 +1,22 @@
 import { sql } from 'kysely';
+import { matchAnyId } from '../../database/bulk.ts';
 import type { Database } from '../../database/connection.ts';
 import { HELD_STATUSES, LIVE_STATUSES } from '../../database/enrolment-statuses.ts';
-import { enrolmentOffering } from '../enrolments/offering-queries.ts';
-
-export type OfferingId = { classId: string } | { campId: string };
+import { enrolmentOffering, matchOfferings } from '../enrolments/offering-queries.ts';
+import type { OfferingReference } from '../enrolments/offering.ts';
 
 const childName = sql<string>`first_name || ' ' || last_name`.as('childName');
 
-/** The `heldCount` and `waitlistCount` selections of a query on `table`. */
-export function selectEnrolmentCounts(table: 'classes' | 'camps') {
-  const column = sql.ref(table === 'classes' ? 'enrolments.classId' : 'enrolments.campId');
-  const countEnrolments = (statuses: readonly string[]) => sql<number>`(
-    select count(*) from enrolments
-    where ${column} = ${sql.ref(`${table}.id`)} and status in (${sql.join(statuses)})
-  )`;
-  return [
-    countEnrolments(HELD_STATUSES).as('heldCount'),
-    countEnrolments(['waitlisted']).as('waitlistCount'),
-  ] as const;
-}
-
-function selectEnrolments(database: Database, offering: OfferingId) {
-  const query = database
+function selectEnrolments(database: Database, reference: OfferingReference) {
+  return database
     .selectFrom('enrolments')
-    .innerJoin('children', 'children.id', 'enrolments.childId');
-  return 'classId' in offering
-    ? query.where('enrolments.classId', '=', offering.classId)
-    : query.where('enrolments.campId', '=', offering.campId);
+    .innerJoin('children', 'children.id', 'enrolments.childId')
+    .where(matchOfferings([reference]));
 }
 
 /** Every enrolment that is not cancelled: the waitlist in its order, the others by name. */
-export function listOfferingEnrolmentRows(database: Database, offering: OfferingId) {
-  return selectEnrolments(database, offering)
+export function listOfferingEnrolmentRows(database: Database, reference: OfferingReference) {
+  return selectEnrolments(database, reference)
     .innerJoin('userProfiles', 'userProfiles.id', 'children.parentId')
     .select(['enrolments.id', 'status', 'pendingReason', 'pendingUntil', 'enrolments.createdAt'])
     .select(['parentId', 'fullName as parentName', 'dob'])
@@ -43,14 +28,17 @@ export function listOfferingEnrolmentRows(database: Database, offering: Offering
 }
 
 /** Cancelled and completed enrolments count too. */
-export async function hasAnyEnrolment(database: Database, offering: OfferingId): Promise<boolean> {
-  const query = selectEnrolments(database, offering).select('enrolments.id').limit(1);
+export async function hasAnyEnrolment(
+  database: Database,
+  reference: OfferingReference,
+): Promise<boolean> {
+  const query = selectEnrolments(database, reference).select('enrolments.id').limit(1);
   return (await query.executeTakeFirst()) !== undefined;
 }
 
 /** The parents of children who hold capacity or wait for it, each once. */
-export async function listLiveParentIds(database: Database, offering: OfferingId) {
-  const rows = await selectEnrolments(database, offering)
+export async function listLiveParentIds(database: Database, reference: OfferingReference) {
+  const rows = await selectEnrolments(database, reference)
     .select('parentId')
     .distinct()
     .where('status', 'in', LIVE_STATUSES)
@@ -66,14 +54,14 @@ export function listClassFamilies(database: Database, classIds: string[]) {
     .innerJoin('classes', 'classes.id', 'enrolments.classId')
     .select(['classes.id as classId', 'classes.name as className', 'parentId'])
     .distinct()
-    .where('classes.id', '=', sql<string>`any(${classIds}::uuid[])`)
+    .where('classes.id', '=', matchAnyId(classIds))
     .where('status', 'in', HELD_STATUSES)
     .execute();
 }
 
 /** Everything in which the children of the class or camp hold capacity, including itself. */
-export function listHeldOfferings(database: Database, offering: OfferingId) {
-  const childIds = selectEnrolments(database, offering)
+export function listHeldOfferings(database: Database, reference: OfferingReference) {
+  const childIds = selectEnrolments(database, reference)
     .select('childId')
     .where('status', 'in', HELD_STATUSES);
   return database

@@ -36,7 +36,7 @@ export function updateCamp(context: Context, campId: string, input: CampInput) {
     const oldOffering = await getOffering(database, { campId });
     await updateCampRow(database, campId, input);
     const announcement = await announceNewTime(context, { campId }, oldOffering);
-    await offerFreeCapacity(context, { campId });
+    await offerFreeCapacity(context, [{ campId }]);
     return { id: campId, ...announcement };
   });
 }

@@ -55,7 +55,7 @@ export function updateClass(context: Context, classId: string, input: ClassInput
       await repriceClassInvoices(context, [classId]);
     }
     const announcement = await announceNewTime(context, { classId }, oldOffering);
-    await offerFreeCapacity(context, { classId });
+    await offerFreeCapacity(context, [{ classId }]);
     return { id: classId, ...announcement };
   });
 }

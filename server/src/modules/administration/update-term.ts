@@ -2,9 +2,9 @@ import { runInTransaction, type Context } from '../../context.ts';
 import { requireFound } from '../../http/problem.ts';
 import { offerFreeCapacity } from '../enrolments/offer-free-capacity.ts';
 import { repriceClassInvoices } from '../enrolments/reprice-class-invoices.ts';
-import { findClassWithoutSessions, listClassesOwingOffers } from './class-queries.ts';
-import { assertUnusedTermName } from './create-term.ts';
 import { notifyTermDateChanges } from './change-notifications.ts';
+import { findClassWithoutSessions } from './class-queries.ts';
+import { assertUnusedTermName } from './create-term.ts';
 import { assertEndNotMovedIntoPast } from './offering-guards.ts';
 import { administrationProblems } from './problems.ts';
 import { deleteUnmarkedSessions, insertSessions, type SessionKey } from './session-queries.ts';
@@ -45,8 +45,9 @@ export function updateTerm(context: Context, termId: string, input: TermInput) {
     const savedTerm = requireFound(await lockTerm(database, termId), 'term');
     if (input.name !== savedTerm.name) await assertUnusedTermName(database, input.name, termId);
     const classes = await lockTermClasses(database, termId);
-    if (classes.length > 0)
+    if (classes.length > 0) {
       assertEndNotMovedIntoPast(context.today, savedTerm.endDate, input.endDate);
+    }
 
     await updateTermRow(database, termId, columns);
     await replaceClosureDates(database, termId, closureDates);
@@ -65,10 +66,7 @@ export function updateTerm(context: Context, termId: string, input: TermInput) {
       classes.map(({ id }) => id),
     );
     // An added session reopens a class whose last session had passed.
-    const extendedClassIds = [...new Set(addedSessions.map(({ classId }) => classId))];
-    for (const { id } of await listClassesOwingOffers(database, extendedClassIds)) {
-      await offerFreeCapacity(context, { classId: id });
-    }
+    await offerFreeCapacity(context, addedSessions);
     const lostSessions = removedSessions.filter((session) => !session.cancelledAt);
     await notifyTermDateChanges(context, addedSessions, lostSessions);
     return {

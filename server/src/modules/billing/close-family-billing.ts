@@ -1,25 +1,28 @@
 import type { Context } from '../../context.ts';
 import { anonymiseInvoices, lockDraftAndProcessingInvoices } from './invoice-queries.ts';
-import { voidInvoice } from './invoice-transitions.ts';
+import { voidInvoices } from './invoice-transitions.ts';
 import { anonymiseMandates, listMandates } from './mandate-queries.ts';
 import { billingProblems } from './problems.ts';
-import { revokeMandate } from './revoke-mandate.ts';
+import { revokeMandates } from './revoke-mandate.ts';
 
 /** Voids drafts, revokes mandates and anonymises both. The caller holds the lock of the parent. */
 export async function closeFamilyBilling(context: Context, parentId: string): Promise<void> {
   const { database } = context;
-  for (const invoice of await lockDraftAndProcessingInvoices(database, parentId)) {
-    if (invoice.status === 'processing') {
-      throw billingProblems.create('invoice_processing', `invoice ${invoice.id} is processing`, {
-        className: invoice.title,
-        amountCents: invoice.amountCents,
-      });
-    }
-    await voidInvoice(context, invoice);
+  const invoices = await lockDraftAndProcessingInvoices(database, parentId);
+  const processing = invoices.find((invoice) => invoice.status === 'processing');
+  if (processing) {
+    throw billingProblems.create('invoice_processing', `invoice ${processing.id} is processing`, {
+      className: processing.title,
+      amountCents: processing.amountCents,
+    });
   }
-  for (const mandate of await listMandates(database, parentId)) {
-    if (mandate.status !== 'revoked') await revokeMandate(context, mandate.id);
-  }
+  await voidInvoices(context, invoices);
+
+  const mandates = await listMandates(database, parentId);
+  await revokeMandates(
+    context,
+    mandates.filter((mandate) => mandate.status !== 'revoked'),
+  );
   await anonymiseInvoices(database, parentId);
   await anonymiseMandates(database, parentId);
 }

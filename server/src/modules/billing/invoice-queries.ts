@@ -1,4 +1,5 @@
-import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import { matchAnyId, updateRows } from '../../database/bulk.ts';
 import type { Database } from '../../database/connection.ts';
 import { HELD_STATUSES } from '../../database/enrolment-statuses.ts';
 import type { Invoices } from '../../database/tables.generated.ts';
@@ -21,16 +22,28 @@ export function lockInvoice(database: Database, invoiceId: string) {
     .executeTakeFirst();
 }
 
-function selectEnrolmentInvoice(database: Database, enrolmentId: string) {
-  return database.selectFrom('invoices').selectAll().where('enrolmentId', '=', enrolmentId);
-}
-
 export function findEnrolmentInvoice(database: Database, enrolmentId: string) {
-  return selectEnrolmentInvoice(database, enrolmentId).executeTakeFirst();
+  return database
+    .selectFrom('invoices')
+    .selectAll()
+    .where('enrolmentId', '=', enrolmentId)
+    .executeTakeFirst();
 }
 
-export function lockEnrolmentInvoice(database: Database, enrolmentId: string) {
-  return selectEnrolmentInvoice(database, enrolmentId).forNoKeyUpdate().executeTakeFirst();
+/** Returns the invoices by enrolment ID. */
+export async function lockEnrolmentInvoices(database: Database, enrolments: { id: string }[]) {
+  const invoices = await database
+    .selectFrom('invoices')
+    .selectAll()
+    .where('enrolmentId', '=', matchAnyId(enrolments.map(({ id }) => id)))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return new Map(invoices.map((invoice) => [invoice.enrolmentId, invoice]));
+}
+
+export async function lockEnrolmentInvoice(database: Database, enrolmentId: string) {
+  return (await lockEnrolmentInvoices(database, [{ id: enrolmentId }])).get(enrolmentId);
 }
 
 export function lockDraftAndProcessingInvoices(database: Database, parentId: string) {
@@ -50,7 +63,7 @@ export function lockDraftClassInvoices(database: Database, classIds: string[]) {
     .select(['invoices.id', 'invoices.createdAt', 'classId', 'unitPriceCents'])
     .select(['chargedDates', 'confirmedSessionCount'])
     .$narrowType<{ classId: string }>()
-    .where('classId', '=', sql<string>`any(${classIds}::uuid[])`)
+    .where('classId', '=', matchAnyId(classIds))
     .where('enrolments.status', 'in', HELD_STATUSES)
     .where('invoices.status', '=', 'draft')
     .forNoKeyUpdate('invoices')
@@ -82,22 +95,31 @@ export function updateInvoice(database: Database, invoiceId: string, values: Upd
     .executeTakeFirstOrThrow();
 }
 
-type InvoicePrice = Pick<
-  Invoice,
-  'id' | 'amountCents' | 'gstCents' | 'dueDate' | 'chargedDates' | 'confirmedSessionCount'
->;
+const STATE_COLUMNS = [
+  'status',
+  'refundedCents',
+  'deferredRefundCents',
+  'failureReason',
+  'firstFailedAt',
+  'paidAt',
+] as const;
 
-/** One statement, because an edit of a term can reprice every family's draft. */
-export async function updateInvoicePrices(database: Database, prices: InvoicePrice[]) {
-  await sql`
-    update invoices
-    set (amount_cents, gst_cents, due_date, charged_dates, confirmed_session_count) =
-      ("amountCents", "gstCents", "dueDate", "chargedDates", "confirmedSessionCount")
-    from json_to_recordset(${JSON.stringify(prices)}::json) as prices (
-      id uuid, "amountCents" integer, "gstCents" integer, "dueDate" date,
-      "chargedDates" date[], "confirmedSessionCount" integer
-    )
-    where invoices.id = prices.id`.execute(database);
+export function updateInvoiceStates(database: Database, invoices: Invoice[]) {
+  return updateRows(database, 'invoices', STATE_COLUMNS, invoices);
+}
+
+const PRICE_COLUMNS = [
+  'amountCents',
+  'gstCents',
+  'dueDate',
+  'chargedDates',
+  'confirmedSessionCount',
+] as const;
+
+type InvoicePrice = Pick<Invoice, 'id' | (typeof PRICE_COLUMNS)[number]>;
+
+export function updateInvoicePrices(database: Database, prices: InvoicePrice[]) {
+  return updateRows(database, 'invoices', PRICE_COLUMNS, prices);
 }
 
 /** Copies the school's name and ABN to an invoice that does not have them yet. */

@@ -1,18 +1,24 @@
 import type { Context } from '../../context.ts';
 import type { PaymentFailureReason } from '../../database/tables.generated.ts';
-import { getNetCents, isVoidable } from './invoice-amounts.ts';
-import { updateInvoice, type Invoice } from './invoice-queries.ts';
+import { isVoidable } from './invoice-amounts.ts';
+import { updateInvoice, updateInvoiceStates, type Invoice } from './invoice-queries.ts';
 import { cancelPendingRefunds } from './refund-queries.ts';
-import { requestRefund } from './request-refund.ts';
+import { requestRefunds } from './request-refunds.ts';
 
-// Each function takes an invoice that the caller has locked, and returns its new state.
+// Each function takes invoices that the caller has locked.
+
+export interface InvoiceCredit {
+  invoice: Invoice;
+  /** At most `getNetCents(invoice)`. */
+  amountCents: number;
+}
 
 /** `providerPaymentId` is null for an invoice of zero cents. */
 export async function settleInvoice(
   context: Context,
   invoice: Invoice,
   providerPaymentId: string | null,
-): Promise<Invoice> {
+): Promise<void> {
   const isFullyRefunded = invoice.amountCents > 0 && invoice.refundedCents === invoice.amountCents;
   const paidInvoice = await updateInvoice(context.database, invoice.id, {
     status: isFullyRefunded ? 'refunded' : 'paid',
@@ -23,51 +29,68 @@ export async function settleInvoice(
     firstFailedAt: null,
     reminderCount: 0,
   });
-  if (invoice.deferredRefundCents === 0) return paidInvoice;
-  return requestRefund(context, paidInvoice, { amountCents: invoice.deferredRefundCents });
+  if (invoice.deferredRefundCents === 0) return;
+  await requestRefunds(context, [
+    { invoice: paidInvoice, amountCents: invoice.deferredRefundCents },
+  ]);
 }
 
 /**
- * Also handles a debit that is returned late, whose unsent refunds become deferred again. The
- * invoice becomes void if a retry would be refunded in full.
+ * Returns the changed invoices. Also handles a debit that is returned late, whose unsent refunds
+ * become deferred again. An invoice becomes void if a retry would be refunded in full.
  */
-export async function failInvoice(
+export async function failInvoices(
   { database, now }: Context,
-  invoice: Invoice,
+  invoices: Invoice[],
   failureReason: PaymentFailureReason,
-): Promise<Invoice> {
-  const cancelledCents = await cancelPendingRefunds(database, invoice.id);
-  const deferredRefundCents = invoice.deferredRefundCents + cancelledCents;
-  return updateInvoice(database, invoice.id, {
-    status: deferredRefundCents === invoice.amountCents ? 'void' : 'failed',
-    refundedCents: invoice.refundedCents - cancelledCents,
-    deferredRefundCents,
-    failureReason,
-    firstFailedAt: invoice.firstFailedAt ?? now,
-    paidAt: null,
+): Promise<Invoice[]> {
+  const cancelledRefunds = await cancelPendingRefunds(
+    database,
+    invoices.map(({ id }) => id),
+  );
+  const failedInvoices = invoices.map((invoice): Invoice => {
+    const cancelledCents = cancelledRefunds
+      .filter((refund) => refund.invoiceId === invoice.id)
+      .reduce((sum, refund) => sum + refund.amountCents, 0);
+    const deferredRefundCents = invoice.deferredRefundCents + cancelledCents;
+    return {
+      ...invoice,
+      status: deferredRefundCents === invoice.amountCents ? 'void' : 'failed',
+      refundedCents: invoice.refundedCents - cancelledCents,
+      deferredRefundCents,
+      failureReason,
+      firstFailedAt: invoice.firstFailedAt ?? now,
+      paidAt: null,
+    };
   });
+  await updateInvoiceStates(database, failedInvoices);
+  return failedInvoices;
 }
 
 /** The deferred refund returns a card payment that completes after the invoice is void. */
-export function voidInvoice({ database }: Context, invoice: Invoice): Promise<Invoice> {
-  return updateInvoice(database, invoice.id, {
-    status: 'void',
-    deferredRefundCents: invoice.amountCents - invoice.refundedCents,
-  });
+function toVoidInvoice(invoice: Invoice): Invoice {
+  const deferredRefundCents = invoice.amountCents - invoice.refundedCents;
+  return { ...invoice, status: 'void', deferredRefundCents };
 }
 
-/** Reduces what the family pays by up to `maxCents`: by a refund, a deferred refund or a void. */
-export async function creditInvoice(
-  context: Context,
-  invoice: Invoice,
-  maxCents: number,
-): Promise<Invoice> {
-  const amountCents = Math.min(maxCents, getNetCents(invoice));
+export function voidInvoices({ database }: Context, invoices: Invoice[]): Promise<void> {
+  return updateInvoiceStates(database, invoices.map(toVoidInvoice));
+}
+
+function toCreditedInvoice({ invoice, amountCents }: InvoiceCredit): Invoice {
   const deferredRefundCents = invoice.deferredRefundCents + amountCents;
-  if (isVoidable(invoice) && deferredRefundCents === invoice.amountCents) {
-    return voidInvoice(context, invoice);
-  }
-  if (amountCents === 0 || invoice.status === 'void') return invoice;
-  if (invoice.status === 'paid') return requestRefund(context, invoice, { amountCents });
-  return updateInvoice(context.database, invoice.id, { deferredRefundCents });
+  const isFullCredit = deferredRefundCents === invoice.amountCents;
+  if (isFullCredit && isVoidable(invoice)) return toVoidInvoice(invoice);
+  return { ...invoice, deferredRefundCents };
+}
+
+/** Reduces what each family pays: by a refund, or else by a deferred refund or a void. */
+export async function creditInvoices(context: Context, credits: InvoiceCredit[]): Promise<void> {
+  const paidCredits = credits.filter(({ invoice }) => invoice.status === 'paid');
+  const unpaidCredits = credits.filter(({ invoice }) => invoice.status !== 'paid');
+  await requestRefunds(
+    context,
+    paidCredits.filter(({ amountCents }) => amountCents > 0),
+  );
+  await updateInvoiceStates(context.database, unpaidCredits.map(toCreditedInvoice));
 }

@@ -1,5 +1,6 @@
 import type { Insertable, Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
+import { matchAnyId } from '../../database/bulk.ts';
 import type { Database } from '../../database/connection.ts';
 import type { Mandates, MandateStatus } from '../../database/tables.generated.ts';
 
@@ -58,13 +59,16 @@ export function insertMandate(database: Database, values: Insertable<Mandates>) 
   return database.insertInto('mandates').values(values).returningAll().executeTakeFirstOrThrow();
 }
 
-export function updateMandateStatus(context: Context, mandateId: string, status: MandateStatus) {
-  return context.database
+export async function updateMandateStatuses(
+  { database, now }: Context,
+  mandates: Mandate[],
+  status: MandateStatus,
+): Promise<void> {
+  await database
     .updateTable('mandates')
-    .set({ status, updatedAt: context.now })
-    .where('id', '=', mandateId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    .set({ status, updatedAt: now })
+    .where('id', '=', matchAnyId(mandates.map(({ id }) => id)))
+    .execute();
 }
 
 export async function anonymiseMandates(database: Database, parentId: string): Promise<void> {

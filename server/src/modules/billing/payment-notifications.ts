@@ -37,12 +37,14 @@ function formatSubject({ childName, title }: Invoice): string {
   return childName ? `${title} for ${childName}` : title;
 }
 
-async function notifyPayer(context: Context, invoice: Invoice, message: Message): Promise<void> {
-  if (!invoice.parentId) return;
-  const subject = { type: 'invoice', id: invoice.id } as const;
-  await createNotifications(context, [
-    { ...message, userId: invoice.parentId, category: 'payments', subject },
-  ]);
+/** Empty if the payer's account is deleted. */
+function toNotifications({ id, parentId }: Invoice, message: Message): NewNotification[] {
+  if (!parentId) return [];
+  return [{ ...message, userId: parentId, category: 'payments', subject: { type: 'invoice', id } }];
+}
+
+function notifyPayer(context: Context, invoice: Invoice, message: Message): Promise<void> {
+  return createNotifications(context, toNotifications(invoice, message));
 }
 
 export function notifyPaymentReceived(context: Context, invoice: Invoice) {
@@ -53,17 +55,23 @@ export function notifyPaymentReceived(context: Context, invoice: Invoice) {
 }
 
 /** `heldUntil` is null if no enrolment depends on the invoice any more. */
-export function notifyPaymentFailed(context: Context, invoice: Invoice, heldUntil: Date | null) {
-  const cause = FAILURE_SENTENCES[invoice.failureReason ?? 'other'];
-  const action =
-    heldUntil && heldUntil > context.now
-      ? `Retry by ${formatDateTime(heldUntil, context.timeZone)} to keep the spot.`
-      : 'You can retry it in Payments.';
-  return notifyPayer(context, invoice, {
-    title: "A payment didn't go through",
-    body: `${formatMoney(invoice.amountCents)} for ${formatSubject(invoice)}. ${cause} ${action}`,
-    isEmailed: true,
+export function notifyPaymentsFailed(
+  context: Context,
+  failures: { invoice: Invoice; heldUntil: Date | null }[],
+) {
+  const notifications = failures.flatMap(({ invoice, heldUntil }) => {
+    const cause = FAILURE_SENTENCES[invoice.failureReason ?? 'other'];
+    const action =
+      heldUntil && heldUntil > context.now
+        ? `Retry by ${formatDateTime(heldUntil, context.timeZone)} to keep the spot.`
+        : 'You can retry it in Payments.';
+    return toNotifications(invoice, {
+      title: "A payment didn't go through",
+      body: `${formatMoney(invoice.amountCents)} for ${formatSubject(invoice)}. ${cause} ${action}`,
+      isEmailed: true,
+    });
   });
+  return createNotifications(context, notifications);
 }
 
 export function notifyPaymentOverdue(context: Context, invoice: Invoice, heldUntil: Date) {

@@ -7,10 +7,10 @@ import {
   isUsableStatus,
   listMandates,
   lockParent,
-  updateMandateStatus,
+  updateMandateStatuses,
   type Mandate,
 } from './mandate-queries.ts';
-import { revokeMandate } from './revoke-mandate.ts';
+import { revokeMandates } from './revoke-mandate.ts';
 
 /** A mandate only moves forward in this list, so the order of its events does not matter. */
 const STATUS_ORDER: MandateStatus[] = ['pending', 'active', 'failed', 'revoked'];
@@ -18,7 +18,8 @@ const STATUS_ORDER: MandateStatus[] = ['pending', 'active', 'failed', 'revoked']
 /** Returns the changed mandate, or null if it is already at or past `status`. */
 export async function advanceMandate(context: Context, mandate: Mandate, status: MandateStatus) {
   if (STATUS_ORDER.indexOf(status) <= STATUS_ORDER.indexOf(mandate.status)) return null;
-  return updateMandateStatus(context, mandate.id, status);
+  await updateMandateStatuses(context, [mandate], status);
+  return { ...mandate, status };
 }
 
 async function addMandate(context: Context, provided: ProviderMandate, status: MandateStatus) {
@@ -29,24 +30,24 @@ async function addMandate(context: Context, provided: ProviderMandate, status: M
 
   if (mandates.some((mandate) => mandate.createdAt > submittedAt)) {
     const superseded = await insertMandate(database, { ...values, status: 'revoked' });
-    await revokeMandate(context, superseded.id);
+    await revokeMandates(context, [superseded]);
     return null;
   }
   const replaced = mandates.find((mandate) => isUsableStatus(mandate.status));
-  if (replaced && isUsableStatus(status)) await revokeMandate(context, replaced.id);
+  if (replaced && isUsableStatus(status)) await revokeMandates(context, [replaced]);
   return insertMandate(database, { ...values, status });
 }
 
 /** For a form that was submitted while its parent's account was being deleted. */
 async function revokeOrphanedMandate(context: Context, provided: ProviderMandate) {
-  const { id } = await insertMandate(context.database, {
+  const orphan = await insertMandate(context.database, {
     providerCustomerId: provided.providerCustomerId,
     providerMethodId: provided.providerMethodId,
     status: 'revoked',
     createdAt: provided.submittedAt,
     updatedAt: context.now,
   });
-  await revokeMandate(context, id);
+  await revokeMandates(context, [orphan]);
   return null;
 }
 

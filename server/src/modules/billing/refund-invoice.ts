@@ -8,7 +8,7 @@ import { getRefundableCents } from './invoice-amounts.ts';
 import { lockInvoice, type Invoice } from './invoice-queries.ts';
 import { billingProblems } from './problems.ts';
 import { findRefund } from './refund-queries.ts';
-import { requestRefund } from './request-refund.ts';
+import { requestRefunds } from './request-refunds.ts';
 import type { refundRequestSchema } from './schemas.ts';
 
 function assertRefundable(invoice: Invoice, amountCents: number): void {
@@ -35,13 +35,14 @@ export function refundInvoice(
     const invoice = requireFound(await lockInvoice(context.database, invoiceId), 'invoice');
     const earlierRefund = refundId && (await findRefund(context.database, refundId));
     if (earlierRefund) {
-      if (earlierRefund.invoiceId === invoiceId && earlierRefund.amountCents === amountCents)
-        return;
+      const isRepeat =
+        earlierRefund.invoiceId === invoiceId && earlierRefund.amountCents === amountCents;
+      if (isRepeat) return;
       throw httpProblems.createForField('refundId', 'invalid', 'refundId names another refund');
     }
 
     assertRefundable(invoice, amountCents);
-    await requestRefund(context, invoice, { id: refundId, amountCents });
+    await requestRefunds(context, [{ id: refundId, invoice, amountCents }]);
     await recordAuditEntry(context, {
       action: 'refund',
       subjectId: invoiceId,

@@ -1,9 +1,10 @@
 import type { Insertable } from 'kysely';
+import { matchAnyId } from '../../database/bulk.ts';
 import type { Database } from '../../database/connection.ts';
 import type { Refunds } from '../../database/tables.generated.ts';
 
-export async function insertRefund(database: Database, values: Insertable<Refunds>) {
-  return database.insertInto('refunds').values(values).returning('id').executeTakeFirstOrThrow();
+export function insertRefunds(database: Database, rows: Insertable<Refunds>[]) {
+  return database.insertInto('refunds').values(rows).returning('id as refundId').execute();
 }
 
 export function findRefund(database: Database, refundId: string) {
@@ -36,14 +37,12 @@ export async function markRefundSent(
     .execute();
 }
 
-/** Returns the total of the cancelled refunds, in cents. */
-export async function cancelPendingRefunds(database: Database, invoiceId: string) {
-  const refunds = await database
+export function cancelPendingRefunds(database: Database, invoiceIds: string[]) {
+  return database
     .updateTable('refunds')
     .set({ status: 'cancelled' })
-    .where('invoiceId', '=', invoiceId)
+    .where('invoiceId', '=', matchAnyId(invoiceIds))
     .where('status', '=', 'pending')
-    .returning('amountCents')
+    .returning(['invoiceId', 'amountCents'])
     .execute();
-  return refunds.reduce((sum, refund) => sum + refund.amountCents, 0);
 }

@@ -5,7 +5,8 @@ import {
   findMandate,
   findUsableMandate,
   lockParent,
-  updateMandateStatus,
+  updateMandateStatuses,
+  type Mandate,
 } from './mandate-queries.ts';
 
 export const revokeMandateTask: Task<{ mandateId: string }> = {
@@ -17,16 +18,17 @@ export const revokeMandateTask: Task<{ mandateId: string }> = {
   },
 };
 
-/** No new debit uses the mandate from now on; a job tells the gateway. */
-export async function revokeMandate(context: Context, mandateId: string): Promise<void> {
-  await updateMandateStatus(context, mandateId, 'revoked');
-  await enqueueJobs(context.database, revokeMandateTask, [{ mandateId }]);
+/** No new debit uses the mandates from now on; a job tells the gateway. */
+export async function revokeMandates(context: Context, mandates: Mandate[]): Promise<void> {
+  await updateMandateStatuses(context, mandates, 'revoked');
+  const payloads = mandates.map(({ id }) => ({ mandateId: id }));
+  await enqueueJobs(context.database, revokeMandateTask, payloads);
 }
 
 export function stopDirectDebit(context: UserContext): Promise<void> {
   return runInTransaction(context, async (context) => {
     await lockParent(context.database, context.user.id);
     const mandate = await findUsableMandate(context.database, context.user.id);
-    if (mandate) await revokeMandate(context, mandate.id);
+    if (mandate) await revokeMandates(context, [mandate]);
   });
 }

@@ -11,7 +11,7 @@ function selectCamps(database: Database, parentId: string) {
     .selectAll('camps')
     .select(['programs.discipline', 'programs.name as programName'])
     .select('coaches.fullName as coachName')
-    .select((eb) => selectOccupancy('campId', eb.ref('camps.id'), parentId));
+    .select(selectOccupancy('campId', 'camps.id', parentId));
 }
 
 interface CampFilter extends CampQuery {

@@ -52,7 +52,7 @@ function selectClasses(database: Database, parentId: string) {
     .leftJoin('levels', 'levels.id', 'classes.levelId')
     .selectAll('classes')
     .select(['programs.discipline', 'coaches.fullName as coachName', 'levels.name as levelName'])
-    .select((eb) => selectOccupancy('classId', eb.ref('classes.id'), parentId));
+    .select(selectOccupancy('classId', 'classes.id', parentId));
 }
 
 interface ClassFilter extends ClassQuery {

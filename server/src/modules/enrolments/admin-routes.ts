@@ -2,9 +2,9 @@ import { requireFound } from '../../http/problem.ts';
 import { ADMIN_ROLES, defineRoute } from '../../http/route.ts';
 import { noContentSchema } from '../../http/schemas.ts';
 import { cancelEnrolmentAsAdmin } from './cancel-enrolment.ts';
-import { previewCancellation } from './cancellation-preview.ts';
 import { findEnrolment } from './enrolment-queries.ts';
 import { moveEnrolment } from './move-enrolment.ts';
+import { previewCancellation } from './plan-cancellation.ts';
 import {
   cancellationPreviewSchema,
   enrolmentResultSchema,

@@ -2,28 +2,24 @@ import { runInTransaction, type Context } from '../../context.ts';
 import type { GatewayFailureReason } from '../../gateways/payment-gateway.ts';
 import { findAttempt, updateAttempt, type PaymentAttempt } from '../billing/attempt-queries.ts';
 import { getNextCheckAt } from '../billing/attempt-schedule.ts';
-import { updateInvoice, type Invoice } from '../billing/invoice-queries.ts';
+import { getNetCents } from '../billing/invoice-amounts.ts';
+import { updateInvoice } from '../billing/invoice-queries.ts';
 import { settleInvoice } from '../billing/invoice-transitions.ts';
 import { findMandate } from '../billing/mandate-queries.ts';
 import { notifyPaymentReceived } from '../billing/payment-notifications.ts';
 import { advanceMandate } from '../billing/record-mandate-status.ts';
 import { findCandidate } from './candidate-queries.ts';
 import { evaluateEligibility } from './eligibility.ts';
-import { insertEnrolment, type Enrolment } from './enrolment-queries.ts';
+import { insertEnrolment } from './enrolment-queries.ts';
 import { createActiveState } from './enrolment-states.ts';
-import { activateEnrolment, recordInvoiceFailure } from './invoice-effects.ts';
-import { lockInvoiceWithEnrolment } from './locks.ts';
+import { activateEnrolments, recordInvoiceFailures } from './invoice-effects.ts';
+import { lockInvoiceWithEnrolment, type LockedInvoice } from './locks.ts';
 import { applyMandateToEnrolments } from './mandate-effects.ts';
 import { getOffering } from './offering-queries.ts';
 
 export type PaymentOutcome =
   | { status: 'paid'; providerPaymentId: string }
   | { status: 'failed'; providerPaymentId?: string; failureReason: GatewayFailureReason };
-
-interface LockedRecords {
-  invoice: Invoice;
-  enrolment: Enrolment | undefined;
-}
 
 const MANDATE_FAILURE_REASONS: GatewayFailureReason[] = [
   'account_closed',
@@ -35,7 +31,7 @@ const MANDATE_FAILURE_REASONS: GatewayFailureReason[] = [
  * A card payment after its hold expired books the child again if capacity is free. Otherwise the
  * invoice keeps the deferred refund that voiding gave it.
  */
-async function rebookExpiredHold(context: Context, { invoice, enrolment }: LockedRecords) {
+async function rebookExpiredHold(context: Context, { invoice, enrolment }: LockedInvoice) {
   if (enrolment?.cancellationReason !== 'card_hold_expired') return invoice;
   const { database, today, now } = context;
   const { parentId, childId, campId } = enrolment;
@@ -48,11 +44,11 @@ async function rebookExpiredHold(context: Context, { invoice, enrolment }: Locke
   return updateInvoice(database, invoice.id, { enrolmentId, deferredRefundCents: 0 });
 }
 
-async function recordPayment(context: Context, records: LockedRecords, providerPaymentId: string) {
+async function recordPayment(context: Context, records: LockedInvoice, providerPaymentId: string) {
   const invoice = await rebookExpiredHold(context, records);
-  const paidInvoice = await settleInvoice(context, invoice, providerPaymentId);
-  await activateEnrolment(context, records.enrolment);
-  if (paidInvoice.status === 'paid') await notifyPaymentReceived(context, paidInvoice);
+  await settleInvoice(context, invoice, providerPaymentId);
+  await activateEnrolments(context, [records.enrolment]);
+  if (getNetCents(invoice) > 0) await notifyPaymentReceived(context, invoice);
 }
 
 /** The outcome of a debit also shows the status of its mandate, whose own webhook can be lost. */
@@ -68,13 +64,13 @@ async function advanceAttemptMandate(
 
 async function recordFailure(
   context: Context,
-  records: LockedRecords,
+  records: LockedInvoice,
   attempt: PaymentAttempt,
   failureReason: GatewayFailureReason,
 ) {
   // The checkout page has shown a declined card, and the hold allows another try.
   if (attempt.paymentMethod === 'card' && attempt.status === 'open') return;
-  await recordInvoiceFailure(context, records, failureReason);
+  await recordInvoiceFailures(context, [records], failureReason);
 
   if (MANDATE_FAILURE_REASONS.includes(failureReason)) {
     await advanceAttemptMandate(context, attempt, 'failed');

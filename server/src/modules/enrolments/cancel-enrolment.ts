@@ -3,54 +3,27 @@ import type { CancellationReason } from '../../database/tables.generated.ts';
 import { requireFound } from '../../http/problem.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { lockEnrolmentInvoice } from '../billing/invoice-queries.ts';
-import { creditInvoice } from '../billing/invoice-transitions.ts';
-import { computeCancellationPreview, type CancellationEffect } from './cancellation-preview.ts';
+import { endEnrolments } from './end-enrolments.ts';
 import { notifyCancelledByAdmin } from './enrolment-notifications.ts';
-import { findEnrolment, updateEnrolment, type Enrolment } from './enrolment-queries.ts';
+import { findEnrolment, type Enrolment } from './enrolment-queries.ts';
 import { lockEnrolment, lockOwnEnrolment } from './locks.ts';
 import { offerFreeCapacity } from './offer-free-capacity.ts';
-import { getFirstUnstartedDate } from './offering.ts';
+import { getOffering } from './offering-queries.ts';
+import { planCancellation, type CancellationEffect } from './plan-cancellation.ts';
 import { enrolmentProblems } from './problems.ts';
 
-/** Changes only the enrolment row. A child stays on the roster of a session that has started. */
-export async function markCancelled(
-  context: Context,
-  enrolment: Enrolment,
-  cancellationReason: CancellationReason,
-) {
-  const endDate = getFirstUnstartedDate(context, enrolment.offering);
-  return updateEnrolment(context.database, enrolment.id, {
-    status: 'cancelled',
-    cancellationReason,
-    pendingReason: null,
-    pendingUntil: null,
-    waitlistPos: null,
-    endDate: enrolment.startDate ? endDate : null,
-  });
-}
-
-/** Cancels a locked, live enrolment and applies the effect on its invoice. It makes no offer. */
-export async function endEnrolment(
-  context: Context,
-  enrolment: Enrolment,
-  reason: CancellationReason,
-) {
-  const invoice = await lockEnrolmentInvoice(context.database, enrolment.id);
-  const preview = await computeCancellationPreview(context, enrolment, invoice);
-  await markCancelled(context, enrolment, reason);
-  if (invoice && preview.isFree) await creditInvoice(context, invoice, invoice.amountCents);
-  return preview;
-}
-
-/** `endEnrolment`, and then the offer of the freed capacity. */
+/** Cancels a locked, live enrolment, applies the effect on its invoice and offers the capacity. */
 export async function cancelEnrolment(
   context: Context,
   enrolment: Enrolment,
   reason: CancellationReason,
 ) {
-  const preview = await endEnrolment(context, enrolment, reason);
-  await offerFreeCapacity(context, enrolment);
-  return preview;
+  const invoice = await lockEnrolmentInvoice(context.database, enrolment.id);
+  const offering = await getOffering(context.database, enrolment);
+  const plan = planCancellation(context, offering, enrolment, invoice);
+  await endEnrolments(context, [plan], reason);
+  await offerFreeCapacity(context, [enrolment]);
+  return plan;
 }
 
 function assertNotCompleted({ status }: Enrolment): void {
@@ -90,8 +63,8 @@ export function cancelEnrolmentAsAdmin(
     if (enrolment.status === 'cancelled') return;
     assertNotCompleted(enrolment);
 
-    const preview = await cancelEnrolment(context, enrolment, 'by_admin');
-    await notifyCancelledByAdmin(context, enrolment, preview);
+    const plan = await cancelEnrolment(context, enrolment, 'by_admin');
+    await notifyCancelledByAdmin(context, plan);
     await recordAuditEntry(context, {
       action: 'cancel_enrolment',
       subjectId: enrolmentId,

@@ -7,7 +7,7 @@ import { settleInvoice } from '../billing/invoice-transitions.ts';
 import { findUsableMandate } from '../billing/mandate-queries.ts';
 import { openDebitAttempt } from '../billing/open-attempt.ts';
 import { billingProblems } from '../billing/problems.ts';
-import { activateEnrolment, recordInvoiceFailure } from './invoice-effects.ts';
+import { activateEnrolments, recordInvoiceFailures } from './invoice-effects.ts';
 import { lockInvoiceWithEnrolment } from './locks.ts';
 import { processEach } from './process-each.ts';
 import { sendDebitTask } from './send-debit.ts';
@@ -27,9 +27,9 @@ async function chargeDueInvoice(context: Context, invoiceId: string): Promise<vo
 
   if (invoice.amountCents === 0) {
     await settleInvoice(context, invoice, null);
-    await activateEnrolment(context, enrolment);
+    await activateEnrolments(context, [enrolment]);
   } else if (!(await startDebit(context, invoice))) {
-    await recordInvoiceFailure(context, { invoice, enrolment }, 'no_mandate');
+    await recordInvoiceFailures(context, [{ invoice, enrolment }], 'no_mandate');
   }
 }
 

@@ -26,8 +26,8 @@ async function cancelUnpaidEnrolment(context: Context, enrolment: Enrolment): Pr
   if (!context.paymentGateway) return;
   const invoice = await lockEnrolmentInvoice(context.database, enrolment.id);
   if (invoice?.status === 'processing') return;
-  const preview = await cancelEnrolment(context, enrolment, 'non_payment');
-  await notifyCancelledUnpaid(context, enrolment, preview);
+  const plan = await cancelEnrolment(context, enrolment, 'non_payment');
+  await notifyCancelledUnpaid(context, plan);
 }
 
 async function expireEnrolment(context: Context, enrolmentId: string): Promise<void> {

@@ -8,7 +8,7 @@ import { confirmEnrolment } from './confirm-enrolment.ts';
 import { assertNoRefusal, evaluateEligibility } from './eligibility.ts';
 import { findEnrolment, insertEnrolment } from './enrolment-queries.ts';
 import { offerFreeCapacity } from './offer-free-capacity.ts';
-import { getOffering, lockOffering } from './offering-queries.ts';
+import { getOffering, lockOfferings } from './offering-queries.ts';
 import { toOfferingReference, type OfferingState } from './offering.ts';
 import type { enrolmentRequestSchema, enrolmentTargetSchema } from './schemas.ts';
 
@@ -18,7 +18,7 @@ type EnrolmentTarget = z.output<typeof enrolmentTargetSchema>;
 async function lockAndEvaluate({ database, user, today }: UserContext, target: EnrolmentTarget) {
   await lockParent(database, user.id);
   const child = requireFound(await findCandidate(database, user.id, target.childId), 'child');
-  await lockOffering(database, target);
+  await lockOfferings(database, [target]);
   const offering = await getOffering(database, target);
   const eligibility = evaluateEligibility(offering, child, today);
   if (!eligibility.enrolment) assertNoRefusal(eligibility.refusal);
@@ -36,7 +36,7 @@ async function addToWaitlist(context: Context, childId: string, offering: Offeri
   });
   if (offering.heldCount >= offering.capacity) return entry;
 
-  await offerFreeCapacity(context, reference);
+  await offerFreeCapacity(context, [reference]);
   return requireFound(await findEnrolment(context.database, entry.id), 'enrolment');
 }
 

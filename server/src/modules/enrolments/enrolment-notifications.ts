@@ -4,14 +4,15 @@ import {
   createNotifications,
   type NewNotification,
 } from '../notifications/create-notifications.ts';
-import type { CancellationEffect, CancellationPreview } from './cancellation-preview.ts';
+import type { Cancellation } from './end-enrolments.ts';
 import type { Enrolment } from './enrolment-queries.ts';
 import type { Offering } from './offering.ts';
+import type { CancellationEffect, CancellationPlan } from './plan-cancellation.ts';
 
-type Recipient = Pick<Enrolment, 'id' | 'parentId' | 'firstName'>;
+type Recipient = Pick<Enrolment, 'id' | 'parentId' | 'firstName' | 'offering'>;
 type Message = Pick<NewNotification, 'title' | 'body' | 'isEmailed'>;
 
-function formatEffect({ effect, amountCents }: CancellationPreview): string {
+function formatEffect({ effect, amountCents }: CancellationPlan): string {
   const amount = formatMoney(amountCents);
   const sentences: Record<CancellationEffect, string> = {
     none: '',
@@ -35,17 +36,12 @@ function notifyParent(context: Context, recipient: Recipient, message: Message) 
   return createNotifications(context, [toNotification(recipient, message)]);
 }
 
-export function notifyOffers(
-  context: Context,
-  offers: Recipient[],
-  offering: Offering,
-  pendingUntil: Date,
-) {
+export function notifyOffers(context: Context, offers: Recipient[], pendingUntil: Date) {
   const deadline = formatDateTime(pendingUntil, context.timeZone);
   const notifications = offers.map((offer) =>
     toNotification(offer, {
       title: `A spot has opened for ${offer.firstName}`,
-      body: `Accept by ${deadline} to take the spot in ${offering.name}.`,
+      body: `Accept by ${deadline} to take the spot in ${offer.offering.name}.`,
       isEmailed: true,
     }),
   );
@@ -66,26 +62,20 @@ export function notifyCardHoldExpired(context: Context, enrolment: Enrolment) {
   });
 }
 
-export function notifyCancelledUnpaid(
-  context: Context,
-  enrolment: Enrolment,
-  preview: CancellationPreview,
-) {
+export function notifyCancelledUnpaid(context: Context, plan: CancellationPlan) {
+  const { enrolment } = plan;
   return notifyParent(context, enrolment, {
     title: `${enrolment.firstName}'s enrolment is cancelled`,
-    body: `${enrolment.offering.name} was unpaid for 14 days. ${formatEffect(preview)}`,
+    body: `${enrolment.offering.name} was unpaid for 14 days. ${formatEffect(plan)}`,
     isEmailed: true,
   });
 }
 
-export function notifyCancelledByAdmin(
-  context: Context,
-  enrolment: Enrolment,
-  preview: CancellationPreview,
-) {
+export function notifyCancelledByAdmin(context: Context, plan: CancellationPlan) {
+  const { enrolment } = plan;
   return notifyParent(context, enrolment, {
     title: `${enrolment.firstName}'s enrolment is cancelled`,
-    body: `The office has cancelled the enrolment in ${enrolment.offering.name}. ${formatEffect(preview)}`,
+    body: `The office has cancelled the enrolment in ${enrolment.offering.name}. ${formatEffect(plan)}`,
     isEmailed: true,
   });
 }
@@ -98,20 +88,17 @@ export function notifyMoved(context: Context, enrolment: Enrolment, target: Offe
   });
 }
 
-export function notifyOfferingCancelled(
-  context: Context,
-  cancellations: { enrolment: Enrolment; creditedCents: number }[],
-) {
-  const notifications = cancellations.map(({ enrolment, creditedCents }) => {
+export function notifyOfferingCancelled(context: Context, cancellations: Cancellation[]) {
+  const notifications = cancellations.map(({ enrolment, credit }) => {
     const { firstName, offering, startDate } = enrolment;
     const outcome = startDate ? 'enrolment has ended' : 'spot is no longer available';
-    const credit =
-      creditedCents > 0
-        ? `The ${formatMoney(creditedCents)} for what's left won't be charged, or will be refunded.`
+    const creditSentence =
+      credit && credit.amountCents > 0
+        ? `The ${formatMoney(credit.amountCents)} for what's left won't be charged, or will be refunded.`
         : '';
     return toNotification(enrolment, {
       title: `${offering.name} is cancelled`,
-      body: `Sorry, it won't be running, so ${firstName}'s ${outcome}. ${credit}`,
+      body: `Sorry, it won't be running, so ${firstName}'s ${outcome}. ${creditSentence}`,
       isEmailed: true,
     });
   });

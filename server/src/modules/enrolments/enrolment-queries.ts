@@ -1,8 +1,9 @@
-import type { Insertable, Updateable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import { updateRows } from '../../database/bulk.ts';
 import type { Database } from '../../database/connection.ts';
 import { LIVE_STATUSES } from '../../database/enrolment-statuses.ts';
 import type { Enrolments } from '../../database/tables.generated.ts';
-import { enrolmentOffering, matchOffering } from './offering-queries.ts';
+import { enrolmentOffering, matchOfferings } from './offering-queries.ts';
 import type { OfferingReference } from './offering.ts';
 
 const MAX_LISTED_ENROLMENTS = 50;
@@ -29,27 +30,46 @@ export function lockEnrolmentRow(database: Database, enrolmentId: string) {
     .executeTakeFirst();
 }
 
+function selectLiveEnrolments(database: Database) {
+  return selectEnrolments(database).where('status', 'in', LIVE_STATUSES).orderBy('enrolments.id');
+}
+
 export function listLiveFamilyEnrolments(database: Database, parentId: string) {
-  return selectEnrolments(database)
+  return selectLiveEnrolments(database).where('parentId', '=', parentId).execute();
+}
+
+export function lockLiveFamilyEnrolments(database: Database, parentId: string) {
+  return selectLiveEnrolments(database)
     .where('parentId', '=', parentId)
-    .where('status', 'in', LIVE_STATUSES)
+    .forNoKeyUpdate('enrolments')
     .execute();
 }
 
 export function lockLiveOfferingEnrolments(database: Database, reference: OfferingReference) {
-  return selectEnrolments(database)
-    .where(matchOffering(reference))
-    .where('status', 'in', LIVE_STATUSES)
-    .orderBy('enrolments.id')
+  return selectLiveEnrolments(database)
+    .where(matchOfferings([reference]))
     .forNoKeyUpdate('enrolments')
     .execute();
 }
 
 export function lockEnrolmentsAwaitingMandate(database: Database, parentId: string) {
-  return selectEnrolments(database)
+  return selectLiveEnrolments(database)
     .where('parentId', '=', parentId)
     .where('pendingReason', '=', 'awaiting_mandate')
-    .orderBy('enrolments.id')
+    .forNoKeyUpdate('enrolments')
+    .execute();
+}
+
+/** In waitlist order. */
+export function lockWaitlistEntries(database: Database, references: OfferingReference[]) {
+  return database
+    .selectFrom('enrolments')
+    .innerJoin('children', 'children.id', 'enrolments.childId')
+    .selectAll('enrolments')
+    .select(['parentId', 'firstName'])
+    .where(matchOfferings(references))
+    .where('status', '=', 'waitlisted')
+    .orderBy('waitlistPos')
     .forNoKeyUpdate('enrolments')
     .execute();
 }
@@ -79,4 +99,18 @@ export function updateEnrolment(
     .where('id', '=', enrolmentId)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+const STATE_COLUMNS = [
+  'status',
+  'pendingReason',
+  'pendingUntil',
+  'waitlistPos',
+  'cancellationReason',
+  'startDate',
+  'endDate',
+] as const;
+
+export function updateEnrolmentStates(database: Database, enrolments: Selectable<Enrolments>[]) {
+  return updateRows(database, 'enrolments', STATE_COLUMNS, enrolments);
 }

@@ -1,45 +1,60 @@
 import type { Context } from '../../context.ts';
+import { HELD_STATUSES } from '../../database/enrolment-statuses.ts';
 import type { PaymentFailureReason } from '../../database/tables.generated.ts';
 import { addMilliseconds } from '../../time/clock.ts';
-import type { Invoice } from '../billing/invoice-queries.ts';
-import { failInvoice } from '../billing/invoice-transitions.ts';
-import { notifyPaymentFailed } from '../billing/payment-notifications.ts';
-import { updateEnrolment, type Enrolment } from './enrolment-queries.ts';
+import { failInvoices } from '../billing/invoice-transitions.ts';
+import { notifyPaymentsFailed } from '../billing/payment-notifications.ts';
+import { updateEnrolmentStates, type Enrolment } from './enrolment-queries.ts';
 import {
   createActiveState,
   createPendingState,
   PAYMENT_GRACE_DURATION_MS,
 } from './enrolment-states.ts';
+import type { LockedInvoice } from './locks.ts';
 
 // What the outcome of an invoice does to its locked enrolment. None reopens an ended enrolment.
 
-export async function activateEnrolment(context: Context, enrolment: Enrolment | undefined) {
-  if (enrolment?.status !== 'pending_payment') return;
-  const state = createActiveState(enrolment.startDate ?? context.today);
-  await updateEnrolment(context.database, enrolment.id, state);
+export function activateEnrolments(
+  { database, today }: Context,
+  enrolments: (Enrolment | undefined)[],
+): Promise<void> {
+  const activeEnrolments = enrolments.flatMap((enrolment) =>
+    enrolment?.status === 'pending_payment'
+      ? { ...enrolment, ...createActiveState(enrolment.startDate ?? today) }
+      : [],
+  );
+  return updateEnrolmentStates(database, activeEnrolments);
 }
 
-/** Returns the deadline for payment, or null if the enrolment has ended. */
-export async function markPaymentFailed(
-  context: Context,
-  enrolment: Enrolment | undefined,
-  firstFailedAt: Date,
-): Promise<Date | null> {
-  if (enrolment?.status !== 'active' && enrolment?.status !== 'pending_payment') return null;
+export function toUnpaidEnrolment(enrolment: Enrolment, firstFailedAt: Date): Enrolment {
   const deadline = addMilliseconds(firstFailedAt, PAYMENT_GRACE_DURATION_MS);
-  const state = createPendingState('payment_failed', deadline);
-  await updateEnrolment(context.database, enrolment.id, state);
-  return deadline;
+  return { ...enrolment, ...createPendingState('payment_failed', deadline) };
 }
 
-export async function recordInvoiceFailure(
+export async function recordInvoiceFailures(
   context: Context,
-  { invoice, enrolment }: { invoice: Invoice; enrolment: Enrolment | undefined },
+  records: LockedInvoice[],
   failureReason: PaymentFailureReason,
 ): Promise<void> {
-  const failedInvoice = await failInvoice(context, invoice, failureReason);
-  if (failedInvoice.status === 'void') return;
-  const firstFailedAt = failedInvoice.firstFailedAt ?? context.now;
-  const heldUntil = await markPaymentFailed(context, enrolment, firstFailedAt);
-  await notifyPaymentFailed(context, failedInvoice, heldUntil);
+  const invoices = await failInvoices(
+    context,
+    records.map(({ invoice }) => invoice),
+    failureReason,
+  );
+  const enrolments = new Map(records.map(({ invoice, enrolment }) => [invoice.id, enrolment]));
+  const failures = invoices
+    .filter((invoice) => invoice.status === 'failed')
+    .map((invoice) => {
+      const enrolment = enrolments.get(invoice.id);
+      const isHeld = enrolment && HELD_STATUSES.includes(enrolment.status);
+      const unpaid = isHeld
+        ? toUnpaidEnrolment(enrolment, invoice.firstFailedAt ?? context.now)
+        : null;
+      return { invoice, unpaid, heldUntil: unpaid?.pendingUntil ?? null };
+    });
+  await updateEnrolmentStates(
+    context.database,
+    failures.flatMap(({ unpaid }) => unpaid ?? []),
+  );
+  await notifyPaymentsFailed(context, failures);
 }

@@ -1,6 +1,6 @@
 import type { Context, UserContext } from '../../context.ts';
 import { requireFound } from '../../http/problem.ts';
-import { findInvoice, lockInvoice } from '../billing/invoice-queries.ts';
+import { findInvoice, lockInvoice, type Invoice } from '../billing/invoice-queries.ts';
 import { lockParent } from '../billing/mandate-queries.ts';
 import { findEnrolment, lockEnrolmentRow, type Enrolment } from './enrolment-queries.ts';
 import { lockOfferings } from './offering-queries.ts';
@@ -29,8 +29,16 @@ export async function lockOwnEnrolment(context: UserContext, enrolmentId: string
   return lockEnrolment(context, await requireOwnEnrolment(context, enrolmentId));
 }
 
-/** `enrolment` is undefined if the invoice's child or account is deleted. */
-export async function lockInvoiceWithEnrolment({ database }: Context, invoiceId: string) {
+export interface LockedInvoice {
+  invoice: Invoice;
+  /** Undefined if the invoice's child or account is deleted. */
+  enrolment: Enrolment | undefined;
+}
+
+export async function lockInvoiceWithEnrolment(
+  { database }: Context,
+  invoiceId: string,
+): Promise<LockedInvoice> {
   const { parentId } = requireFound(await findInvoice(database, invoiceId), 'invoice');
   if (parentId) await lockParent(database, parentId);
 

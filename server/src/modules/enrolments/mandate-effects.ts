@@ -1,17 +1,27 @@
 import type { Context } from '../../context.ts';
-import { lockEnrolmentInvoice } from '../billing/invoice-queries.ts';
+import { lockEnrolmentInvoices } from '../billing/invoice-queries.ts';
 import { findUsableMandate, type Mandate } from '../billing/mandate-queries.ts';
-import { lockEnrolmentsAwaitingMandate, type Enrolment } from './enrolment-queries.ts';
-import { activateEnrolment, markPaymentFailed, recordInvoiceFailure } from './invoice-effects.ts';
+import {
+  lockEnrolmentsAwaitingMandate,
+  updateEnrolmentStates,
+  type Enrolment,
+} from './enrolment-queries.ts';
+import { activateEnrolments, recordInvoiceFailures, toUnpaidEnrolment } from './invoice-effects.ts';
 
-/** A processing invoice keeps its status: its own webhook decides it. */
-async function failAwaitingEnrolment(context: Context, enrolment: Enrolment): Promise<void> {
-  const invoice = await lockEnrolmentInvoice(context.database, enrolment.id);
-  if (invoice?.status === 'draft') {
-    await recordInvoiceFailure(context, { invoice, enrolment }, 'no_mandate');
-  } else {
-    await markPaymentFailed(context, enrolment, context.now);
-  }
+/** Only a draft fails with the mandate: the webhook of a processing invoice decides its status. */
+async function failAwaitingEnrolments(context: Context, enrolments: Enrolment[]): Promise<void> {
+  const { database, now } = context;
+  const invoices = await lockEnrolmentInvoices(database, enrolments);
+  const drafts = enrolments.flatMap((enrolment) => {
+    const invoice = invoices.get(enrolment.id);
+    return invoice?.status === 'draft' ? { invoice, enrolment } : [];
+  });
+  const others = enrolments.filter(({ id }) => invoices.get(id)?.status !== 'draft');
+  await recordInvoiceFailures(context, drafts, 'no_mandate');
+  await updateEnrolmentStates(
+    database,
+    others.map((enrolment) => toUnpaidEnrolment(enrolment, now)),
+  );
 }
 
 /** Ends `awaiting_mandate` once `mandate` is active or failed. The caller has locked the parent. */
@@ -21,8 +31,7 @@ export async function applyMandateToEnrolments(context: Context, { parentId, sta
   const hasFailed = status === 'failed' && !(await findUsableMandate(database, parentId));
   if (status !== 'active' && !hasFailed) return;
 
-  for (const enrolment of await lockEnrolmentsAwaitingMandate(database, parentId)) {
-    if (hasFailed) await failAwaitingEnrolment(context, enrolment);
-    else await activateEnrolment(context, enrolment);
-  }
+  const enrolments = await lockEnrolmentsAwaitingMandate(database, parentId);
+  if (hasFailed) await failAwaitingEnrolments(context, enrolments);
+  else await activateEnrolments(context, enrolments);
 }

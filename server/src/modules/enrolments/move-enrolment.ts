@@ -4,9 +4,9 @@ import { HELD_STATUSES } from '../../database/enrolment-statuses.ts';
 import { requireFound } from '../../http/problem.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { lockEnrolmentInvoice, updateInvoice } from '../billing/invoice-queries.ts';
-import { markCancelled } from './cancel-enrolment.ts';
 import { findCandidate } from './candidate-queries.ts';
 import { assertNoRefusal, findRefusal } from './eligibility.ts';
+import { endEnrolments } from './end-enrolments.ts';
 import { notifyMoved } from './enrolment-notifications.ts';
 import { findEnrolment, insertEnrolment, type Enrolment } from './enrolment-queries.ts';
 import { lockEnrolment } from './locks.ts';
@@ -56,7 +56,7 @@ export function moveEnrolment(
     const target = await getOffering(database, { classId });
     await assertMovable(context, enrolment, target);
 
-    await markCancelled(context, enrolment, 'moved');
+    await endEnrolments(context, [{ enrolment, credit: null }], 'moved');
     const { childId, status, pendingReason, pendingUntil } = enrolment;
     const moved = await insertEnrolment(database, {
       childId,
@@ -70,7 +70,7 @@ export function moveEnrolment(
     const invoice = await lockEnrolmentInvoice(database, enrolment.id);
     if (invoice) await updateInvoice(database, invoice.id, { enrolmentId: moved.id });
 
-    await offerFreeCapacity(context, enrolment);
+    await offerFreeCapacity(context, [enrolment]);
     await notifyMoved(context, { ...enrolment, id: moved.id }, target);
     await recordAuditEntry(context, {
       action: 'move',

@@ -1,8 +1,10 @@
-import { sql, type Expression } from 'kysely';
+import { expressionBuilder, sql, type Expression } from 'kysely';
+import { matchAnyId } from '../../database/bulk.ts';
 import type { Database } from '../../database/connection.ts';
-import { HELD_STATUSES } from '../../database/enrolment-statuses.ts';
+import { selectEnrolmentCounts } from '../../database/enrolment-counts.ts';
+import type { DB } from '../../database/tables.generated.ts';
 import { requireFound } from '../../http/problem.ts';
-import type { Offering, OfferingReference, OfferingState, ScheduledOffering } from './offering.ts';
+import type { Offering, OfferingReference, OfferingState } from './offering.ts';
 
 /** The class or camp as a JSON object; null if neither ID matches. */
 function selectOffering(classId: Expression<unknown>, campId: Expression<unknown>) {
@@ -38,73 +40,83 @@ export const enrolmentOffering = selectOffering(
   sql.ref('enrolments.campId'),
 ).as('offering');
 
-/** The condition that a row of enrolments belongs to the class or camp. */
-export function matchOffering({ classId, campId }: OfferingReference) {
-  return classId ? sql<boolean>`class_id = ${classId}` : sql<boolean>`camp_id = ${campId}`;
+const OFFERING_TABLES = [
+  { table: 'classes', column: 'classId' },
+  { table: 'camps', column: 'campId' },
+] as const;
+
+/** The IDs in `references` for each table that has any: classes first, then camps. */
+function groupIdsByTable(references: OfferingReference[]) {
+  return OFFERING_TABLES.map(({ table, column }) => ({
+    table,
+    column,
+    ids: [...new Set(references.flatMap((reference) => reference[column] ?? []))],
+  })).filter(({ ids }) => ids.length > 0);
 }
 
-function selectClassDates(classId: Expression<unknown>) {
-  return sql<string[]>`array(
-    select session_date from class_sessions
-    where class_id = ${classId} and cancelled_at is null order by session_date)`;
+/** The condition that a row of enrolments belongs to one of the classes or camps. */
+export function matchOfferings(references: OfferingReference[]) {
+  const eb = expressionBuilder<DB, 'enrolments'>();
+  return eb.or(
+    groupIdsByTable(references).map(({ column, ids }) => eb(column, '=', matchAnyId(ids))),
+  );
 }
 
-function selectSessionDates({ classId, campId }: OfferingReference) {
-  if (classId) return selectClassDates(sql.val(classId));
-  return sql<string[]>`array(
-    select start_date + generate_series(0, end_date - start_date) from camps where id = ${campId})`;
+const LISTED_ID = sql.ref('listed.id');
+
+/** Selections for a query whose `from` has the table under the alias `listed`. */
+const SCHEDULE_SELECTIONS = {
+  classes: [
+    selectOffering(LISTED_ID, sql.lit(null)).as('offering'),
+    sql<string[]>`array(
+      select session_date from class_sessions
+      where class_id = listed.id and cancelled_at is null order by session_date
+    )`.as('sessionDates'),
+  ],
+  camps: [
+    selectOffering(sql.lit(null), LISTED_ID).as('offering'),
+    sql<string[]>`array(select start_date + generate_series(0, end_date - start_date))`.as(
+      'sessionDates',
+    ),
+  ],
+};
+
+/** Each known class or camp once. */
+export async function listOfferings(
+  database: Database,
+  references: OfferingReference[],
+): Promise<OfferingState[]> {
+  const offerings = [];
+  for (const { table, column, ids } of groupIdsByTable(references)) {
+    const rows = await database
+      .selectFrom(sql<{ id: string }>`${sql.table(table)}`.as('listed'))
+      .select(SCHEDULE_SELECTIONS[table])
+      .select(selectEnrolmentCounts(column, 'listed.id'))
+      .where('listed.id', '=', matchAnyId(ids))
+      .execute();
+    offerings.push(...rows.map(({ offering, ...state }) => ({ ...offering, ...state })));
+  }
+  return offerings;
 }
 
 /** Throws `not_found` for an unknown class or camp. */
-export async function getOffering(
-  database: Database,
-  reference: OfferingReference,
-): Promise<OfferingState> {
-  const { classId = null, campId = null } = reference;
-  const { offering, ...state } = await database
-    .selectFrom('enrolments')
-    .select([
-      selectOffering(sql.val(classId), sql.val(campId)).as('offering'),
-      selectSessionDates(reference).as('sessionDates'),
-      sql<number>`count(*) filter (where status = any(${HELD_STATUSES}))`.as('heldCount'),
-      sql<number>`count(*) filter (where status = 'waitlisted')`.as('waitlistCount'),
-    ])
-    .where(matchOffering(reference))
-    .executeTakeFirstOrThrow();
-  return { ...requireFound(offering, classId ? 'class' : 'camp'), ...state };
-}
-
-export async function listScheduledClasses(
-  database: Database,
-  classIds: string[],
-): Promise<ScheduledOffering[]> {
-  const classId = sql.ref('listed.id');
-  const rows = await database
-    .selectFrom('classes as listed')
-    .select(selectOffering(classId, sql.lit(null)).as('offering'))
-    .select(selectClassDates(classId).as('sessionDates'))
-    .where('listed.id', '=', sql<string>`any(${classIds}::uuid[])`)
-    .execute();
-  return rows.map(({ offering, sessionDates }) => ({ ...offering, sessionDates }));
+export async function getOffering(database: Database, reference: OfferingReference) {
+  const [offering] = await listOfferings(database, [reference]);
+  return requireFound(offering, reference.classId ? 'class' : 'camp');
 }
 
 /**
- * Takes the lock that every change to the held capacity or the waitlist needs. Read the offering
- * in a later statement: this one's snapshot predates the wait.
+ * Takes the lock that every change to the held capacity or the waitlist needs, in an order that
+ * cannot deadlock. Read the offerings in a later statement: this one's snapshot predates the wait.
  */
-export async function lockOffering(database: Database, reference: OfferingReference) {
-  await database
-    .selectFrom(reference.classId ? 'classes' : 'camps')
-    .select('id')
-    .where('id', '=', reference.classId ?? reference.campId ?? null)
-    .forNoKeyUpdate()
-    .execute();
-}
-
-/** Locks in ID order, so that two transactions with the same offerings cannot deadlock. */
 export async function lockOfferings(database: Database, references: OfferingReference[]) {
-  const getId = ({ classId, campId }: OfferingReference) => `${classId ?? campId}`;
-  for (const reference of references.toSorted((a, b) => getId(a).localeCompare(getId(b)))) {
-    await lockOffering(database, reference);
+  for (const { table, ids } of groupIdsByTable(references)) {
+    await database
+      .selectFrom(table)
+      .select('id')
+      .where('id', '=', matchAnyId(ids))
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .execute();
   }
 }

@@ -2,7 +2,7 @@ import type { Context } from '../../context.ts';
 import { requireFound } from '../../http/problem.ts';
 import { getVenueDate } from '../../time/venue-time.ts';
 import { lockDraftClassInvoices, updateInvoicePrices } from '../billing/invoice-queries.ts';
-import { listScheduledClasses } from './offering-queries.ts';
+import { listOfferings } from './offering-queries.ts';
 import { computePrice } from './pricing.ts';
 
 /**
@@ -15,7 +15,7 @@ export async function repriceClassInvoices(
 ): Promise<void> {
   const drafts = await lockDraftClassInvoices(database, classIds);
   if (drafts.length === 0) return;
-  const classes = await listScheduledClasses(database, classIds);
+  const classes = await listOfferings(database, drafts);
   const classesById = new Map(classes.map((offering) => [offering.id, offering]));
 
   const prices = drafts.map((draft) => {

@@ -2,11 +2,11 @@ import { ALL_ROLES, defineRoute } from '../../http/route.ts';
 import { noContentSchema } from '../../http/schemas.ts';
 import { acceptOffer, declineOffer } from './answer-offer.ts';
 import { cancelOwnEnrolment } from './cancel-enrolment.ts';
-import { previewCancellation } from './cancellation-preview.ts';
 import { enrolChild, joinWaitlist } from './enrol-child.ts';
 import { getEnrolment, listOwnChildEnrolments } from './get-enrolment.ts';
 import { getQuote, listEligibility } from './get-quote.ts';
 import { requireOwnEnrolment } from './locks.ts';
+import { previewCancellation } from './plan-cancellation.ts';
 import { reportAbsence, withdrawAbsence } from './report-absence.ts';
 import {
   cancellationPreviewSchema,

@@ -2,10 +2,10 @@ import { runInTransaction, type UserContext } from '../../context.ts';
 import { formatMoney } from '../../display-format.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { isVoidable } from '../billing/invoice-amounts.ts';
-import { voidInvoice } from '../billing/invoice-transitions.ts';
+import { voidInvoices } from '../billing/invoice-transitions.ts';
 import { notifyInvoiceVoided } from '../billing/payment-notifications.ts';
 import { billingProblems } from '../billing/problems.ts';
-import { activateEnrolment } from './invoice-effects.ts';
+import { activateEnrolments } from './invoice-effects.ts';
 import { lockInvoiceWithEnrolment } from './locks.ts';
 
 /** Waives the fee: an enrolment that was waiting for the payment becomes active. */
@@ -21,8 +21,8 @@ export function voidInvoiceAsAdmin(
       throw billingProblems.create('invoice_not_voidable', `invoice status is ${invoice.status}`);
     }
 
-    await voidInvoice(context, invoice);
-    await activateEnrolment(context, enrolment);
+    await voidInvoices(context, [invoice]);
+    await activateEnrolments(context, [enrolment]);
     await notifyInvoiceVoided(context, invoice);
     await recordAuditEntry(context, {
       action: 'void',
