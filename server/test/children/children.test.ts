@@ -52,6 +52,14 @@ describe('adding', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
+  test('a name with an emoji and an apostrophe reads back unchanged', async () => {
+    const parent = await createParent(server);
+    const name = { firstName: 'Zoë 🏊‍♀️', lastName: "D'Arcy-O’Neil" };
+    await addChild(parent, name).expect(200);
+
+    expect((await server.request(parent).get('/children')).body).toMatchObject([name]);
+  });
+
   test('a repeated request adds one child', async () => {
     const parent = await createParent(server);
 

@@ -162,9 +162,7 @@ test('a substitute can open only the session that they take', async () => {
 test('the statement count of a roster does not grow with its children', async () => {
   const { coach, classRow, junior } = await createCoachedClass(server);
   const countStatements = async () => {
-    server.statementCount = 0;
-    await getRoster(coach, classRow.sessions[2]);
-    return server.statementCount;
+    return server.countStatements(() => getRoster(coach, classRow.sessions[2]));
   };
   const expectedCount = await countStatements();
   for (const firstName of ['Billie', 'Chloe', 'Dani']) {

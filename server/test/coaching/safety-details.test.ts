@@ -66,6 +66,20 @@ test.each([
   expect((await getSafetyDetails(coach, child)).status).toBe(expectedStatus);
 });
 
+test.each([
+  ['ended before this term', { endDate: '2026-12-12' }],
+  ['is archived', { archivedAt: new Date('2027-02-15') }],
+])("a team's coach is refused when the competition %s", async (_state, columns) => {
+  server.clock.setVenueTime('2027-02-16');
+  await createTerm(server);
+  const { coach, team } = await createSchoolMatch(server);
+  const { child } = await createFamily(server);
+  await createTeamMember(server, team, child);
+  await server.database.updateTable('competitions').set(columns).execute();
+
+  expect((await getSafetyDetails(coach, child)).body.code).toBe('safety_details_outside_term');
+});
+
 test('a substitute gets the details of a child in their session', async () => {
   server.clock.setVenueTime('2027-02-16');
   const { classRow, child } = await createCoachedClass(server);

@@ -1,4 +1,5 @@
 import { beforeAll, expect, test, vi } from 'vitest';
+import { RATE_LIMITS } from '../../src/modules/auth/rate-limits.ts';
 import { DAY_MS } from '../../src/time/clock.ts';
 import { createPayingFamily } from '../factories/billing.ts';
 import { createClass } from '../factories/catalogue.ts';
@@ -65,4 +66,24 @@ test("an event's reminder is stored and pushed once for each parent", async () =
     expect(inbox.body.items).toMatchObject([{ subject: { id: event.id } }]);
     expect(deployment.pushGateway.listPushes(parent.id)).toHaveLength(1);
   }
+});
+
+test("one email's sign-in limit holds across instances and spares the rest of its IP address", async () => {
+  const post = (index, path, body) =>
+    createAgent(instances[index % 2])
+      .post(path)
+      .send(body);
+  const credentials = { email: 'priya@example.com', password: 'not the password' };
+  for (let index = 0; index < RATE_LIMITS.passwordAttempt.points; index += 1) {
+    await post(index, '/auth/login', credentials).expect(422);
+  }
+  await post(0, '/auth/login', credentials).expect(429);
+
+  const responses = await Promise.all(
+    Array.from({ length: 200 }, (_, index) =>
+      post(index, '/auth/code/request', { email: `parent${index}@example.com` }),
+    ),
+  );
+
+  expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([204]));
 });

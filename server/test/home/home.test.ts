@@ -209,9 +209,7 @@ test('the venue comes from the settings', async () => {
 test('the statement count does not depend on the size of the family', async () => {
   const { parent, classRow } = await createEnrolledFamily();
   const countStatements = async () => {
-    server.statementCount = 0;
-    await getHome(parent);
-    return server.statementCount;
+    return server.countStatements(() => getHome(parent));
   };
   const countWithOneChild = await countStatements();
   await createEnrolment(server, {

@@ -89,9 +89,7 @@ test('an administrator can enter the result of a match between other schools', a
 test('the statement count does not depend on the number of players', async () => {
   const { coach, team, match } = await createSchoolMatch(server);
   const countStatements = async () => {
-    server.statementCount = 0;
-    await getMatch(server, coach, match);
-    return server.statementCount;
+    return server.countStatements(() => getMatch(server, coach, match));
   };
   await createPlayer(server, team);
   const singlePlayerCount = await countStatements();

@@ -32,6 +32,15 @@ test('a later correction wins over a replayed mark', async () => {
   expect(await listPlayers()).toMatchObject([{ isPresent: true }]);
 });
 
+test('a mark from a device whose clock is ahead can still be corrected', async () => {
+  const { child, putMarks, listPlayers } = await arrangeRoll();
+  await putMarks(buildMark(child, false, '23:00')).expect(204);
+
+  await putMarks(buildMark(child, true, '06:55')).expect(204);
+
+  expect(await listPlayers()).toMatchObject([{ isPresent: true }]);
+});
+
 test('a replay does not restore a cleared mark', async () => {
   const { child, putMarks, listPlayers } = await arrangeRoll();
 

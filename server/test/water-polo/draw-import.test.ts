@@ -15,8 +15,8 @@ beforeEach(async () => {
   ({ competition, team, match } = await createSchoolMatch(server));
 });
 
-function uploadDraw(path, rows) {
-  const file = Buffer.from(['Round,Date,Time,Home,Away,Venue', ...rows].join('\n'));
+function uploadDraw(path, rows, header = 'Round,Date,Time,Home,Away,Venue') {
+  const file = Buffer.from([header, ...rows].join('\n'));
   return server
     .request(admin)
     .post(`/admin/competitions/${competition.id}/${path}`)
@@ -167,6 +167,14 @@ test('a NUL character in a name is dropped', async () => {
   expect((await getCompetition()).teams.map(({ name }) => name)).toContain('Ironbark');
 });
 
+test("the file's bus time clears a stored arrival that is before it", async () => {
+  await uploadDraw('draw', [`${STORED_ROW}8:45`], 'Round,Date,Time,Home,Away,Bus').expect(200);
+
+  expect((await getCompetition()).matches).toMatchObject([
+    { busDepartsAt: '2027-02-06T08:45:00+11:00', arrivesAt: null },
+  ]);
+});
+
 test('a file over 1 MB is refused', async () => {
   const { body } = await previewDraw(['x'.repeat(1024 * 1024)]);
 
@@ -179,9 +187,7 @@ test('the statement count does not depend on the row count', async () => {
       { length: roundCount },
       (_, index) => `${firstRound + index},13/2/27,9am,Wattle Bay,Kingsford,`,
     );
-    server.statementCount = 0;
-    await importDraw(rows).expect(200);
-    return server.statementCount;
+    return server.countStatements(() => importDraw(rows).expect(200));
   };
 
   expect(await countStatements(10, 40)).toBe(await countStatements(2, 1));

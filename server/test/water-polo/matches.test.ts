@@ -227,6 +227,17 @@ describe('deleting a match', () => {
     ]);
   });
 
+  test('keeps its earlier notifications, which no longer open it', async () => {
+    await putMatch({ startTime: '10:00' }).expect(204);
+
+    await deleteMatch(match).expect(204);
+
+    expect(await listNotifications()).toMatchObject([
+      { subjectType: null },
+      { subjectType: 'team' },
+    ]);
+  });
+
   test('is refused once a school team has played it', async () => {
     await finishMatch();
 

@@ -176,3 +176,9 @@ test('subheadings and finals without teams are listed as skipped', () => {
   expect(draw.skippedRows.map((row) => row.rowNumber)).toEqual([4, 5]);
   expect(draw.errors).toEqual([]);
 });
+
+test('a note keeps a joined emoji and loses other invisible characters', () => {
+  const { matches } = parseText(`${HEADER},Notes\n${LINES[1]},Go\u200B team 🤽‍♀️`);
+
+  expect(matches).toMatchObject([{ notes: 'Go team 🤽‍♀️' }]);
+});

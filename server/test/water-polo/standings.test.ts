@@ -216,7 +216,7 @@ describe('for any results', () => {
       tieBreak: fc.constantFrom('head_to_head', 'goal_difference', 'percentage'),
     }),
   });
-  const withShuffled = (field) =>
+  const shuffleField = (field) =>
     inputArbitrary.chain((input) =>
       fc
         .shuffledSubarray(input[field], { minLength: input[field].length })
@@ -224,7 +224,7 @@ describe('for any results', () => {
     );
 
   test('the order of the results never changes the standings', () => {
-    const property = fc.property(withShuffled('results'), ([input, shuffledInput]) => {
+    const property = fc.property(shuffleField('results'), ([input, shuffledInput]) => {
       expect(computeStandings(shuffledInput)).toEqual(computeStandings(input));
     });
 
@@ -232,7 +232,7 @@ describe('for any results', () => {
   });
 
   test('the order of the teams never changes a rank', () => {
-    const property = fc.property(withShuffled('teamIds'), ([input, shuffledInput]) => {
+    const property = fc.property(shuffleField('teamIds'), ([input, shuffledInput]) => {
       expect(listRanks(computeStandings(shuffledInput)).sort()).toEqual(
         listRanks(computeStandings(input)).sort(),
       );

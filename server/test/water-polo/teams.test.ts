@@ -85,9 +85,7 @@ describe('the list of teams', () => {
 
   test('takes the same number of statements for one team as for three', async () => {
     const countStatements = async () => {
-      server.statementCount = 0;
-      await listTeams(coach);
-      return server.statementCount;
+      return server.countStatements(() => listTeams(coach));
     };
     const singleTeamCount = await countStatements();
     await createCoachedTeam('13A Boys');

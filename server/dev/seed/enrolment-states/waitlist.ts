@@ -4,14 +4,15 @@ import { OFFER_DURATION_MS } from '../../../src/modules/enrolments/enrolment-sta
 import { getOffering } from '../../../src/modules/enrolments/offering-queries.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../../src/time/clock.ts';
 
+const PARENT_EMAIL = 'mei@example.com';
 const CLASS_NAME = 'Goalkeeper clinic';
 
-function getMeisChild({ database }: Context, firstName: string) {
+function getChild({ database }: Context, firstName: string) {
   return database
     .selectFrom('children')
     .innerJoin('userProfiles', 'userProfiles.id', 'children.parentId')
     .select(['children.id', 'parentId'])
-    .where('email', '=', 'mei@example.com')
+    .where('email', '=', PARENT_EMAIL)
     .where('firstName', '=', firstName)
     .executeTakeFirstOrThrow();
 }
@@ -33,8 +34,8 @@ export async function seedWaitlist(context: Context): Promise<void> {
   const { database, now, timeZone } = context;
   const classId = await getCurrentClassId(context);
   const { heldCount, waitlistCount } = await getOffering(database, { classId });
-  const offeredChild = await getMeisChild(context, 'Maximilian');
-  const waitingChild = await getMeisChild(context, 'Alexandria-Rose');
+  const offeredChild = await getChild(context, 'Maximilian');
+  const waitingChild = await getChild(context, 'Alexandria-Rose');
   const offeredAt = addMilliseconds(now, -3 * HOUR_MS);
   const pendingUntil = addMilliseconds(offeredAt, OFFER_DURATION_MS);
 

@@ -1,7 +1,7 @@
 // SVG fragments that the news pictures share. Coordinates are in the picture's pixels.
 
-export const WIDTH = 1200;
-export const HEIGHT = 675;
+const WIDTH = 1200;
+const HEIGHT = 675;
 
 export const SKIN_COLORS = ['#F4C29B', '#A9673F', '#E0A277', '#7A4526'] as const;
 

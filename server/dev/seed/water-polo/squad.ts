@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../../src/context.ts';
+import { HELD_STATUSES } from '../../../src/database/enrolment-statuses.ts';
 import { addMilliseconds, DAY_MS } from '../../../src/time/clock.ts';
 import { insertRows, type NewRow } from '../insert-rows.ts';
 import type { SeededRandom } from '../random.ts';
@@ -36,7 +37,7 @@ async function listMemberIds({ database }: Context, { classId, season }: Squad) 
     .innerJoin('children', 'children.id', 'enrolments.childId')
     .select(['children.id', 'firstName'])
     .where('classId', '=', classId)
-    .where('status', 'in', ['active', 'pending_payment'])
+    .where('status', 'in', HELD_STATUSES)
     .where('startDate', 'is not', null)
     .orderBy('startDate')
     .orderBy('lastName')

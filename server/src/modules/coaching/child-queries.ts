@@ -6,7 +6,10 @@ import { isOnRoster } from './roster-condition.ts';
 /** One roster of a coach that holds, held or will hold a child. */
 export interface RosterMembership {
   discipline: Discipline;
-  /** True if the term or camp is running and the child has not left. */
+  /**
+   * True if the term or camp is running and the child has not left. Team membership outlasts a
+   * season, so a team counts only up to the term in which its season ends.
+   */
   isCurrent: boolean;
   /** The child's last date on the roster; null for a team, whose membership has no end yet. */
   lastDate: string | null;
@@ -36,11 +39,14 @@ export async function listRosterMemberships(
         ))
     ) enrolment_periods
     union all
-    select 'water_polo', exists (
-      select from terms where archived_at is null and ${today} between start_date and end_date
+    select 'water_polo', competitions.archived_at is null and exists (
+      select from terms
+      where terms.archived_at is null and ${today} between terms.start_date and terms.end_date
+        and terms.start_date <= competitions.end_date
     ), null
     from team_members
     join teams on teams.id = team_members.team_id
+    join competitions on competitions.id = teams.competition_id
     where child_id = ${childId} and coach_id = ${coachId} and ended_at is null`.execute(database);
   return rows;
 }

@@ -1,11 +1,8 @@
 import { runInTransaction, type UserContext } from '../../context.ts';
-import { addMilliseconds, MINUTE_MS } from '../../time/clock.ts';
 import { requireSession } from './access.ts';
 import { coachingProblems } from './problems.ts';
 import { lockSessionChild, upsertAttendance } from './roster-queries.ts';
 import type { AttendanceMark } from './schemas.ts';
-
-const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 function assertMarkable(session: Awaited<ReturnType<typeof requireSession>>, today: string): void {
   const { id, className, sessionDate } = session;
@@ -47,6 +44,6 @@ export function recordAttendance(
       markedBy: user.id,
       markedAt: new Date(mark.markedAt),
     };
-    await upsertAttendance(database, row, addMilliseconds(now, MAX_CLOCK_SKEW_MS));
+    await upsertAttendance(database, row, now);
   });
 }

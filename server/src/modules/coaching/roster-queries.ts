@@ -1,5 +1,6 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { isLatestMark } from '../../database/latest-mark.ts';
 import type { Attendance, Discipline } from '../../database/tables.generated.ts';
 import { hasMedicalNotes } from '../children/has-medical-notes.ts';
 import { isOnRoster } from './roster-condition.ts';
@@ -113,14 +114,10 @@ export function lockSessionChild(database: Database, session: Session, childId: 
     .executeTakeFirst();
 }
 
-/**
- * A mark replaces the stored one unless it is older. A stored mark after `latestCredibleInstant`
- * came from a device with a wrong clock, so any credible mark replaces it.
- */
 export async function upsertAttendance(
   database: Database,
   row: Insertable<Attendance>,
-  latestCredibleInstant: Date,
+  now: Date,
 ): Promise<void> {
   await database
     .insertInto('attendance')
@@ -133,11 +130,7 @@ export async function upsertAttendance(
           markedBy: ref('excluded.markedBy'),
           markedAt: ref('excluded.markedAt'),
         }))
-        .where(
-          sql<boolean>`excluded.marked_at >= attendance.marked_at or (
-            attendance.marked_at > ${latestCredibleInstant} and excluded.marked_at <= ${latestCredibleInstant}
-          )`,
-        ),
+        .where(isLatestMark('attendance', now)),
     )
     .execute();
 }

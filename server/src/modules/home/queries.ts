@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { UserContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
+import { LIVE_STATUSES } from '../../database/enrolment-statuses.ts';
 import { getVenueTime } from '../../time/venue-time.ts';
 import type { NextClass } from './schemas.ts';
 
@@ -44,7 +45,7 @@ export function listLiveEnrolments(database: Database, parentId: string) {
       ).as('invoice'),
     ])
     .where('children.parentId', '=', parentId)
-    .where('enrolments.status', 'in', ['active', 'pending_payment', 'waitlisted'])
+    .where('enrolments.status', 'in', LIVE_STATUSES)
     .orderBy('pendingUntil')
     .orderBy('enrolments.createdAt')
     .execute();

@@ -8,7 +8,7 @@ import { matchDayProblems } from './problems.ts';
 
 /** A mark for a child outside the squad is skipped: the child may have left while it was queued. */
 export async function markRoll(context: UserContext, key: MatchTeamKey, marks: RollMark[]) {
-  const { database, timeZone } = context;
+  const { database, timeZone, now } = context;
   const match = await requireManagedMatchTeam(context, key);
   if (!isRollOpen(match, context)) {
     throw matchDayProblems.create('match_roll_not_open', `match starts after ${context.today}`);
@@ -20,5 +20,5 @@ export async function markRoll(context: UserContext, key: MatchTeamKey, marks: R
   const latestMarks = players
     .filter((player) => player.teamId === key.teamId)
     .flatMap((player) => sortedMarks.findLast((mark) => mark.childId === player.childId) ?? []);
-  await upsertRollMarks(database, match.id, latestMarks);
+  await upsertRollMarks(database, match.id, latestMarks, now);
 }

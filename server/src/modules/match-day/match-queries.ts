@@ -1,6 +1,7 @@
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection.ts';
-import { selectMatchSummaries } from '../water-polo/match-summary.ts';
+import { isLatestMark } from '../../database/latest-mark.ts';
+import { selectMatchSummaries } from '../water-polo/match-summary-queries.ts';
 import type { RollMark } from './match-schemas.ts';
 
 /** The summary of an existing match, with its selection rules and the state of its sheets. */
@@ -44,8 +45,13 @@ export function insertReminders(
     .execute();
 }
 
-/** `marks` has at most one mark for each child. A mark no later than the stored one is ignored. */
-export async function upsertRollMarks(database: Database, matchId: string, marks: RollMark[]) {
+/** `marks` has at most one mark for each child. */
+export async function upsertRollMarks(
+  database: Database,
+  matchId: string,
+  marks: RollMark[],
+  now: Date,
+) {
   if (marks.length === 0) return;
   await database
     .insertInto('matchAttendance')
@@ -57,7 +63,7 @@ export async function upsertRollMarks(database: Database, matchId: string, marks
           isPresent: eb.ref('excluded.isPresent'),
           markedAt: eb.ref('excluded.markedAt'),
         }))
-        .whereRef('excluded.markedAt', '>', 'matchAttendance.markedAt'),
+        .where(isLatestMark('matchAttendance', now)),
     )
     .execute();
 }

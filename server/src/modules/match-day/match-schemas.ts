@@ -10,7 +10,7 @@ import {
   matchSideSchema,
   matchStageSchema,
   matchSummarySchema,
-} from '../water-polo/match-summary.ts';
+} from '../water-polo/match-summary-schemas.ts';
 
 const capColourSchema = z.enum(['white', 'blue', 'red']).meta({ id: 'CapColour' });
 

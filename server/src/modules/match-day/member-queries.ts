@@ -1,9 +1,10 @@
 import { expressionBuilder, sql, type Expression } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { isAfterCursor } from '../../database/cursor.ts';
 import { containsWords } from '../../database/search.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { hasMedicalNotes } from '../children/has-medical-notes.ts';
-import type { CandidateQuery, StandDownInput } from './member-schemas.ts';
+import type { CandidateQuery } from './member-schemas.ts';
 
 export interface MemberKey {
   teamId: string;
@@ -119,6 +120,7 @@ export function listCandidates(
   pool: CandidatePool,
   { search, cursor, limit }: CandidateQuery,
 ) {
+  const key = sql`first_name, last_name, id`;
   const memberIds = database
     .selectFrom('teamMembers')
     .select('childId')
@@ -129,12 +131,7 @@ export function listCandidates(
     .$if(search !== '', (children) =>
       children.where(containsWords(sql`first_name || ' ' || last_name`, search)),
     )
-    .$if(cursor !== undefined, (children) =>
-      children.where(
-        sql<boolean>`(first_name, last_name, id) >
-          (select first_name, last_name, id from children where id = ${cursor})`,
-      ),
-    )
+    .where(isAfterCursor(cursor, { table: 'children', key, direction: 'asc' }))
     .orderBy('firstName')
     .orderBy('lastName')
     .orderBy('children.id')
@@ -177,29 +174,4 @@ export function endUnenrolledMemberships(database: Database, today: string, ende
     )
     .returning('childId')
     .execute();
-}
-
-export function findStandDown(database: Database, childId: string, today: string) {
-  return database
-    .selectFrom('standDowns')
-    .select(['reason', 'note', 'endDate'])
-    .where('childId', '=', childId)
-    .where('endDate', '>=', today)
-    .executeTakeFirst();
-}
-
-export async function upsertStandDown(database: Database, childId: string, input: StandDownInput) {
-  await database
-    .insertInto('standDowns')
-    .values({ childId, ...input })
-    .onConflict((conflict) => conflict.column('childId').doUpdateSet(input))
-    .execute();
-}
-
-export function deleteStandDown(database: Database, childId: string) {
-  return database
-    .deleteFrom('standDowns')
-    .where('childId', '=', childId)
-    .returning('endDate')
-    .executeTakeFirst();
 }

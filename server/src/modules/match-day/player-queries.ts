@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection.ts';
 import { hasMedicalNotes } from '../children/has-medical-notes.ts';
-import { countLoggedGoals } from '../water-polo/match-summary.ts';
+import { countLoggedGoals } from '../water-polo/match-summary-queries.ts';
 
 export interface MatchTeamKey {
   matchId: string;

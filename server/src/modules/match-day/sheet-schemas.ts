@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../../http/schemas.ts';
-import { capNumberSchema, matchSideSchema, MAX_CAP_NUMBER } from '../water-polo/match-summary.ts';
+import {
+  capNumberSchema,
+  matchSideSchema,
+  MAX_CAP_NUMBER,
+} from '../water-polo/match-summary-schemas.ts';
 import { playerFields, selectionSchema } from './match-schemas.ts';
 import { matchDayProblems } from './problems.ts';
 

@@ -3,15 +3,10 @@ import { formatDate } from '../../display-format.ts';
 import { requireFound } from '../../http/problem.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
 import { requireManagedTeam } from '../water-polo/access.ts';
-import {
-  deleteStandDown,
-  findMember,
-  findStandDown,
-  upsertStandDown,
-  type MemberKey,
-} from './member-queries.ts';
+import { findMember, type MemberKey } from './member-queries.ts';
 import type { StandDownInput } from './member-schemas.ts';
 import { matchDayProblems } from './problems.ts';
+import { deleteStandDown, findStandDown, upsertStandDown } from './stand-down-queries.ts';
 import { withdrawIneligiblePlayers } from './withdraw-ineligible-players.ts';
 
 async function requireManagedMember(context: UserContext, key: MemberKey) {

@@ -1,6 +1,7 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection.ts';
+import { isAfterCursor } from '../../database/cursor.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { PageQuery } from '../../http/pagination.ts';
 import { selectEvents } from '../events/queries.ts';
@@ -30,13 +31,10 @@ function selectPosts(database: Database, readerId: string) {
 
 /** Newest first, with one row more than `limit`. */
 export function listPostRows(database: Database, readerId: string, { cursor, limit }: PageQuery) {
-  const query = selectPosts(database, readerId).limit(limit + 1);
-  if (!cursor) return query.execute();
-  return query
-    .where(
-      sql<boolean>`(published_at, sequence) <
-        (select published_at, sequence from news_posts where id = ${cursor})`,
-    )
+  const key = sql`published_at, sequence`;
+  return selectPosts(database, readerId)
+    .where(isAfterCursor(cursor, { table: 'newsPosts', key, direction: 'desc' }))
+    .limit(limit + 1)
     .execute();
 }
 

@@ -1,23 +1,20 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { isAfterCursor } from '../../database/cursor.ts';
 import type { PageQuery } from '../../http/pagination.ts';
 
 /** Newest first, with one row more than `limit`. */
 export function listNotifications(database: Database, userId: string, page: PageQuery) {
-  let query = database
+  const key = sql`created_at, sequence`;
+  return database
     .selectFrom('notifications')
     .select(['id', 'category', 'title', 'body', 'subjectType', 'subjectId', 'createdAt', 'readAt'])
     .where('userId', '=', userId)
+    .where(isAfterCursor(page.cursor, { table: 'notifications', key, direction: 'desc' }))
     .orderBy('createdAt', 'desc')
     .orderBy('sequence', 'desc')
-    .limit(page.limit + 1);
-  if (page.cursor) {
-    query = query.where(
-      sql<boolean>`(created_at, sequence) <
-        (select created_at, sequence from notifications where id = ${page.cursor})`,
-    );
-  }
-  return query.execute();
+    .limit(page.limit + 1)
+    .execute();
 }
 
 export async function countUnreadNotifications(database: Database, userId: string) {
@@ -50,5 +47,14 @@ export async function markNotificationsRead(
     .set({ readAt })
     .where((eb) => eb.and(filter))
     .where('readAt', 'is', null)
+    .execute();
+}
+
+/** Keeps the notifications about a record that is being deleted, without their link to it. */
+export async function clearNotificationSubjects(database: Database, subjectId: string) {
+  await database
+    .updateTable('notifications')
+    .set({ subjectType: null, subjectId: null })
+    .where('subjectId', '=', subjectId)
     .execute();
 }

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection.ts';
-import { GOAL_EVENT_TYPES } from '../water-polo/match-summary.ts';
+import { HELD_STATUSES } from '../../database/enrolment-statuses.ts';
+import { GOAL_EVENT_TYPES } from '../water-polo/match-summary-queries.ts';
 
 export function listOwnChildren(database: Database, parentId: string) {
   return database
@@ -66,7 +67,7 @@ export function listEnrolledClasses(database: Database, childIds: string[]) {
     .innerJoin('programs', 'programs.id', 'classes.programId')
     .select(['childId', 'discipline', 'classes.levelId'])
     .where(sql<boolean>`child_id = any(${childIds}::uuid[])`)
-    .where('status', 'in', ['active', 'pending_payment'])
+    .where('status', 'in', HELD_STATUSES)
     .where('enrolments.startDate', 'is not', null)
     .execute();
 }

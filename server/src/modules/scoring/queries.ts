@@ -1,7 +1,7 @@
 import type { Insertable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { DB } from '../../database/tables.generated.ts';
-import { selectMatchSummaries } from '../water-polo/match-summary.ts';
+import { selectMatchSummaries } from '../water-polo/match-summary-queries.ts';
 import type { EventUpload } from './schemas.ts';
 
 export function getScoredMatch(database: Database, matchId: string) {

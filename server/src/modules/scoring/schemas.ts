@@ -4,7 +4,7 @@ import {
   capNumberSchema,
   matchSideSchema,
   matchSummarySchema,
-} from '../water-polo/match-summary.ts';
+} from '../water-polo/match-summary-schemas.ts';
 
 /** Four quarters, and the shoot-out as a fifth period. */
 const periodSchema = z.int().min(1).max(5);

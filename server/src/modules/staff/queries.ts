@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { isAfterCursor } from '../../database/cursor.ts';
 import { containsWords } from '../../database/search.ts';
 import type { StaffListQuery, StaffMember } from './schemas.ts';
 
@@ -27,14 +28,9 @@ function selectStaff(database: Database) {
 
 /** Up to `limit + 1` members: invited, active, then deactivated ones, each by name. */
 export function listStaffRows(database: Database, { search, cursor, limit }: StaffListQuery) {
-  let query = selectStaff(database);
-  if (search) query = query.where(containsWords(sql`full_name`, search));
-  if (cursor) {
-    query = query.where(
-      sql<boolean>`(${SORT_KEY}) > (select ${SORT_KEY} from user_profiles where id = ${cursor})`,
-    );
-  }
-  return query
+  return selectStaff(database)
+    .$if(search !== '', (staff) => staff.where(containsWords(sql`full_name`, search)))
+    .where(isAfterCursor(cursor, { table: 'userProfiles', key: SORT_KEY, direction: 'asc' }))
     .orderBy(SORT_KEY)
     .limit(limit + 1)
     .execute();

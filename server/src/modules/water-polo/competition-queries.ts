@@ -1,5 +1,6 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { isAfterCursor } from '../../database/cursor.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { PageQuery } from '../../http/pagination.ts';
 
@@ -7,7 +8,7 @@ type CompetitionColumns = Insertable<DB['competitions']>;
 
 /** Latest season and oldest age group first, with the archived competitions after all others. */
 export function listCompetitions(database: Database, { cursor, limit }: PageQuery, now: Date) {
-  const sortKey = sql`archived_at is null, end_date, max_age, id`;
+  const key = sql`archived_at is null, end_date, max_age, id`;
   return database
     .selectFrom('competitions')
     .select(['id', 'name', 'startDate', 'endDate'])
@@ -25,11 +26,7 @@ export function listCompetitions(database: Database, { cursor, limit }: PageQuer
         where competition_id = competitions.id and status = 'scheduled' and starts_at <= ${now}
       )`.as('missingResultCount'),
     ])
-    .$if(cursor !== undefined, (query) =>
-      query.where(
-        sql<boolean>`(${sortKey}) < (select ${sortKey} from competitions where id = ${cursor})`,
-      ),
-    )
+    .where(isAfterCursor(cursor, { table: 'competitions', key, direction: 'desc' }))
     .orderBy(sql`archived_at is null`, 'desc')
     .orderBy('endDate', 'desc')
     .orderBy('maxAge', 'desc')
@@ -38,10 +35,10 @@ export function listCompetitions(database: Database, { cursor, limit }: PageQuer
     .execute();
 }
 
-export function findSeasonStart(database: Database, competitionId: string) {
+export function findSeasonDates(database: Database, competitionId: string) {
   return database
     .selectFrom('competitions')
-    .select('startDate')
+    .select(['startDate', 'endDate'])
     .where('id', '=', competitionId)
     .executeTakeFirst();
 }

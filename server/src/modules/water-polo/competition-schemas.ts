@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { httpProblems } from '../../http/problem.ts';
 import { createTextSchema, dateSchema, idSchema, inputDateSchema } from '../../http/schemas.ts';
-import { matchSummarySchema, matchTeamSchema, MAX_CAP_NUMBER } from './match-summary.ts';
+import { matchSummarySchema, matchTeamSchema, MAX_CAP_NUMBER } from './match-summary-schemas.ts';
 import { standingsSchema, tieBreakRuleSchema } from './standings-schemas.ts';
 
 const pointsSchema = z.int().min(0).max(20);

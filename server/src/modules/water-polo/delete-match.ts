@@ -1,4 +1,5 @@
 import { runInTransaction, type Context } from '../../context.ts';
+import { clearNotificationSubjects } from '../notifications/inbox-queries.ts';
 import { lockCompetitionMatch } from './lock-competition-match.ts';
 import { deleteMatchRow } from './match-queries.ts';
 import { hasStarted, listSchoolTeamIds } from './match-summary.ts';
@@ -14,6 +15,7 @@ export function deleteMatch(context: Context, matchId: string): Promise<void> {
       throw waterPoloProblems.create('match_already_played', detail);
     }
     await deleteMatchRow(context.database, matchId);
+    await clearNotificationSubjects(context.database, matchId);
     await notifyMatchChanges(context, [{ before: match, after: null }]);
   });
 }

@@ -1,6 +1,7 @@
 import { formatDateTime, formatTime } from '../../display-format.ts';
 import { getVenueDate, getVenueTime } from '../../time/venue-time.ts';
-import { formatMatchTitle, formatRound, type MatchSummary } from './match-summary.ts';
+import type { MatchSummary } from './match-summary-queries.ts';
+import { formatMatchTitle, formatRound } from './match-summary.ts';
 
 export interface MatchChange {
   before: MatchSummary;

@@ -3,7 +3,7 @@ import { requireFound } from '../../http/problem.ts';
 import { getVenueDate } from '../../time/venue-time.ts';
 import { requireTeamAccess } from './access.ts';
 import { listTeamMatches } from './match-queries.ts';
-import type { MatchSummary } from './match-summary.ts';
+import type { MatchSummary } from './match-summary-queries.ts';
 import { computeSeasonStandings, listRecentOutcomes } from './season-standings.ts';
 import { findSeason } from './standings-queries.ts';
 import { getSchoolTeam } from './team-queries.ts';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { requireFound } from '../../http/problem.ts';
 import { searchClasses } from '../catalogue/class-search.ts';
-import { findSeasonStart } from './competition-queries.ts';
+import { findSeasonDates } from './competition-queries.ts';
 
 const CLASS_LIMIT = 20;
 
@@ -18,7 +18,7 @@ export async function listTrainingClasses(
   competitionId: string,
   search: string,
 ) {
-  const competition = requireFound(await findSeasonStart(database, competitionId), 'competition');
+  const competition = requireFound(await findSeasonDates(database, competitionId), 'competition');
   const isLinked = sql<boolean>`id = any (array(
     select class_id from team_classes join teams on teams.id = team_id
     where competition_id = ${competitionId}

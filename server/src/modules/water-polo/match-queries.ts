@@ -1,7 +1,7 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { DB } from '../../database/tables.generated.ts';
-import { selectMatchSummaries } from './match-summary.ts';
+import { selectMatchSummaries } from './match-summary-queries.ts';
 
 export type MatchColumns = Insertable<DB['matches']>;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { httpProblems } from '../../http/problem.ts';
 import { createTextSchema, idSchema, inputDateSchema, timeSchema } from '../../http/schemas.ts';
-import { matchStageSchema, matchStatusSchema } from './match-summary.ts';
+import { matchStageSchema, matchStatusSchema } from './match-summary-schemas.ts';
 import { waterPoloProblems } from './problems.ts';
 
 export const MAX_ROUND = 99;

@@ -4,12 +4,8 @@ import {
   type NewNotification,
 } from '../notifications/create-notifications.ts';
 import { describeMatchChange, type MatchChange } from './describe-match-change.ts';
-import {
-  hasStarted,
-  isTeamInMatch,
-  listSchoolTeamIds,
-  type MatchSummary,
-} from './match-summary.ts';
+import type { MatchSummary } from './match-summary-queries.ts';
+import { hasStarted, isTeamInMatch, listSchoolTeamIds } from './match-summary.ts';
 import { listMemberParents } from './team-queries.ts';
 
 /** `after` is null for a deleted match. */

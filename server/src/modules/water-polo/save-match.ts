@@ -11,7 +11,8 @@ import {
   updateMatchRow,
 } from './match-queries.ts';
 import { BYE_TIME, type MatchInput } from './match-schemas.ts';
-import { hasStarted, listSchoolTeamIds, type MatchSummary } from './match-summary.ts';
+import type { MatchSummary } from './match-summary-queries.ts';
+import { hasStarted, listSchoolTeamIds } from './match-summary.ts';
 import { notifyMatchChanges } from './notify-match-changes.ts';
 import { waterPoloProblems } from './problems.ts';
 import { listCompetitionTeams } from './team-queries.ts';

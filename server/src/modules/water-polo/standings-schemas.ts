@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/schemas.ts';
-import { matchTeamSchema } from './match-summary.ts';
+import { matchTeamSchema } from './match-summary-schemas.ts';
 import { TIE_BREAK_CRITERIA } from './standings.ts';
 
 export const outcomeSchema = z

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { MatchEventType } from '../../database/tables.generated.ts';
-import { GOAL_EVENT_TYPES } from './match-summary.ts';
+import { GOAL_EVENT_TYPES } from './match-summary-queries.ts';
 
 /** The fouls that send a player out and give the other team an extra player. */
 const EXCLUSION_EVENT_TYPES: MatchEventType[] = ['exclusion', 'misconduct', 'violent_action'];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, reasonSchema } from '../../http/schemas.ts';
-import { matchSummarySchema } from './match-summary.ts';
+import { matchSummarySchema } from './match-summary-schemas.ts';
 import { waterPoloProblems } from './problems.ts';
 import { outcomeSchema, standingsSchema } from './standings-schemas.ts';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../http/schemas.ts';
-import { matchVenueSchema } from './match-summary.ts';
+import { matchVenueSchema } from './match-summary-schemas.ts';
 
 export const MAX_VENUE_NAME_LENGTH = 80;
 

@@ -2,7 +2,7 @@ import { runInTransaction, type Context } from '../../../context.ts';
 import { requireFound } from '../../../http/problem.ts';
 import { lockCompetition } from '../competition-queries.ts';
 import { listMatchesById } from '../match-queries.ts';
-import type { MatchSummary } from '../match-summary.ts';
+import type { MatchSummary } from '../match-summary-queries.ts';
 import { notifyMatchChanges } from '../notify-match-changes.ts';
 import { waterPoloProblems } from '../problems.ts';
 import { loadPlan } from './load-plan.ts';

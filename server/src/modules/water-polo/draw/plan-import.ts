@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { addMilliseconds, MINUTE_MS } from '../../../time/clock.ts';
 import { toVenueInstant } from '../../../time/venue-time.ts';
-import { hasStarted, type MatchSummary } from '../match-summary.ts';
+import type { MatchSummary } from '../match-summary-queries.ts';
+import { hasStarted } from '../match-summary.ts';
 import { toNameKey } from './name-key.ts';
 import { getMatchKey, getRoundKey, type DrawMatch } from './parse-draw.ts';
 
@@ -48,7 +49,10 @@ function getStoredKey({ stage, round, homeTeam, awayTeam }: MatchSummary): strin
   });
 }
 
-/** An arrival or bus time that the file does not give keeps its distance from the start. */
+/**
+ * An arrival or bus time that the file does not give keeps its distance from the start, unless the
+ * bus would then leave after the arrival.
+ */
 function planTimes(
   row: DrawMatch,
   stored: MatchSummary | undefined,
@@ -63,11 +67,12 @@ function planTimes(
     instant ? addMilliseconds(instant, shiftMs) : null;
   const needsArrival = !stored && isSchoolMatch && row.awayTeamName !== null;
   const defaultArrival = needsArrival ? addMilliseconds(startsAt, -DEFAULT_ARRIVAL_LEAD_MS) : null;
-  return {
-    startsAt,
-    arrivesAt: toInstant(row.arrivalTime) ?? shiftInstant(stored?.arrivesAt) ?? defaultArrival,
-    busDepartsAt: toInstant(row.busTime) ?? shiftInstant(stored?.busDepartsAt),
-  };
+  const arrivesAt = toInstant(row.arrivalTime) ?? shiftInstant(stored?.arrivesAt) ?? defaultArrival;
+  const busDepartsAt = toInstant(row.busTime) ?? shiftInstant(stored?.busDepartsAt);
+  if (!arrivesAt || !busDepartsAt || busDepartsAt <= arrivesAt) {
+    return { startsAt, arrivesAt, busDepartsAt };
+  }
+  return { startsAt, arrivesAt: toInstant(row.arrivalTime), busDepartsAt: toInstant(row.busTime) };
 }
 
 /** A new start time reinstates a postponed match. */

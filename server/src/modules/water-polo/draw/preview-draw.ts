@@ -1,8 +1,8 @@
 import type { Context } from '../../../context.ts';
 import { requireFound } from '../../../http/problem.ts';
+import { findSeasonDates } from '../competition-queries.ts';
 import { loadPlan } from './load-plan.ts';
 import { parseDraw } from './parse-draw.ts';
-import { findSeasonDates } from './queries.ts';
 
 export async function previewDraw(context: Context, competitionId: string, bytes: Buffer) {
   const season = requireFound(

@@ -2,14 +2,6 @@ import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { MatchColumns } from '../match-queries.ts';
 
-export function findSeasonDates(database: Database, competitionId: string) {
-  return database
-    .selectFrom('competitions')
-    .select(['startDate', 'endDate'])
-    .where('id', '=', competitionId)
-    .executeTakeFirst();
-}
-
 export async function lockCompetitionMatches(database: Database, competitionId: string) {
   await database
     .selectFrom('matches')

@@ -47,11 +47,11 @@ export interface TableRow {
 
 const findColumn = (heading: string) => COLUMN_BY_HEADING_KEY.get(toNameKey(heading));
 
-/** Removes invisible characters and collapses white space. */
+/** Collapses white space and removes invisible characters, except the joiner within an emoji. */
 function cleanCell(cell: string): string {
   return cell
     .replaceAll(/\s+/g, ' ')
-    .replaceAll(/[\p{Cc}\p{Cf}]/gu, '')
+    .replaceAll(/(?!\u200D\p{Extended_Pictographic})[\p{Cc}\p{Cf}]/gu, '')
     .trim()
     .normalize();
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '../../../http/schemas.ts';
-import { matchStageSchema, matchSummarySchema } from '../match-summary.ts';
+import { matchStageSchema, matchSummarySchema } from '../match-summary-schemas.ts';
 
 const drawColumnSchema = z
   .enum(['round', 'date', 'time', 'home', 'away', 'venue', 'arrival', 'bus', 'notes'])
