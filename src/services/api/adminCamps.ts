@@ -2,6 +2,7 @@ import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tans
 import { api } from './client';
 import { PAGED, UNCACHED } from './queryClient';
 import type { RequestQuery, Schema } from './types';
+import { useRequestId } from './useRequestId';
 
 export function useAdminCampsQuery(filter: RequestQuery<'get', '/admin/camps'>) {
   return useInfiniteQuery({
@@ -30,13 +31,14 @@ export function useEditableCampQuery(campId: string) {
 }
 
 export function useSaveCampMutation(campId: string | undefined) {
+  const requestId = useRequestId();
   return useMutation({
     mutationFn: (
       body: Schema<'CampInput'>,
     ): Promise<{ id: string } | Schema<'AdminOfferingUpdate'>> =>
       campId
         ? api.put('/admin/camps/{campId}', { params: { campId }, body })
-        : api.post('/admin/camps', { body }),
+        : api.post('/admin/camps', { body: { ...body, id: requestId } }),
   });
 }
 

@@ -8,6 +8,7 @@ import {
 import { api } from './client';
 import { PAGED, UNCACHED } from './queryClient';
 import type { RequestQuery, Schema } from './types';
+import { useRequestId } from './useRequestId';
 
 export function useAdminClassesQuery(filter: RequestQuery<'get', '/admin/classes'>) {
   return useInfiniteQuery({
@@ -52,13 +53,14 @@ export function useSessionPreviewQuery(
 }
 
 export function useSaveClassMutation(classId: string | undefined) {
+  const requestId = useRequestId();
   return useMutation({
     mutationFn: (
       body: Schema<'ClassInput'>,
     ): Promise<{ id: string } | Schema<'AdminOfferingUpdate'>> =>
       classId
         ? api.put('/admin/classes/{classId}', { params: { classId }, body })
-        : api.post('/admin/classes', { body }),
+        : api.post('/admin/classes', { body: { ...body, id: requestId } }),
   });
 }
 

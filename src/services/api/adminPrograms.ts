@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api } from './client';
 import { UNCACHED } from './queryClient';
 import type { Schema } from './types';
+import { useRequestId } from './useRequestId';
 
 const programsQueryOptions = {
   queryKey: ['adminPrograms'],
@@ -29,11 +30,12 @@ export function useEditableProgramQuery(programId: string) {
 }
 
 export function useSaveProgramMutation(programId: string | undefined) {
+  const requestId = useRequestId();
   return useMutation({
     mutationFn: (body: Schema<'ProgramInput'>) =>
       programId
         ? api.put('/admin/programs/{programId}', { params: { programId }, body })
-        : api.post('/admin/programs', { body }),
+        : api.post('/admin/programs', { body: { ...body, id: requestId } }),
   });
 }
 
@@ -48,11 +50,15 @@ export function useArchiveProgramMutation(programId: string) {
 }
 
 export function useSaveLevelMutation(programId: string, levelId: string | undefined) {
+  const requestId = useRequestId();
   return useMutation({
     mutationFn: (body: Schema<'LevelInput'>) =>
       levelId
         ? api.put('/admin/levels/{levelId}', { params: { levelId }, body })
-        : api.post('/admin/programs/{programId}/levels', { params: { programId }, body }),
+        : api.post('/admin/programs/{programId}/levels', {
+            params: { programId },
+            body: { ...body, id: requestId },
+          }),
   });
 }
 
