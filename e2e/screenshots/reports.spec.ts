@@ -28,7 +28,9 @@ test.describe('a running school', () => {
     await phone.captureScreen('reports-family');
 
     await phone.tapButton(/^Dolphins/);
-    await phone.captureScreen('reports-family-actions');
+    await phone.captureScreen('reports-family-actions', {
+      subject: phone.getButton('Move to another class'),
+    });
     await phone.tapButton('Cancel enrolment');
     await expect(phone.getText('Checking the invoice')).toBeHidden();
     await phone.captureScreen('reports-cancel-enrolment');
@@ -50,6 +52,11 @@ test.describe('a running school', () => {
     await phone.captureScreen('reports-void');
     await phone.tapButton('Void and waive the fee');
     await expect(phone.getText('Changes by staff')).toBeVisible();
+    await expect(phone.getText('Invoice voided')).toBeHidden();
+    await phone.captureScreen('reports-invoice-voided');
+    await phone.tapButton('Back');
+    await expect(phone.getText('Nothing needs following up')).toBeVisible();
+    await phone.captureScreen('reports-failures-empty');
 
     await phone.restart();
     await phone.tapButton('Invoices');

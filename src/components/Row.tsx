@@ -19,6 +19,8 @@ export interface RowProps {
   onPress?(): void;
   /** By default, a pressable row without `trailing` or `actions` has a chevron. */
   hasChevron?: boolean;
+  /** For screen readers, on a row that shows or hides content when it is pressed. */
+  isExpanded?: boolean;
 }
 
 const CONTENT_CLASSES = 'min-h-control flex-1 flex-row items-center gap-3 py-3';
@@ -33,6 +35,7 @@ export function Row({
   actions,
   onPress,
   hasChevron = Boolean(onPress) && !trailing && !actions,
+  isExpanded,
 }: RowProps) {
   const content = (
     <>
@@ -53,6 +56,7 @@ export function Row({
       {onPress ? (
         <Pressable
           role="button"
+          aria-expanded={isExpanded}
           className={`${CONTENT_CLASSES} active:opacity-60`}
           onPress={() => onPress()}
         >

@@ -1,6 +1,6 @@
 import { Text } from '../../components/Text';
 import { formatDate } from '../../domain/dates';
-import { formatOrdinal, joinDetails } from '../../domain/text';
+import { formatOrdinal, joinDetails, preventLineBreaks } from '../../domain/text';
 import type { Schema } from '../../services/api/types';
 import type { Tone } from '../../theme/tokens';
 
@@ -34,7 +34,10 @@ export function getStatusNote(enrolment: EnrolmentState): StatusNote | undefined
     const { tone, text } = PENDING_NOTES[pendingReason];
     return {
       tone,
-      text: joinDetails(text, pendingUntil && `held until ${formatDate(pendingUntil)}`),
+      text: joinDetails(
+        text,
+        pendingUntil && `held until ${preventLineBreaks(formatDate(pendingUntil))}`,
+      ),
     };
   }
   if (waitlistPos) return { tone: 'brand', text: `${formatOrdinal(waitlistPos)} on the waitlist` };

@@ -30,6 +30,7 @@ export function ExpandableRow({ expansion, children, ...row }: ExpandableRowProp
       <Row
         {...row}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondary" />}
+        isExpanded={isExpanded}
         onPress={onToggle}
       />
       {isExpanded && <View className="gap-2 pb-3">{children}</View>}

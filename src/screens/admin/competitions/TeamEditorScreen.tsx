@@ -13,7 +13,7 @@ import {
   useTeamEditorQuery,
 } from '../../../services/api/competitions';
 import type { Schema } from '../../../services/api/types';
-import { CoachField } from '../offerings/ReferenceFields';
+import { CoachField } from '../staff/CoachField';
 import { TrainingClassesField } from './TrainingClassesField';
 import { DeleteButton } from '../DeleteButton';
 

@@ -3,7 +3,7 @@ import { RowGroup } from '../../../components/Card';
 import { Row, type RowProps } from '../../../components/Row';
 import { formatDate } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
-import { formatCount, joinDetails } from '../../../domain/text';
+import { formatCount, joinDetails, preventLineBreaks } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 
 export function FailedPaymentsRow({
@@ -21,7 +21,7 @@ export function FailedPaymentsRow({
           subtitle: joinDetails(
             formatMoney(amountCents),
             firstDeadline &&
-              `${count > 1 ? 'first cancels' : 'cancels'} on ${formatDate(firstDeadline)}`,
+              `${count > 1 ? 'first cancels' : 'cancels'} on ${preventLineBreaks(formatDate(firstDeadline))}`,
           ),
         }
       : { icon: 'check-circle-outline', tone: 'success', title: 'No failed payments' };

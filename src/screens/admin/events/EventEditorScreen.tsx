@@ -7,7 +7,7 @@ import { useForm, type Draft } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
 import { useToast } from '../../../components/Toast';
-import { getDatePart, getTimePart } from '../../../domain/dates';
+import { addMinutes, getDatePart, getTimePart } from '../../../domain/dates';
 import type { ScreenProps } from '../../../navigation/types';
 import {
   useDeleteEventMutation,
@@ -95,7 +95,7 @@ function EventForm({ event }: { event?: SchoolEvent }) {
         <TimeField
           label="End time"
           className="regular:flex-[5]"
-          initialValue={startTime ?? undefined}
+          initialValue={startTime ? addMinutes(startTime, 60) : undefined}
           {...form.getFieldProps('endTime')}
         />
       </View>

@@ -5,7 +5,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { StatisticPanel } from '../../../components/StatisticPanel';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { MANDATE_STATUS_PILLS } from '../../../domain/invoices';
-import { formatPhone, joinDetails } from '../../../domain/text';
+import { formatPhone, getFirstName, joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useFamilyQuery, useInvoiceReportQuery } from '../../../services/api/reports';
 import type { Schema } from '../../../services/api/types';
@@ -46,7 +46,7 @@ export function FamilyScreen({ navigation, route }: ScreenProps<'Family'>) {
       {(family) => (
         <ListScreen
           eyebrow="Families"
-          title="Family"
+          title={`${getFirstName(family.fullName)}'s family`}
           actions={<CallButton name={family.fullName} phoneNumber={family.mobile} />}
           query={{ ...invoicesQuery, refetch }}
           listHeader={

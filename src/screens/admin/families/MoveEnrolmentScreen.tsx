@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { RowGroup } from '../../../components/Card';
+import { IconSquare } from '../../../components/IconSquare';
 import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
-import { Pill } from '../../../components/Pill';
 import { DetailRow, Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import { formatAgeRange } from '../../../domain/ageRange';
 import { formatWeekday } from '../../../domain/dates';
 import { getFirstName, joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAdminClassesQuery } from '../../../services/api/adminClasses';
 import { useMoveEnrolmentMutation } from '../../../services/api/adminEnrolments';
 import type { Schema } from '../../../services/api/types';
+import { activityIcons } from '../../../theme/tokens';
+import { EnrolmentSubtitle, type StatusNote } from '../EnrolmentSubtitle';
 import { DisciplineFilter, FilterBar, getNoMatchState } from '../ListFilters';
 import { formatClassTime, getStatusPill, isRunning } from '../offerings/offerings';
 import { ReasonSheet } from '../ReasonSheet';
@@ -25,17 +26,25 @@ interface ClassOptionProps {
 
 function ClassOption({ option, isCurrent, onSelect }: ClassOptionProps) {
   const isAvailable = !isCurrent && isRunning(option) && option.heldCount < option.capacity;
+  const { label, tone } = getStatusPill(option);
+  const note: StatusNote = isCurrent
+    ? { tone: 'brand', text: 'Current class' }
+    : { tone, text: label };
   return (
     <Row
+      leading={
+        <IconSquare
+          icon={activityIcons[option.discipline]}
+          tone={isAvailable ? option.discipline : 'neutral'}
+          isHiddenWhenNarrow
+        />
+      }
       title={option.name}
       subtitle={
-        <>
-          <Text variant="caption">{formatClassTime(option)}</Text>
-          <Text variant="caption">{joinDetails(formatAgeRange(option), option.coachName)}</Text>
-        </>
-      }
-      trailing={
-        isCurrent ? <Pill tone="brand" label="Current" /> : <Pill {...getStatusPill(option)} />
+        <EnrolmentSubtitle
+          details={joinDetails(formatClassTime(option), option.coachName)}
+          note={note}
+        />
       }
       onPress={isAvailable ? onSelect : undefined}
     />
@@ -97,8 +106,8 @@ export function MoveEnrolmentScreen({ navigation, route }: ScreenProps<'MoveEnro
             <DetailRow label="From" value={enrolment.title} />
             <DetailRow label="To" value={targetClass.name} />
             <DetailRow
-              label={`${formatWeekday(targetClass.weekday)}s`}
-              value={formatClassTime(targetClass)}
+              label="When"
+              value={`${formatWeekday(targetClass.weekday)}s, ${formatClassTime(targetClass)}`}
             />
           </RowGroup>
           <Text>The family is told. The invoice stays the same.</Text>

@@ -13,7 +13,7 @@ import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { formatDate } from '../../../domain/dates';
 import { FAILURE_REASONS, getInvoicePill } from '../../../domain/invoices';
 import { formatMoney } from '../../../domain/money';
-import { formatPhone, joinDetails } from '../../../domain/text';
+import { formatPhone, joinDetails, preventLineBreaks } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAdminInvoiceQuery } from '../../../services/api/adminInvoices';
 import type { Schema } from '../../../services/api/types';
@@ -30,7 +30,7 @@ function InvoiceSummary({ invoice }: { invoice: Invoice }) {
     status === 'failed'
       ? joinDetails(
           FAILURE_REASONS[failureReason ?? 'other'].label,
-          heldUntil && `Cancels ${formatDate(heldUntil, 'medium')}`,
+          heldUntil && preventLineBreaks(`Cancels ${formatDate(heldUntil, 'medium')}`),
         )
       : `By ${paymentMethod === 'card' ? 'card' : 'direct debit'}`;
   return (

@@ -23,7 +23,7 @@ function CampDetails({ camp }: { camp: Schema<'AdminCampDetail'> }) {
         <DetailRow label="For" value={formatAgeRange(camp)} />
         <DetailRow label="Coach" value={camp.coachName ?? 'Not chosen yet'} />
         {camp.whatToBring.length > 0 && (
-          <DetailRow label="To bring" value={camp.whatToBring.join(', ')} />
+          <DetailRow label="To bring" value={camp.whatToBring.join('\n')} />
         )}
       </RowGroup>
       {camp.details ? <Text>{camp.details}</Text> : null}

@@ -37,6 +37,7 @@ export function AdminCampsScreen({ navigation }: ScreenProps<'AdminCamps'>) {
           title={camp.title}
           subtitle={joinDetails(formatDateRange(camp.startDate, camp.endDate), camp.coachName)}
           priceCents={camp.priceCents}
+          priceUnit="in total"
           onPress={() => navigation.navigate('AdminCamp', { campId: camp.id })}
         />
       )}

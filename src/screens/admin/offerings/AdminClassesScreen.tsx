@@ -49,6 +49,7 @@ export function AdminClassesScreen({ navigation, route }: ScreenProps<'AdminClas
           title={item.name}
           subtitle={joinDetails(formatClassTime(item), item.coachName, !termId && item.termName)}
           priceCents={item.pricePerSessionCents}
+          priceUnit="a session"
           onPress={() => navigation.navigate('AdminClass', { classId: item.id })}
         />
       )}

@@ -11,9 +11,10 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useEditableCampQuery, useSaveCampMutation } from '../../../services/api/adminCamps';
 import type { Schema } from '../../../services/api/types';
 import { pickValues } from '../pickValues';
+import { CoachField } from '../staff/CoachField';
 import { useChainedFields } from '../useChainedFields';
 import { CAPACITY_FIELD_NAMES, CapacityFields } from './CapacityFields';
-import { CoachField, ProgramField } from './ReferenceFields';
+import { ProgramField } from './ReferenceFields';
 import { useEditorExit } from './useEditorExit';
 
 /** `whatToBring` is edited as text, one item a line. */

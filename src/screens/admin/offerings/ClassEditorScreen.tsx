@@ -13,9 +13,10 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useEditableClassQuery, useSaveClassMutation } from '../../../services/api/adminClasses';
 import type { Schema } from '../../../services/api/types';
 import { pickValues } from '../pickValues';
+import { CoachField } from '../staff/CoachField';
 import { useChainedFields } from '../useChainedFields';
 import { CAPACITY_FIELD_NAMES, CapacityFields } from './CapacityFields';
-import { CoachField, LevelField, ProgramField, TermField } from './ReferenceFields';
+import { LevelField, ProgramField, TermField } from './ReferenceFields';
 import { SessionPreview } from './SessionPreview';
 import { useEditorExit } from './useEditorExit';
 

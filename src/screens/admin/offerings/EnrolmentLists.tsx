@@ -95,7 +95,7 @@ export function Waitlist({ enrolments, tone }: EnrolmentListProps) {
         ))}
       </RowGroup>
       <Text variant="caption" className="text-center">
-        A free spot is offered in this order, for 48 hours.
+        Free spots are offered in this order. A family has 48 hours to accept.
       </Text>
     </>
   );

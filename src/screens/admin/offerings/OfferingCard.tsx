@@ -1,47 +1,28 @@
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { IconSquare } from '../../../components/IconSquare';
+import {
+  OfferingHeading,
+  type OfferingHeadingProps,
+} from '../../../components/cards/OfferingHeading';
 import { Meter } from '../../../components/Meter';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { formatAgeRange } from '../../../domain/ageRange';
-import { formatShortMoney } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
-import { activityIcons } from '../../../theme/tokens';
 import { getStatusPill, isRunning } from './offerings';
 
-interface OfferingCardProps {
+interface OfferingCardProps extends OfferingHeadingProps {
   offering: Schema<'AdminClass'> | Schema<'AdminCamp'>;
-  activity: keyof typeof activityIcons;
-  title: string;
-  subtitle: string;
-  priceCents: number;
   onPress(): void;
 }
 
-export function OfferingCard({
-  offering,
-  activity,
-  title,
-  subtitle,
-  priceCents,
-  onPress,
-}: OfferingCardProps) {
+export function OfferingCard({ offering, onPress, ...heading }: OfferingCardProps) {
   const { heldCount, capacity } = offering;
-  const tone = isRunning(offering) ? activity : 'neutral';
+  const tone = isRunning(offering) ? heading.activity : 'neutral';
   return (
-    <Card onPress={onPress}>
-      <View className="flex-row items-center gap-3">
-        <View className="hidden regular:flex">
-          <IconSquare icon={activityIcons[activity]} tone={tone} />
-        </View>
-        <View className="flex-1">
-          <Text variant="rowTitle">{title}</Text>
-          <Text variant="caption">{subtitle}</Text>
-        </View>
-        <Text variant="section">{formatShortMoney(priceCents)}</Text>
-      </View>
+    <Card onPress={onPress} className="gap-2.5 p-3.5">
+      <OfferingHeading {...heading} tone={tone} />
       {isRunning(offering) && <Meter value={heldCount} max={capacity} tone={tone} />}
       <View className="flex-row items-center gap-2">
         <Text variant="caption" className="flex-1">

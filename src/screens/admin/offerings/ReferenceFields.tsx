@@ -1,18 +1,14 @@
-import { useState } from 'react';
-import { SearchField } from '../../../components/fields/SearchField';
 import { SelectField } from '../../../components/fields/Select';
 import type { FieldProps } from '../../../components/fields/useForm';
-import { listPageItems } from '../../../components/layout/ListScreen';
 import { formatDateRange } from '../../../domain/dates';
-import { DISCIPLINE_NAMES, joinDetails } from '../../../domain/text';
+import { DISCIPLINE_NAMES } from '../../../domain/text';
 import { useAdminProgramQuery, useAdminProgramsQuery } from '../../../services/api/adminPrograms';
 import { useAdminTermsQuery } from '../../../services/api/adminTerms';
 import { getErrorMessage } from '../../../services/api/errorMessages';
-import { useStaffMemberQuery, useStaffQuery } from '../../../services/api/staff';
 
 // Each field lists the records that can be chosen, and the current value even if it is archived.
 
-type ReferenceFieldProps = FieldProps<string | null> & { hint?: string };
+type ReferenceFieldProps = FieldProps<string | null>;
 
 function getEmptyMessage(query: { data: unknown; error: unknown }, recordName: string): string {
   if (query.data) return `Add a ${recordName} from the Console first.`;
@@ -66,40 +62,6 @@ export function LevelField({ programId, ...props }: ReferenceFieldProps & { prog
     <SelectField
       label="Level"
       options={[{ value: null, label: 'Any level' }, ...options]}
-      {...props}
-    />
-  );
-}
-
-export function CoachField({
-  isOptional,
-  ...props
-}: ReferenceFieldProps & { isOptional?: boolean }) {
-  const [search, setSearch] = useState('');
-  const query = useStaffQuery(search);
-  const selectedMember = useStaffMemberQuery(props.value).data;
-  const members = listPageItems(query.data) ?? [];
-  const isSelectedListed = members.some(({ id }) => id === props.value);
-  const options = (selectedMember && !isSelectedListed ? [selectedMember, ...members] : members)
-    .filter(({ id, status }) => status !== 'deactivated' || id === props.value)
-    .map(({ id, fullName, role, status }) => ({
-      value: id,
-      label: fullName,
-      description: joinDetails(
-        role === 'admin' && 'Administrator',
-        status === 'invited' && 'Invited',
-      ),
-    }));
-  return (
-    <SelectField
-      label="Coach"
-      options={isOptional ? [{ value: null, label: 'Not chosen yet' }, ...options] : options}
-      emptyMessage={search ? 'Nobody matches that search.' : getEmptyMessage(query, 'coach')}
-      sheetHeader={
-        (query.hasNextPage || query.isPlaceholderData || search !== '') && (
-          <SearchField label="Search all staff" onSearch={setSearch} />
-        )
-      }
       {...props}
     />
   );

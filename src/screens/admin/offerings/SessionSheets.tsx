@@ -9,7 +9,7 @@ import {
 import type { Schema } from '../../../services/api/types';
 import { IrreversibleBanner } from '../IrreversibleBanner';
 import { ReasonSheet } from '../ReasonSheet';
-import { CoachField } from './ReferenceFields';
+import { CoachField } from '../staff/CoachField';
 
 interface SessionSheetProps {
   session: Schema<'AdminSession'>;

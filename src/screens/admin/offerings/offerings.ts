@@ -1,7 +1,7 @@
-import type { PillProps } from '../../../components/Pill';
 import { addMinutes, formatTimeRange } from '../../../domain/dates';
 import { formatCount, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
+import type { Tone } from '../../../theme/tokens';
 
 export type OfferingDetail = Schema<'AdminClassDetail'> | Schema<'AdminCampDetail'>;
 
@@ -20,12 +20,10 @@ export function isRunning({ status }: Occupancy): boolean {
   return status === 'open' || status === 'full' || status === 'closed';
 }
 
-export function getStatusPill({
-  status,
-  capacity,
-  heldCount,
-  waitlistCount,
-}: Occupancy): PillProps {
+export function getStatusPill({ status, capacity, heldCount, waitlistCount }: Occupancy): {
+  tone: Tone;
+  label: string;
+} {
   if (status === 'open') {
     return { tone: 'success', label: `${formatCount(capacity - heldCount, 'spot')} left` };
   }

@@ -32,7 +32,7 @@ function ProgramSummary({ program }: { program: Schema<'AdminProgram'> }) {
         statistics={[
           { label: 'Levels', value: levels.length },
           { label: 'Skills', value: levels.flatMap((level) => level.skills).length },
-          { label: 'GST', value: program.isTaxable ? 'Included' : 'Free' },
+          { label: 'Prices', value: program.isTaxable ? 'With GST' : 'GST-free' },
         ]}
       />
     </SummaryCard>

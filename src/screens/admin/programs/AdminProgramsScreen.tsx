@@ -1,7 +1,12 @@
 import { IconButton } from '../../../components/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { Row } from '../../../components/Row';
-import { DISCIPLINE_NAMES, formatCount, joinDetails } from '../../../domain/text';
+import {
+  DISCIPLINE_NAMES,
+  formatCount,
+  joinDetails,
+  preventLineBreaks,
+} from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAdminProgramsQuery } from '../../../services/api/adminPrograms';
 import { activityIcons } from '../../../theme/tokens';
@@ -32,7 +37,7 @@ export function AdminProgramsScreen({ navigation }: ScreenProps<'AdminPrograms'>
           title={program.name}
           subtitle={joinDetails(
             STREAM_NAMES[program.stream],
-            formatCount(listActiveLevels(program).length, 'level'),
+            preventLineBreaks(formatCount(listActiveLevels(program).length, 'level')),
           )}
           onPress={() => navigation.navigate('AdminProgram', { programId: program.id })}
         />

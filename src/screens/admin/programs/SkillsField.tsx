@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { FieldButton } from '../../../components/fields/Field';
 import { TextField } from '../../../components/fields/TextField';
+import { useFocusChain } from '../../../components/fields/useFocusChain';
 import type { FieldProps, InputError } from '../../../components/fields/useForm';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -18,13 +19,16 @@ interface SkillsFieldProps extends FieldProps<SkillDraft[]> {
 
 const MAX_SKILL_COUNT = 40;
 
-const getSkillKey = (skill: SkillDraft) => skill.id ?? skill.draftNumber;
+const getSkillKey = (skill: SkillDraft) => skill.id ?? `draft-${skill.draftNumber}`;
 
 export function SkillsField({ value, onChange, error, getNameError }: SkillsFieldProps) {
   const skills = value ?? [];
   const [isReordering, setIsReordering] = useState(false);
   const [lastDraftNumber, setLastDraftNumber] = useState(0);
+  const getFocusProps = useFocusChain(skills.map(getSkillKey));
   const canAddSkill = skills.length < MAX_SKILL_COUNT;
+  // An error is shown and corrected at its text field, which the reordering list does not have.
+  if (isReordering && error) setIsReordering(false);
 
   function addSkill() {
     setLastDraftNumber(lastDraftNumber + 1);
@@ -36,7 +40,7 @@ export function SkillsField({ value, onChange, error, getNameError }: SkillsFiel
     onPress: () => setIsReordering(!isReordering),
   };
   const header = (
-    <SectionHeader title="Skills" link={skills.length > 1 ? reorderLink : undefined} />
+    <SectionHeader title="Skills" link={skills.length > 1 && !error ? reorderLink : undefined} />
   );
 
   if (isReordering) {
@@ -44,15 +48,18 @@ export function SkillsField({ value, onChange, error, getNameError }: SkillsFiel
       <>
         {header}
         <RowGroup>
-          {skills.map((skill, index) => (
-            <Row
-              key={getSkillKey(skill)}
-              title={skill.name}
-              actions={
-                <MoveButtons name={skill.name} items={skills} index={index} onReorder={onChange} />
-              }
-            />
-          ))}
+          {skills.map((skill, index) => {
+            const name = skill.name.trim() || 'Unnamed skill';
+            return (
+              <Row
+                key={getSkillKey(skill)}
+                title={name}
+                actions={
+                  <MoveButtons name={name} items={skills} index={index} onReorder={onChange} />
+                }
+              />
+            );
+          })}
         </RowGroup>
       </>
     );
@@ -68,6 +75,7 @@ export function SkillsField({ value, onChange, error, getNameError }: SkillsFiel
           value={skill.name}
           error={error && getNameError(index)}
           autoFocus={skill.name === ''}
+          {...getFocusProps(getSkillKey(skill))}
           trailing={
             <FieldButton
               icon="trash-can-outline"

@@ -71,6 +71,18 @@ test("a skill's error is shown until the skills are edited", async () => {
   expect(screen.queryByText('Please fill this in.')).not.toBeOnTheScreen();
 });
 
+test("a skill's error is shown when the level is saved while reordering", async () => {
+  const errors = [{ field: 'skills.2.name', code: 'required' }];
+  const problem = createProblem(422, 'validation_failed', { errors });
+  await renderScreen(LevelEditorScreen, createOptions({ 'PUT /admin/levels/junior': problem }));
+  await pressButton('Add a skill');
+  await pressButton('Reorder');
+
+  await pressButton('Save level');
+
+  expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
+});
+
 test('moving a level leaves an archived level at its index', async () => {
   const saveOrder = jest.fn();
   await renderScreen(

@@ -3,7 +3,7 @@ import { Avatar } from '../../../components/Avatar';
 import { ListScreen, listPageItems } from '../../../components/layout/ListScreen';
 import { Row } from '../../../components/Row';
 import { formatDate } from '../../../domain/dates';
-import { joinDetails } from '../../../domain/text';
+import { joinDetails, preventLineBreaks } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { fetchEnrolmentsCsv, useEnrolmentReportQuery } from '../../../services/api/reports';
 import type { Schema } from '../../../services/api/types';
@@ -65,7 +65,7 @@ export function AdminEnrolmentsScreen({ navigation }: ScreenProps<'AdminEnrolmen
           title={enrolment.childName}
           subtitle={
             <EnrolmentSubtitle
-              details={joinDetails(enrolment.title, enrolment.termName)}
+              details={joinDetails(enrolment.title, preventLineBreaks(enrolment.termName ?? ''))}
               note={getStatusNote(enrolment)}
             />
           }

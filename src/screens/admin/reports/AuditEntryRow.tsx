@@ -1,22 +1,25 @@
 import type { IconName } from '../../../components/Icon';
+import { IconSquare } from '../../../components/IconSquare';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { formatDateTime } from '../../../domain/dates';
 import type { Schema } from '../../../services/api/types';
+import type { Tone } from '../../../theme/tokens';
 
 interface AuditEntryRowProps {
   entry: Pick<Schema<'AuditEntry'>, 'summary' | 'reason' | 'actorName' | 'createdAt'> & {
     familyName?: string | null;
   };
   icon?: IconName;
+  tone?: Tone;
   onPress?(): void;
 }
 
-export function AuditEntryRow({ entry, icon = 'history', onPress }: AuditEntryRowProps) {
+export function AuditEntryRow({ entry, icon = 'history', tone, onPress }: AuditEntryRowProps) {
   const actorName = entry.actorName ?? 'a former staff member';
   return (
     <Row
-      icon={icon}
+      leading={<IconSquare icon={icon} tone={tone} isHiddenWhenNarrow />}
       title={entry.summary}
       subtitle={
         <>

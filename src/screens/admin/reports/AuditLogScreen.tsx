@@ -3,19 +3,20 @@ import { ListScreen, listPageItems } from '../../../components/layout/ListScreen
 import { formatDate } from '../../../domain/dates';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAuditEntriesQuery } from '../../../services/api/reports';
+import type { Tone } from '../../../theme/tokens';
 import { AuditEntryRow } from './AuditEntryRow';
 
-const ACTION_ICONS: Record<string, IconName> = {
-  refund: 'cash-refund',
-  void: 'receipt-text-remove-outline',
-  move: 'swap-horizontal',
-  cancel_enrolment: 'account-remove-outline',
-  cancel_session: 'calendar-remove',
-  cancel_class: 'calendar-remove',
-  cancel_camp: 'calendar-remove',
-  role_change: 'badge-account-outline',
-  correct_result: 'scoreboard-outline',
-  adjust_points: 'scoreboard-outline',
+const ACTION_ICONS: Record<string, { icon: IconName; tone: Tone }> = {
+  refund: { icon: 'cash-refund', tone: 'brand' },
+  void: { icon: 'receipt-text-remove-outline', tone: 'warning' },
+  move: { icon: 'swap-horizontal', tone: 'brand' },
+  cancel_enrolment: { icon: 'account-remove-outline', tone: 'danger' },
+  cancel_session: { icon: 'calendar-remove', tone: 'danger' },
+  cancel_class: { icon: 'calendar-remove', tone: 'danger' },
+  cancel_camp: { icon: 'calendar-remove', tone: 'danger' },
+  role_change: { icon: 'badge-account-outline', tone: 'neutral' },
+  correct_result: { icon: 'scoreboard-outline', tone: 'water_polo' },
+  adjust_points: { icon: 'scoreboard-outline', tone: 'water_polo' },
 };
 
 export function AuditLogScreen({ navigation }: ScreenProps<'AuditLog'>) {
@@ -31,7 +32,7 @@ export function AuditLogScreen({ navigation }: ScreenProps<'AuditLog'>) {
       renderItem={({ familyId: parentId, ...entry }) => (
         <AuditEntryRow
           entry={entry}
-          icon={ACTION_ICONS[entry.action]}
+          {...ACTION_ICONS[entry.action]}
           onPress={parentId ? () => navigation.navigate('Family', { parentId }) : undefined}
         />
       )}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { RowGroup } from '../../../components/Card';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { Row } from '../../../components/Row';
+import { getFirstName } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useStaffMemberQuery } from '../../../services/api/staff';
 import type { Schema } from '../../../services/api/types';
@@ -66,7 +67,7 @@ export function StaffMemberScreen({ route }: ScreenProps<'StaffMember'>) {
   return (
     <QueryScreen
       eyebrow="Staff"
-      title="Staff member"
+      title={query.data ? `${getFirstName(query.data.fullName)}'s details` : 'Details'}
       query={query}
       actions={
         query.data && <CallButton name={query.data.fullName} phoneNumber={query.data.mobile} />

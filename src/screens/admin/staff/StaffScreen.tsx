@@ -26,8 +26,8 @@ function StaffSummary({ counts }: { counts: Schema<'StaffCounts'> }) {
       <SummaryHeader icon="whistle-outline" title="Your team" subtitle={schoolName} />
       <StatisticPanel
         statistics={[
-          { label: 'Coaches', value: counts.coaches },
-          { label: 'Admins', value: counts.administrators },
+          { label: counts.coaches === 1 ? 'Coach' : 'Coaches', value: counts.coaches },
+          { label: counts.administrators === 1 ? 'Admin' : 'Admins', value: counts.administrators },
           { label: 'Invited', value: counts.invited },
         ]}
       />

@@ -3,7 +3,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { Row } from '../../../components/Row';
 import { formatDateRange } from '../../../domain/dates';
-import { formatCount, joinDetails } from '../../../domain/text';
+import { formatCount, joinDetails, preventLineBreaks } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAdminTermsQuery } from '../../../services/api/adminTerms';
 import type { Schema } from '../../../services/api/types';
@@ -20,11 +20,16 @@ const STATUS_TONES: Record<Term['status'], Tone> = {
   archived: 'neutral',
 };
 
+/** Groups `terms`, which are latest first, by status. The term nearest to today leads each group. */
+function sortTerms(terms: Term[]): Term[] {
+  return STATUS_ORDER.flatMap((status) => {
+    const group = terms.filter((term) => term.status === status);
+    return status === 'upcoming' ? group.reverse() : group;
+  });
+}
+
 export function AdminTermsScreen({ navigation }: ScreenProps<'AdminTerms'>) {
   const query = useAdminTermsQuery();
-  const terms = STATUS_ORDER.flatMap(
-    (status) => query.data?.filter((term) => term.status === status) ?? [],
-  );
   const addTerm = () => navigation.navigate('TermEditor', {});
 
   return (
@@ -33,7 +38,7 @@ export function AdminTermsScreen({ navigation }: ScreenProps<'AdminTerms'>) {
       title="Terms"
       actions={<IconButton icon="plus" label="Add a term" onPress={addTerm} />}
       query={query}
-      items={terms}
+      items={query.data && sortTerms(query.data)}
       getKey={(term) => term.id}
       getSectionTitle={(term) => TERM_STATUS_LABELS[term.status]}
       renderItem={(term) => (
@@ -42,7 +47,7 @@ export function AdminTermsScreen({ navigation }: ScreenProps<'AdminTerms'>) {
           title={term.name}
           subtitle={joinDetails(
             formatDateRange(term.startDate, term.endDate),
-            formatCount(term.classCount, 'class', 'classes'),
+            preventLineBreaks(formatCount(term.classCount, 'class', 'classes')),
           )}
           onPress={() => navigation.navigate('AdminTerm', { termId: term.id })}
         />
