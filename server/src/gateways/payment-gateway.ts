@@ -83,7 +83,7 @@ export interface PaymentGateway {
     },
   ): Promise<HostedSession>;
 
-  /** A repeated `idempotencyKey` returns the first refund. */
+  /** A repeated `idempotencyKey` returns the first refund. Rejects for a returned debit. */
   refundPayment(
     providerPaymentId: string,
     options: { idempotencyKey: string; amountCents: number },
@@ -91,6 +91,9 @@ export interface PaymentGateway {
 
   /** Null if the provider has no payment with `idempotencyKey`. */
   findPayment(idempotencyKey: string): Promise<ProviderPayment | null>;
+
+  /** Null if the provider has no refund with `idempotencyKey`. */
+  findRefund(idempotencyKey: string): Promise<{ providerRefundId: string } | null>;
 
   /** The events in one delivery, or null if the signature does not match `rawBody`. */
   parseWebhook(rawBody: Buffer, headers: IncomingHttpHeaders): WebhookEvent[] | null;

@@ -75,6 +75,29 @@ test('a mandate that fails starts the 14 days of an enrolment that awaits it', a
   });
 });
 
+test('an enrolment keeps its capacity for as long as its mandate and debit are pending', async () => {
+  const booking = await client.enrolWithPendingMandate();
+
+  await client.advanceDays(8);
+  await client.advanceDays(30);
+
+  expect(await client.getEnrolment(booking)).toMatchObject({
+    pendingReason: 'awaiting_mandate',
+    pendingUntil: null,
+  });
+});
+
+test('if the failure of a mandate is lost, its first debit fails it and starts the 14 days', async () => {
+  const booking = await client.enrolWithPendingMandate();
+  server.paymentGateway.webhooks.isHolding = true;
+  await server.paymentGateway.failMandate(booking.providerMethodId);
+
+  await client.advanceDays(8);
+
+  expect((await client.getMandate(booking.parent)).status).toBe('failed');
+  expect((await client.getEnrolment(booking)).pendingUntil).toBe('2027-02-16T09:00:00+11:00');
+});
+
 test('the old mandate stays until the new form is submitted, and is then revoked', async () => {
   const { parent, mandate } = await createPayingFamily(server);
   const { body: session } = await openForm(parent);

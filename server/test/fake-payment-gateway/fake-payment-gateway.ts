@@ -35,6 +35,8 @@ export interface FakePaymentGatewayOptions {
 export class FakePaymentGateway extends FakeProvider implements PaymentGateway {
   /** While true, `chargeInvoice` returns `unknown` and the other provider calls reject. */
   isUnavailable = false;
+  /** While true, `refundPayment` takes effect and then rejects. */
+  isLosingRefundReplies = false;
   /** Each charge with a new idempotency key consumes the first entry; the default is 'accept'. */
   readonly nextChargeBehaviours: ChargeBehaviour[] = [];
   /** The arguments of successful `revokeMandate` calls. */
@@ -116,17 +118,11 @@ export class FakePaymentGateway extends FakeProvider implements PaymentGateway {
 
   async refundPayment(providerPaymentId: string, options: OptionsOf<'refundPayment'>) {
     this.assertAvailable();
-    const first = this.refunds.find(hasKey(options.idempotencyKey));
-    if (first) return { providerRefundId: first.providerRefundId };
-
-    const refundableCents = this.getRefundableCents(providerPaymentId);
-    if (options.amountCents > refundableCents) {
-      throw new Error(
-        `amountCents ${options.amountCents} exceeds the refundable ${refundableCents} of ${providerPaymentId}`,
-      );
-    }
-    const providerRefundId = createProviderId('refund');
-    this.refunds.push({ ...options, providerRefundId, providerPaymentId });
+    const { providerRefundId } =
+      this.refunds.find(hasKey(options.idempotencyKey)) ??
+      this.createRefund(providerPaymentId, options);
+    if (this.isLosingRefundReplies)
+      throw new Error('FakePaymentGateway.isLosingRefundReplies is true');
     return { providerRefundId };
   }
 
@@ -138,6 +134,12 @@ export class FakePaymentGateway extends FakeProvider implements PaymentGateway {
     return status === 'failed'
       ? { providerPaymentId, status, failureReason: failureReason ?? 'other' }
       : { providerPaymentId, status };
+  }
+
+  async findRefund(idempotencyKey: string) {
+    this.assertAvailable();
+    const refund = this.refunds.find(hasKey(idempotencyKey));
+    return refund ? { providerRefundId: refund.providerRefundId } : null;
   }
 
   parseWebhook(rawBody: Buffer, headers: IncomingHttpHeaders) {
@@ -166,6 +168,18 @@ export class FakePaymentGateway extends FakeProvider implements PaymentGateway {
   private isMandateUsable(providerMethodId: string): boolean {
     const status = this.findMandate(providerMethodId)?.status ?? 'active';
     return ['pending', 'active'].includes(status) && !this.revokedMethodIds.has(providerMethodId);
+  }
+
+  private createRefund(providerPaymentId: string, options: OptionsOf<'refundPayment'>) {
+    const refundableCents = this.getRefundableCents(providerPaymentId);
+    if (options.amountCents > refundableCents) {
+      throw new Error(
+        `amountCents ${options.amountCents} exceeds the refundable ${refundableCents} of ${providerPaymentId}`,
+      );
+    }
+    const refund = { ...options, providerRefundId: createProviderId('refund'), providerPaymentId };
+    this.refunds.push(refund);
+    return refund;
   }
 
   private getRefundableCents(providerPaymentId: string): number {

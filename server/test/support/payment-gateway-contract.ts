@@ -188,6 +188,24 @@ export function describePaymentGatewayContract(startHarness: () => Promise<Gatew
       expect(await gateway.refundPayment(providerPaymentId, options)).toEqual(first);
     });
 
+    test('findRefund finds a refund by its idempotencyKey', async () => {
+      const options = { idempotencyKey: randomUUID(), amountCents: AMOUNT.amountCents };
+      const refund = await gateway.refundPayment(await createSettledDebit(), options);
+
+      expect(await gateway.findRefund(options.idempotencyKey)).toEqual(refund);
+    });
+
+    test('findRefund returns null for an unknown idempotencyKey', async () => {
+      expect(await gateway.findRefund(randomUUID())).toBeNull();
+    });
+
+    test('a failed debit cannot be refunded', async () => {
+      const providerPaymentId = await createSettledDebit('insufficientFunds');
+      const options = { idempotencyKey: randomUUID(), amountCents: 100 };
+
+      await expect(gateway.refundPayment(providerPaymentId, options)).rejects.toThrow();
+    });
+
     test('refunds cannot exceed the payment', async () => {
       const providerPaymentId = await createSettledDebit();
       const refundCents = (amountCents: number) =>
@@ -232,6 +250,12 @@ export function describePaymentGatewayContract(startHarness: () => Promise<Gatew
       harness.disconnect();
 
       await expect(gateway.findPayment(idempotencyKey)).rejects.toThrow();
+    });
+
+    test('makes findRefund reject, because null would cancel a refund that was sent', async () => {
+      harness.disconnect();
+
+      await expect(gateway.findRefund(idempotencyKey)).rejects.toThrow();
     });
   });
 }

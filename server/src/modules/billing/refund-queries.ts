@@ -25,6 +25,18 @@ export function listPendingRefunds(database: Database, createdBefore: Date) {
     .execute();
 }
 
+/** The pending refunds of the invoice that the attempt has paid. */
+export function listPendingAttemptRefunds(database: Database, attemptId: string) {
+  return database
+    .selectFrom('refunds')
+    .innerJoin('paymentAttempts as attempts', 'attempts.invoiceId', 'refunds.invoiceId')
+    .select(['refunds.id as refundId', 'refunds.invoiceId'])
+    .where('attempts.id', '=', attemptId)
+    .where('attempts.status', '=', 'paid')
+    .where('refunds.status', '=', 'pending')
+    .execute();
+}
+
 export async function markRefundSent(
   database: Database,
   refundId: string,

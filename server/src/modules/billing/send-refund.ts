@@ -1,9 +1,15 @@
 import { runInTransaction, type Context } from '../../context.ts';
 import { enqueueJobs, type Scan, type Task } from '../../jobs/task.ts';
 import { addMilliseconds, MINUTE_MS } from '../../time/clock.ts';
+import { callPaymentGateway } from './gateway-access.ts';
 import { lockInvoice, updateInvoice } from './invoice-queries.ts';
 import { notifyRefundSent } from './payment-notifications.ts';
-import { findRefund, listPendingRefunds, markRefundSent } from './refund-queries.ts';
+import {
+  findRefund,
+  listPendingAttemptRefunds,
+  listPendingRefunds,
+  markRefundSent,
+} from './refund-queries.ts';
 
 const RESEND_DELAY_MS = 5 * MINUTE_MS;
 
@@ -46,6 +52,21 @@ export const sendRefundTask: Task<{ refundId: string }> = {
     );
   },
 };
+
+/**
+ * A refund whose reply was lost is still pending, and a late return cancels what is pending. So
+ * call this, outside any transaction, before the failure of the attempt is applied. The answer is
+ * final, because the gateway sends no new refund of a returned debit.
+ */
+export async function reconcileRefunds(context: Context, attemptId: string): Promise<void> {
+  for (const refund of await listPendingAttemptRefunds(context.database, attemptId)) {
+    const sent = await callPaymentGateway(context, (gateway) =>
+      gateway.findRefund(refund.refundId),
+    );
+    if (!sent) continue;
+    await runInTransaction(context, (context) => recordRefundSent(context, { ...refund, ...sent }));
+  }
+}
 
 export const resendRefundsScan: Scan = {
   name: 'resend_refunds',

@@ -7,6 +7,7 @@ import { requirePaymentGateway } from '../billing/gateway-access.ts';
 import { notifyMandateChanged } from '../billing/payment-notifications.ts';
 import { billingProblems } from '../billing/problems.ts';
 import { recordMandateStatus } from '../billing/record-mandate-status.ts';
+import { reconcileRefunds } from '../billing/send-refund.ts';
 import { applyPaymentOutcome, type PaymentOutcome } from './apply-payment-outcome.ts';
 import { applyMandateToEnrolments } from './mandate-effects.ts';
 
@@ -21,12 +22,12 @@ const MANDATE_STATUSES = {
 } as const;
 
 /** The provider account can hold mandates and payments that this server did not create. */
-function isOwnId(id: string): boolean {
+function isOwnEvent(event: WebhookEvent): boolean {
+  const id = 'mandate' in event ? event.mandate.parentId : event.idempotencyKey;
   return idSchema.safeParse(id).success;
 }
 
 async function applyMandateEvent(context: Context, event: MandateEvent): Promise<void> {
-  if (!isOwnId(event.mandate.parentId)) return;
   const mandate = await recordMandateStatus(context, event.mandate, MANDATE_STATUSES[event.type]);
   if (!mandate) return;
   await applyMandateToEnrolments(context, mandate);
@@ -34,7 +35,6 @@ async function applyMandateEvent(context: Context, event: MandateEvent): Promise
 }
 
 async function applyPaymentEvent(context: Context, event: PaymentEvent): Promise<void> {
-  if (!isOwnId(event.idempotencyKey)) return;
   const { providerPaymentId } = event;
   const outcome: PaymentOutcome =
     event.type === 'payment.paid'
@@ -52,7 +52,8 @@ export async function receiveWebhook(
   const events = requirePaymentGateway(context).parseWebhook(rawBody, headers);
   if (!events) throw billingProblems.create('invalid_signature', 'signature does not match body');
 
-  for (const event of events) {
+  for (const event of events.filter(isOwnEvent)) {
+    if (event.type === 'payment.failed') await reconcileRefunds(context, event.idempotencyKey);
     await runInTransaction(context, async (context) => {
       if (!(await insertWebhookEvent(context.database, event.id, context.now))) return;
       if ('mandate' in event) await applyMandateEvent(context, event);

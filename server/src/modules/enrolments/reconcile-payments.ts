@@ -2,6 +2,7 @@ import { enqueueJobs, type Scan, type Task } from '../../jobs/task.ts';
 import { addMilliseconds } from '../../time/clock.ts';
 import { claimAttemptsToCheck, findAttempt, updateAttempt } from '../billing/attempt-queries.ts';
 import { getNextCheckAt, SHORT_CHECK_INTERVAL_MS } from '../billing/attempt-schedule.ts';
+import { reconcileRefunds } from '../billing/send-refund.ts';
 import { applyPaymentOutcome } from './apply-payment-outcome.ts';
 import { sendDebit } from './send-debit.ts';
 
@@ -14,9 +15,12 @@ export const reconcileAttemptTask: Task<{ attemptId: string }> = {
     if (!paymentGateway) return;
 
     const payment = await paymentGateway.findPayment(attemptId);
-    if (!payment) await sendDebit(context, attemptId);
-    else if (payment.status === 'failed') await applyPaymentOutcome(context, attemptId, payment);
-    else if (payment.status === 'paid') {
+    if (!payment) {
+      await sendDebit(context, attemptId);
+    } else if (payment.status === 'failed') {
+      await reconcileRefunds(context, attemptId);
+      await applyPaymentOutcome(context, attemptId, payment);
+    } else if (payment.status === 'paid') {
       await applyPaymentOutcome(context, attemptId, { ...payment, status: 'paid' });
     }
 

@@ -84,6 +84,7 @@ export function createRelayedGateways(relayUrl: string, webhookSecret: string): 
       createCardCheckoutSession: createMethod('paymentGateway', 'createCardCheckoutSession'),
       refundPayment: createMethod('paymentGateway', 'refundPayment'),
       findPayment: createMethod('paymentGateway', 'findPayment'),
+      findRefund: createMethod('paymentGateway', 'findRefund'),
       parseWebhook: (rawBody, headers) => webhooks.parseRequest(rawBody, headers),
     },
     pushGateway: {
