@@ -11,9 +11,17 @@ import { SessionStore } from './session';
 const CACHE_KEY = 'cache:user-1';
 const QUEUE_KEY = 'queue:user-1';
 
+const stores = [];
+
+// A session's throttled cache write would otherwise arrive during the next test.
+afterEach(() =>
+  Promise.all(stores.splice(0).map((store) => store.getState().session?.eraseCache())),
+);
+
 async function restoreSession() {
   const device = createTestDevice({ token: 'test-token', userId: 'user-1' });
   const store = new SessionStore(device);
+  stores.push(store);
   await store.restore();
   return { device, store, ...store.getState().session };
 }
@@ -57,6 +65,33 @@ test('a query that does not fit is left out of the stored cache', async () => {
   await waitUntilCached('Pool closed');
 
   expect(await AsyncStorage.getItem(CACHE_KEY)).not.toContain('oversized');
+});
+
+test('the profile stays in a cache that newer queries would fill', async () => {
+  const { queryClient } = await restoreSession();
+
+  queryClient.setQueryData(['profile'], 'Priya '.repeat(1000), { updatedAt: Date.now() - 1000 });
+  queryClient.setQueryData(['roster'], 'x'.repeat(MAX_SERIALIZED_LENGTH - 2000));
+  queryClient.setQueryData(['news'], 'Pool closed');
+  await waitUntilCached('Pool closed');
+
+  expect(await AsyncStorage.getItem(CACHE_KEY)).toContain('Priya');
+});
+
+test("another user's sign-in after a 401 gets neither the cache nor the queue", async () => {
+  const responses = [createProblem(401, 'unauthenticated'), { id: 'user-2' }];
+  const requests = mockApi({ 'GET /me': () => responses.shift() });
+  const { store, queue, queryClient } = await restoreSession();
+  await cacheQuery(queryClient, 'news', 'Pool closed');
+  await enqueueOffline(queue);
+  await expect(api.get('/me')).rejects.toThrow();
+
+  await store.signIn('second-token');
+
+  const { session } = store.getState();
+  expect(session.queryClient.getQueryData(['news'])).toBeUndefined();
+  expect(session.queue.getEntries()).toEqual([]);
+  expect(requests.map(({ operation }) => operation)).not.toContain('PUT /mark');
 });
 
 test('a 401 ends the session and keeps the queue', async () => {

@@ -19,6 +19,8 @@ const createEntry = (url) => ({
   queryKey: [url],
   label: url,
 });
+const storeEntries = (entries) =>
+  AsyncStorage.setItem('queue:coach-1', JSON.stringify({ version: 1, entries }));
 const listOperations = (requests) => requests.map((request) => request.operation);
 const waitUntilSent = (queue) =>
   waitFor(() => expect(queue.getEntries().some(isUnsent)).toBe(false));
@@ -56,13 +58,14 @@ test.each([
   ['a network error', NETWORK_ERROR],
   ['401', createProblem(401, 'unauthenticated')],
   ['503', createProblem(503, 'service_unavailable')],
+  ["a proxy's 404", createProblem(404, undefined)],
 ])('an entry stays unsent after %s', async (_description, response) => {
   const requests = mockApi({ 'PUT /first': response });
-  const queue = await openQueue();
+  await storeEntries([createEntry('/first')]);
 
-  await queue.enqueue(createEntry('/first'));
-  await waitFor(() => expect(requests).toHaveLength(1));
+  await (await openQueue()).flush();
 
+  expect(requests).toHaveLength(1);
   expect((await openQueue()).getEntries().filter(isUnsent)).toHaveLength(1);
 });
 
@@ -75,7 +78,13 @@ test("another user's queue is empty", async () => {
 
 test('a queue stored in format version 1 opens whole', async () => {
   const entries = [createEntry('/first')];
-  await AsyncStorage.setItem('queue:coach-1', JSON.stringify({ version: 1, entries }));
+  await storeEntries(entries);
 
   expect((await openQueue()).getEntries()).toEqual(entries);
+});
+
+test('an unreadable queue opens empty', async () => {
+  await AsyncStorage.setItem('queue:coach-1', '{"version":1,"entr');
+
+  expect((await openQueue()).getEntries()).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { toApiError, type ApiError } from '../api/ApiError';
 import { sendRequest, type ApiRequest } from '../api/client';
 import { getErrorMessage } from '../api/errorMessages';
 
-/** Stored on the phone: a change to this shape needs a migration in `open`. */
+/** Stored on the phone: a change to this shape needs a migration in `loadEntries`. */
 export interface QueueEntry<Body = unknown> {
   /** Must be idempotent: it is sent again if its response is lost. */
   request: ApiRequest<Body>;
@@ -25,8 +25,20 @@ export function isUnsent(entry: QueueEntry): boolean {
   return entry.sentAt === undefined && entry.rejection === undefined;
 }
 
-function isRetryable({ status }: ApiError): boolean {
+/** Only the API can refuse an entry. A proxy's response, whatever its status, is unavailability. */
+function isRetryable({ code, status }: ApiError): boolean {
+  if (code === 'service_unavailable') return true;
   return status < 400 || status >= 500 || [401, 408, 429].includes(status);
+}
+
+/** An unreadable queue counts as empty, so that it cannot stop the app from starting. */
+async function loadEntries(storageKey: string): Promise<QueueEntry[]> {
+  try {
+    const stored = await AsyncStorage.getItem(storageKey);
+    return stored ? JSON.parse(stored).entries : [];
+  } catch {
+    return [];
+  }
 }
 
 /**
@@ -48,8 +60,7 @@ export class OutgoingQueue {
 
   static async open(userId: string, queryClient: QueryClient): Promise<OutgoingQueue> {
     const storageKey = `queue:${userId}`;
-    const stored = await AsyncStorage.getItem(storageKey);
-    return new OutgoingQueue(storageKey, queryClient, stored ? JSON.parse(stored).entries : []);
+    return new OutgoingQueue(storageKey, queryClient, await loadEntries(storageKey));
   }
 
   getEntries = (): QueueEntry[] => this.entries;

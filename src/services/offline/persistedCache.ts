@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import { hashKey, type Query, type QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+import { profileQueryOptions } from '../api/profile';
 
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -18,11 +19,16 @@ function shouldDehydrateQuery({ state, meta }: Query): boolean {
   return state.data !== undefined && isRecent && !meta?.isMemoryOnly;
 }
 
-/** Keeps the most recently updated queries that fit, without the error of a failed refetch. */
+/** The profile is first, because no screen opens without it; then the most recently updated. */
+function getRetentionPriority({ queryHash, state }: Pick<Query, 'queryHash' | 'state'>): number {
+  return queryHash === hashKey(profileQueryOptions.queryKey) ? Infinity : state.dataUpdatedAt;
+}
+
+/** Keeps the queries of highest priority that fit, without the error of a failed refetch. */
 function serializeClient({ clientState, ...client }: PersistedClient): string {
   let remainingLength = MAX_SERIALIZED_LENGTH;
   const queries = [...clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort((a, b) => getRetentionPriority(b) - getRetentionPriority(a))
     .map((query) => ({
       ...query,
       state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
