@@ -3,7 +3,7 @@ import { useDevice } from '../contexts/DeviceContext';
 import { useOpenSubject } from '../screens/common/notifications/useOpenSubject';
 import { parseSubjectLink } from './links';
 
-/** Opens the subject of a link. One that launched the app opens after signing in. */
+/** Opens the subject of a link. One that arrives while signed out opens after signing in. */
 export function LinkListener() {
   const { links } = useDevice();
   const openSubject = useOpenSubject();

@@ -94,7 +94,7 @@ export interface FilesAdapter {
 export interface LinksAdapter {
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
-  /** Calls `listener` with each link that opens the app, including one that launched it. */
+  /** Calls `listener` with each link, including the latest one that arrived without a listener. */
   subscribeToLinks(listener: (url: string) => void): () => void;
 }
 

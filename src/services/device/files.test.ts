@@ -5,7 +5,10 @@ import { shareAsync } from 'expo-sharing';
 import { files } from './files';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
 jest.mock('expo-print', () => ({ printToFileAsync: async () => ({ uri: 'print/random.pdf' }) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
@@ -20,6 +23,16 @@ test('a cancelled image picker gives null', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await files.pickImage()).toBeNull();
+});
+
+test('the image picker asks iOS for JPEG in place of HEIC', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
+
+  await files.pickImage();
+
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
+  );
 });
 
 test('a picked CSV file has its name and size', async () => {

@@ -1,11 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { FilesAdapter, PickedFile } from './Device';
 
-/** A quality below 1 makes iOS export a HEIC photo as JPEG, which the server can decode. */
 const IMAGE_QUALITY = 0.9;
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -29,6 +31,8 @@ export const files: FilesAdapter = {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
       quality: IMAGE_QUALITY,
+      // iOS otherwise returns a camera photo as HEIC, which the server cannot decode.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
     const asset = assets?.[0];
     if (!asset) return null;

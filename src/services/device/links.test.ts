@@ -1,25 +1,42 @@
-import { addEventListener } from 'expo-linking';
 import { links } from './links';
 
+const MATCH_URL = 'tumbleturn://match/1';
+
+const mockListeners = new Set();
+let mockLatestUrl = null;
+
 jest.mock('expo-linking', () => ({
-  getLinkingURL: () => 'tumbleturn://match/1',
-  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+  getLinkingURL: () => mockLatestUrl,
+  clearInitialURL: () => (mockLatestUrl = null),
+  addEventListener(_type, listener) {
+    mockListeners.add(listener);
+    return { remove: () => mockListeners.delete(listener) };
+  },
 }));
 
-test('the link that launched the app is reported once', () => {
+function receiveLink(url) {
+  mockLatestUrl = url;
+  mockListeners.forEach((listener) => listener({ url }));
+}
+
+afterEach(() => mockListeners.clear());
+
+test('a link that arrives without a subscriber is reported to the next one only', () => {
   const listener = jest.fn();
+  receiveLink(MATCH_URL);
 
   links.subscribeToLinks(listener);
   links.subscribeToLinks(listener);
 
-  expect(listener.mock.calls).toEqual([['tumbleturn://match/1']]);
+  expect(listener.mock.calls).toEqual([[MATCH_URL]]);
 });
 
-test('a link that arrives later is reported', () => {
+test('a link that arrives with a subscriber is reported to that one only', () => {
   const listener = jest.fn();
   links.subscribeToLinks(listener);
 
-  addEventListener.mock.lastCall[1]({ url: 'tumbleturn://event/2' });
+  receiveLink(MATCH_URL);
+  links.subscribeToLinks(listener);
 
-  expect(listener).toHaveBeenLastCalledWith('tumbleturn://event/2');
+  expect(listener.mock.calls).toEqual([[MATCH_URL]]);
 });

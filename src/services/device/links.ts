@@ -1,18 +1,20 @@
 import * as Linking from 'expo-linking';
 import type { LinksAdapter } from './Device';
 
-/** Read once, so that signing in again does not reopen the link that launched the app. */
-let launchUrl = Linking.getLinkingURL();
-
 export const links: LinksAdapter = {
   async openUrl(url) {
     await Linking.openURL(url);
   },
   openSettings: () => Linking.openSettings(),
   subscribeToLinks(listener) {
-    if (launchUrl) listener(launchUrl);
-    launchUrl = null;
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    const handleLink = ({ url }: { url: string }) => {
+      // The system keeps the latest link, which the next sign-in would open again.
+      Linking.clearInitialURL();
+      listener(url);
+    };
+    const pendingUrl = Linking.getLinkingURL();
+    if (pendingUrl) handleLink({ url: pendingUrl });
+    const subscription = Linking.addEventListener('url', handleLink);
     return () => subscription.remove();
   },
 };

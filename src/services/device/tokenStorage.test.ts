@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { tokenStorage } from './tokenStorage';
 
 jest.mock('expo-secure-store', () => {
@@ -11,6 +12,8 @@ jest.mock('expo-secure-store', () => {
 
 const CREDENTIALS = { token: 'test-token', userId: 'user-1' };
 
+beforeEach(() => AsyncStorage.setItem('cache:user-1', '{}'));
+
 test('saved credentials load from the secure store', async () => {
   await tokenStorage.save(CREDENTIALS);
 
@@ -21,6 +24,14 @@ test('cleared credentials load as null', async () => {
   await tokenStorage.save(CREDENTIALS);
 
   await tokenStorage.clear();
+
+  expect(await tokenStorage.load()).toBeNull();
+});
+
+test('credentials from before a reinstall load as null', async () => {
+  await tokenStorage.save(CREDENTIALS);
+
+  await AsyncStorage.clear();
 
   expect(await tokenStorage.load()).toBeNull();
 });
