@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmHost } from './components/confirm';
+import { ModalQueueProvider } from './components/modalQueue';
 import { ToastProvider } from './components/Toast';
 import { DeviceContext } from './contexts/DeviceContext';
 import { SessionProvider } from './contexts/SessionContext';
@@ -12,10 +13,12 @@ export function AppProviders({ device, children }: PropsWithChildren<{ device: D
       <DeviceContext value={device}>
         <device.SafeAreaProvider>
           <ToastProvider>
-            <SessionProvider>
-              {children}
-              <ConfirmHost />
-            </SessionProvider>
+            <ModalQueueProvider>
+              <SessionProvider>
+                {children}
+                <ConfirmHost />
+              </SessionProvider>
+            </ModalQueueProvider>
           </ToastProvider>
         </device.SafeAreaProvider>
       </DeviceContext>

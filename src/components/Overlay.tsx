@@ -1,6 +1,11 @@
-import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { useContext, useLayoutEffect, type PropsWithChildren } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../theme/tokens';
+import { ModalQueueProvider, useCanPresentModal } from './modalQueue';
+
+const MARGIN = 16;
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
@@ -8,9 +13,14 @@ interface OverlayProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** The modal layer of Sheet and Dialog. Android's back button and a tap outside close it. */
-export function Overlay({ label, position, onClose, children }: OverlayProps) {
+function QueuedModal({ label, position, onClose, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
+  const canPresent = useCanPresentModal();
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  if (!canPresent) return null;
+
+  const isCentered = position === 'center';
   return (
     <Modal
       transparent
@@ -19,16 +29,35 @@ export function Overlay({ label, position, onClose, children }: OverlayProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The content's padding for the bottom inset goes behind the keyboard.
+        keyboardVerticalOffset={Math.min(0, MARGIN - insets.bottom)}
+        style={{ flex: 1, backgroundColor: colors.scrim }}
+      >
         <View
-          className={`flex-1 bg-scrim ${position === 'bottom' ? 'justify-end' : 'justify-center p-6'}`}
-          style={{ paddingTop: insets.top + 16 }}
+          className={`flex-1 ${isCentered ? 'justify-center px-6' : 'justify-end'}`}
+          style={{
+            paddingTop: insets.top + MARGIN,
+            paddingBottom: isCentered ? insets.bottom + MARGIN : 0,
+          }}
           onAccessibilityEscape={onClose}
         >
           <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
-          {children}
+          <ModalQueueProvider>{children}</ModalQueueProvider>
         </View>
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** A link or a notification can open another screen, which a native modal would cover. */
+function ScreenModal(props: OverlayProps) {
+  return useIsFocused() ? <QueuedModal {...props} /> : null;
+}
+
+/** The modal layer of Sheet and Dialog. Android's back button and a tap outside close it. */
+export function Overlay(props: OverlayProps) {
+  const isInScreen = useContext(NavigationContext) !== undefined;
+  return isInScreen ? <ScreenModal {...props} /> : <QueuedModal {...props} />;
 }

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   ToastProvider as LibraryToastProvider,
   useToast as useLibraryToast,
@@ -9,8 +10,8 @@ import { shadows } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 104;
+/** Above the bottom inset. It clears the tab bar and a screen's footer. */
+const BOTTOM_OFFSET = 88;
 
 function ToastView({ type, message }: { type?: string; message: ReactNode }) {
   const isError = type === 'danger';
@@ -30,9 +31,10 @@ function ToastView({ type, message }: { type?: string; message: ReactNode }) {
 }
 
 export function ToastProvider({ children }: PropsWithChildren) {
+  const insets = useSafeAreaInsets();
   return (
     <LibraryToastProvider
-      offsetBottom={BOTTOM_OFFSET}
+      offsetBottom={insets.bottom + BOTTOM_OFFSET}
       renderToast={({ type, message }) => <ToastView type={type} message={message} />}
     >
       {children}
@@ -40,14 +42,23 @@ export function ToastProvider({ children }: PropsWithChildren) {
   );
 }
 
+/** A toast is drawn behind an open Sheet, so a sheet that stays open uses ErrorBanner. */
 export function useToast() {
   const toast = useLibraryToast();
+
+  function showToast(message: string, options: { type?: 'danger'; duration: number }) {
+    toast.show(message, options);
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+
   return {
-    showSuccess: (message: string) => void toast.show(message, { duration: 2500 }),
+    showSuccess: (message: string) => showToast(message, { duration: 2500 }),
     /** `error` is a rejection, or a sentence for the user. */
     showError(error: unknown) {
       const message = typeof error === 'string' ? error : getErrorMessage(error);
-      toast.show(message, { type: 'danger', duration: 5000 });
+      // Android draws a toast behind the keyboard.
+      Keyboard.dismiss();
+      showToast(message, { type: 'danger', duration: 5000 });
     },
   };
 }

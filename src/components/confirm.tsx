@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import type { IconName } from './Icon';
+import { runAfterModalDismissal } from './modalQueue';
 
 export interface ConfirmOptions {
   title: string;
@@ -19,7 +20,7 @@ interface ConfirmRequest extends ConfirmOptions {
 /** iOS presents a modal only from the topmost one, so each Sheet has a host and the last is used. */
 const hosts: ((request: ConfirmRequest) => void)[] = [];
 
-/** Asks in a dialog and resolves to the answer. */
+/** Asks in a dialog, and resolves to the answer once the dialog is gone. */
 export function requestConfirmation(options: ConfirmOptions): Promise<boolean> {
   return new Promise((resolve) => hosts.at(-1)?.({ ...options, resolve }));
 }
@@ -36,7 +37,7 @@ export function ConfirmHost() {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = request;
   const answer = (isConfirmed: boolean) => {
     setRequest(null);
-    request.resolve(isConfirmed);
+    runAfterModalDismissal(() => request.resolve(isConfirmed));
   };
   return (
     <Dialog

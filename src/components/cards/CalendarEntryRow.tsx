@@ -3,21 +3,31 @@ import { useState } from 'react';
 import { formatDate, formatTime, getDatePart } from '../../domain/dates';
 import { joinDetails } from '../../domain/text';
 import type { Schema } from '../../services/api/types';
-import { AddToCalendarButton } from '../AddToCalendarButton';
+import { Button } from '../Button';
 import { RowGroup } from '../Card';
 import { DateBadge } from '../DateBadge';
+import { runAfterModalDismissal } from '../modalQueue';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
+import { useAddToCalendar } from '../useAddToCalendar';
 
 type Entry = Schema<'CalendarEntry'>;
 
 function TermDateSheet({ entry, onClose }: { entry: Entry; onClose(): void }) {
+  const addToCalendar = useAddToCalendar();
   const date = getDatePart(entry.startsAt);
   const event = { title: entry.title, startsAt: date, endsAt: date, isAllDay: true };
+
+  // The sheet closes first, because iOS cannot dismiss it while the editor is closing.
+  function addEvent() {
+    onClose();
+    runAfterModalDismissal(() => void addToCalendar(event));
+  }
+
   return (
     <Sheet
       title={entry.title}
-      footer={<AddToCalendarButton event={event} onDone={onClose} />}
+      footer={<Button label="Add to calendar" icon="calendar-plus" onPress={addEvent} />}
       onClose={onClose}
     >
       <RowGroup>

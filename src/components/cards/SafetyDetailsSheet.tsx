@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../Banner';
 import { RowGroup } from '../Card';
@@ -9,7 +10,6 @@ import { StaleDataBanner } from '../layout/StaleDataBanner';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { useToast } from '../Toast';
 import { useDevice } from '../../contexts/DeviceContext';
 import { formatPhone, getFullName } from '../../domain/text';
 import { hasErrorCode } from '../../services/api/ApiError';
@@ -36,17 +36,23 @@ function MedicalNotes({ text }: { text: string | null }) {
 
 function ContactRow({ relation, name, phone }: { relation: string; name: string; phone: string }) {
   const { links } = useDevice();
-  const toast = useToast();
-  const callContact = () =>
-    links.openUrl(`tel:${phone}`).catch(() => toast.showError("This device can't make calls."));
+  const [hasCallFailed, setHasCallFailed] = useState(false);
+  const callContact = () => links.openUrl(`tel:${phone}`).catch(() => setHasCallFailed(true));
   return (
-    <Row
-      title={name}
-      subtitle={`${relation}\n${formatPhone(phone)}`}
-      actions={
-        <IconButton icon="phone" label={`Call ${name}`} onPress={() => void callContact()} />
-      }
-    />
+    <>
+      <Row
+        title={name}
+        subtitle={`${relation}\n${formatPhone(phone)}`}
+        actions={
+          <IconButton icon="phone" label={`Call ${name}`} onPress={() => void callContact()} />
+        }
+      />
+      {hasCallFailed && (
+        <View className="pb-3">
+          <Banner tone="danger" title="This device can't make calls." />
+        </View>
+      )}
+    </>
   );
 }
 

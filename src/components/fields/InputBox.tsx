@@ -20,6 +20,8 @@ export function InputBox({ icon, hasError = false, trailing, ...input }: InputBo
       <TextInput
         placeholderTextColor={colors.secondary}
         maxFontSizeMultiplier={2}
+        // iOS keeps the cursor above the keyboard only if the form scrolls, and not the input.
+        scrollEnabled={!input.multiline}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         {...input}
         className={`w-0 grow py-3.5 ${input.multiline ? 'min-h-28' : ''}`}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -68,10 +68,7 @@ export function SelectField<Value>(props: SelectFieldProps<Value>) {
       placeholder={placeholder}
       icon="chevron-down"
       errorMessage={getInputErrorMessage(error)}
-      onPress={() => {
-        Keyboard.dismiss();
-        setIsOpen(true);
-      }}
+      onPress={() => setIsOpen(true)}
     >
       {isOpen && <OptionSheet {...props} onClose={() => setIsOpen(false)} />}
     </PickerField>

@@ -24,15 +24,21 @@ export function useContentPadding(hasFooter: boolean) {
 /** The header, the footer and the insets around a screen's own scrolling view. */
 export function ScreenFrame({ footer, children, ...header }: PropsWithChildren<ScreenFrameProps>) {
   const insets = useSafeAreaInsets();
+  const footerPadding = Math.max(insets.bottom, spacing.gap);
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The footer's padding for the bottom inset goes behind the keyboard.
+      keyboardVerticalOffset={footer ? spacing.gap - footerPadding : 0}
+      style={{ flex: 1 }}
+    >
       <View className="flex-1 bg-white" style={{ paddingTop: insets.top }}>
         <Header {...header} />
         {children}
         {footer ? (
           <View
             className="gap-2 border-t border-line bg-white px-gutter pt-3.5"
-            style={{ paddingBottom: Math.max(insets.bottom, spacing.gap) }}
+            style={{ paddingBottom: footerPadding }}
           >
             {footer}
           </View>
