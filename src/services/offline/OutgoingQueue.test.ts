@@ -69,6 +69,18 @@ test.each([
   expect((await openQueue()).getEntries().filter(isUnsent)).toHaveLength(1);
 });
 
+test("an entry leaves the array of another query's entries identical", async () => {
+  onlineManager.setOnline(false);
+  const queue = await openQueue();
+  await queue.enqueue(createEntry('/first'));
+  const firstEntries = queue.getQueryEntries(['/first']);
+
+  await queue.enqueue(createEntry('/second'));
+
+  expect(firstEntries).toHaveLength(1);
+  expect(queue.getQueryEntries(['/first'])).toBe(firstEntries);
+});
+
 test("another user's queue is empty", async () => {
   onlineManager.setOnline(false);
   await (await openQueue('coach-1')).enqueue(createEntry('/first'));

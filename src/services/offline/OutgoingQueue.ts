@@ -1,5 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  onlineManager,
+  replaceEqualDeep,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { toApiError, type ApiError } from '../api/ApiError';
 import { sendRequest, type ApiRequest } from '../api/client';
 import { getErrorMessage } from '../api/errorMessages';
@@ -17,6 +23,8 @@ export interface QueueEntry<Body = unknown> {
   /** Why the server refused the request, in the user's words. */
   rejection?: string;
 }
+
+type EntriesByQueryHash = Partial<Record<string, QueueEntry[]>>;
 
 const FORMAT_VERSION = 1;
 const RETRY_DELAY_MS = 5000;
@@ -41,6 +49,12 @@ async function loadEntries(storageKey: string): Promise<QueueEntry[]> {
   }
 }
 
+function groupByQueryHash(entries: QueueEntry[]): EntriesByQueryHash {
+  const groups: EntriesByQueryHash = {};
+  for (const entry of entries) (groups[hashKey(entry.queryKey)] ??= []).push(entry);
+  return groups;
+}
+
 /**
  * One user's writes that work offline, sent in order. A sent entry stays until its query has
  * refetched, so that a screen can show every change that its cached data lacks.
@@ -48,6 +62,7 @@ async function loadEntries(storageKey: string): Promise<QueueEntry[]> {
 export class OutgoingQueue {
   private readonly listeners = new Set<() => void>();
   private readonly unsubscribe = onlineManager.subscribe(() => void this.flush());
+  private entriesByQueryHash: EntriesByQueryHash;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private isFlushing = false;
   private isClosed = false;
@@ -56,7 +71,9 @@ export class OutgoingQueue {
     private readonly storageKey: string,
     private readonly queryClient: QueryClient,
     private entries: QueueEntry[],
-  ) {}
+  ) {
+    this.entriesByQueryHash = groupByQueryHash(entries);
+  }
 
   static async open(userId: string, queryClient: QueryClient): Promise<OutgoingQueue> {
     const storageKey = `queue:${userId}`;
@@ -64,6 +81,11 @@ export class OutgoingQueue {
   }
 
   getEntries = (): QueueEntry[] => this.entries;
+
+  /** The same array until an entry of `queryKey` changes; undefined if it has none. */
+  getQueryEntries(queryKey: QueryKey): QueueEntry[] | undefined {
+    return this.entriesByQueryHash[hashKey(queryKey)];
+  }
 
   subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
@@ -150,6 +172,7 @@ export class OutgoingQueue {
   private async setEntries(entries: QueueEntry[]): Promise<void> {
     if (this.isClosed) return;
     this.entries = entries;
+    this.entriesByQueryHash = replaceEqualDeep(this.entriesByQueryHash, groupByQueryHash(entries));
     this.listeners.forEach((listener) => listener());
     await AsyncStorage.setItem(
       this.storageKey,

@@ -1,4 +1,4 @@
-import { hashKey, type QueryKey } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 import { isUnsent, type OutgoingQueue, type QueueEntry } from './OutgoingQueue';
 
@@ -20,18 +20,15 @@ export function useQueueEntries(): QueueEntry[] {
  * The caller applies `bodies` over that data.
  */
 export function useQueuedChanges<Body>(queryKey: QueryKey, dataUpdatedAt: number) {
-  const entries = useQueueEntries();
-  const queryHash = hashKey(queryKey);
+  const queue = useOutgoingQueue();
+  const entries = useSyncExternalStore(queue.subscribe, () => queue.getQueryEntries(queryKey));
   return useMemo(() => {
-    const changes = (entries as QueueEntry<Body>[]).filter(
-      (entry) =>
-        hashKey(entry.queryKey) === queryHash &&
-        entry.rejection === undefined &&
-        (entry.sentAt ?? Infinity) >= dataUpdatedAt,
+    const changes = ((entries ?? []) as QueueEntry<Body>[]).filter(
+      (entry) => entry.rejection === undefined && (entry.sentAt ?? Infinity) >= dataUpdatedAt,
     );
     return {
       bodies: changes.map((entry) => entry.request.body),
       unsentBodies: changes.filter(isUnsent).map((entry) => entry.request.body),
     };
-  }, [entries, queryHash, dataUpdatedAt]);
+  }, [entries, dataUpdatedAt]);
 }
