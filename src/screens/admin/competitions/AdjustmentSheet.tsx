@@ -39,7 +39,7 @@ export function AdjustmentSheet({ competition, onClose }: AdjustmentSheetProps) 
       />
       <TextField
         label="Reason"
-        hint="Families see this under the ladder, so leave out children’s names."
+        hint="Families see this under the ladder, so leave out children's names."
         multiline
         {...form.getFieldProps('reason')}
       />

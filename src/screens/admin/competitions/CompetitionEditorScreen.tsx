@@ -72,7 +72,7 @@ function CompetitionForm(props: CompetitionFormProps) {
       <NumberField label="Maximum age" {...form.getFieldProps('maxAge')} />
       <DateField
         label="Age cut-off date"
-        hint="A player’s age on this date decides who can be selected."
+        hint="A player's age on this date decides who can be selected."
         {...form.getFieldProps('ageCutoffDate')}
       />
       <RuleFields form={form} presets={presets} />
@@ -80,7 +80,7 @@ function CompetitionForm(props: CompetitionFormProps) {
         <RowGroup>
           <SwitchRow
             title="Archived"
-            subtitle="Takes its teams out of coaches’ and families’ team lists."
+            subtitle="Takes its teams out of coaches' and families' team lists."
             {...form.getFieldProps('isArchived')}
           />
         </RowGroup>

@@ -35,13 +35,12 @@ function CompetitionSummaryCard({ competition }: { competition: Competition }) {
   return (
     <SummaryCard tone={isArchived ? 'neutral' : 'water_polo'} watermark="trophy-outline">
       <SummaryHeader
-        icon="calendar-range"
-        title={formatDateRange(startDate, endDate)}
-        subtitle={joinDetails(
-          `${maxAge} and under`,
-          `${periodCount} × ${periodDurationMin} min`,
-          isArchived && 'Archived',
-        )}
+        icon="trophy-outline"
+        title={competition.name}
+        subtitle={[
+          joinDetails(formatDateRange(startDate, endDate), isArchived && 'Archived'),
+          joinDetails(`${maxAge} and under`, `${periodCount} × ${periodDurationMin} min`),
+        ].join('\n')}
       />
       <StatisticPanel
         statistics={[
@@ -94,8 +93,8 @@ export function CompetitionScreen({ navigation, route }: ScreenProps<'Competitio
   return (
     <QueryScreen
       query={query}
-      eyebrow="Competition"
-      title={query.data?.name ?? 'Water polo'}
+      eyebrow="Water polo"
+      title="Competition"
       actions={
         <IconButton
           icon="pencil-outline"

@@ -69,8 +69,8 @@ function EmptyDraw({ competition }: { competition: Competition }) {
       title="No matches yet"
       message={
         hasSchoolTeam
-          ? 'Import the association’s spreadsheet, or add the matches one at a time.'
-          : 'Start with the school’s team. Importing the draw then adds the other schools.'
+          ? "Import the association's spreadsheet, or add the matches one at a time."
+          : "Start with the school's team. Importing the draw then adds the other schools."
       }
     >
       {hasSchoolTeam ? (

@@ -17,7 +17,7 @@ export function MatchActionsSheet({ match, onClose }: MatchActionsSheetProps) {
 
   const isSchoolMatch = awayTeam !== null && Boolean(homeTeam.squadName ?? awayTeam.squadName);
 
-  const closeBefore = (navigate: () => void) => () => {
+  const createPressHandler = (navigate: () => void) => () => {
     onClose();
     navigate();
   };
@@ -29,9 +29,9 @@ export function MatchActionsSheet({ match, onClose }: MatchActionsSheetProps) {
           <Row
             icon="scoreboard-outline"
             tone="success"
-            title={hasResult(match) ? 'Correct result' : 'Enter result'}
+            title={hasResult(match) ? 'Correct the result' : 'Enter result'}
             subtitle="The score, or a forfeit"
-            onPress={closeBefore(() => navigation.navigate('ResultEntry', { matchId }))}
+            onPress={createPressHandler(() => navigation.navigate('ResultEntry', { matchId }))}
           />
         )}
         {isSchoolMatch && (
@@ -40,7 +40,7 @@ export function MatchActionsSheet({ match, onClose }: MatchActionsSheetProps) {
             tone="water_polo"
             title="Open match"
             subtitle="Replies, team sheet and scoring"
-            onPress={closeBefore(() => navigation.navigate('MatchDetail', { matchId }))}
+            onPress={createPressHandler(() => navigation.navigate('MatchDetail', { matchId }))}
           />
         )}
         <Row
@@ -51,7 +51,7 @@ export function MatchActionsSheet({ match, onClose }: MatchActionsSheetProps) {
               ? 'Round, time or venue'
               : 'Change, postpone, cancel or delete'
           }
-          onPress={closeBefore(() =>
+          onPress={createPressHandler(() =>
             navigation.navigate('MatchEditor', { competitionId, matchId }),
           )}
         />

@@ -33,7 +33,7 @@ const NEW_MATCH: Draft<Values> = {
   notes: '',
 };
 
-function toValues(match: Match): Values {
+function getInitialValues(match: Match): Values {
   const { round, stage, status, notes, startsAt, arrivesAt, busDepartsAt } = match;
   return {
     round,
@@ -64,7 +64,7 @@ function MatchForm({ title, params: { matchId, round = 1 }, competition, venues 
   const deleteMutation = useDeleteMatchMutation();
   const match = competition.matches.find(({ id }) => id === matchId);
   const form = useForm<Values>({
-    initialValues: match ? toValues(match) : { ...NEW_MATCH, round },
+    initialValues: match ? getInitialValues(match) : { ...NEW_MATCH, round },
     submit: saveMutation.mutateAsync,
     onSuccess() {
       toast.showSuccess('Match saved');
@@ -119,7 +119,7 @@ function MatchForm({ title, params: { matchId, round = 1 }, competition, venues 
           recordName="match"
           consequence={
             squadName
-              ? 'Its replies and team sheet go too. If it is still to come, families are told it’s cancelled.'
+              ? "Its replies and team sheet go too. If it is still to come, families are told it's cancelled."
               : 'It comes out of the draw and the ladder.'
           }
           form={form}

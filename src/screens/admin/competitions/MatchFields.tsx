@@ -3,6 +3,7 @@ import { NumberField } from '../../../components/fields/NumberField';
 import { SelectField } from '../../../components/fields/Select';
 import { TextField } from '../../../components/fields/TextField';
 import type { Form } from '../../../components/fields/useForm';
+import { SectionHeader } from '../../../components/SectionHeader';
 import { addMinutes } from '../../../domain/dates';
 import type { Schema } from '../../../services/api/types';
 
@@ -78,6 +79,7 @@ export function ScheduleFields({
 
   return (
     <>
+      <SectionHeader title="When and where" />
       <NumberField label="Round" {...getFieldProps('round')} />
       <DateField label="Date" {...getFieldProps('date')} />
       {values.status !== 'bye' && (
@@ -93,6 +95,7 @@ export function ScheduleFields({
       {values.status !== 'bye' &&
         (isSchoolMatch || values.arrivalTime !== null || values.busTime !== null) && (
           <>
+            <SectionHeader title="For families" />
             <TimeField
               label="Arrive by (optional)"
               initialValue={suggestTime(SUGGESTED_ARRIVAL_LEAD_MIN)}
@@ -105,11 +108,7 @@ export function ScheduleFields({
               onClear={() => setValue('busTime', null)}
               {...getFieldProps('busTime')}
             />
-            <TextField
-              label="Notes for families (optional)"
-              multiline
-              {...getFieldProps('notes')}
-            />
+            <TextField label="Notes (optional)" multiline {...getFieldProps('notes')} />
           </>
         )}
     </>

@@ -13,9 +13,9 @@ import {
   useTeamEditorQuery,
 } from '../../../services/api/competitions';
 import type { Schema } from '../../../services/api/types';
+import { DeleteButton } from '../DeleteButton';
 import { CoachField } from '../staff/CoachField';
 import { TrainingClassesField } from './TrainingClassesField';
-import { DeleteButton } from '../DeleteButton';
 
 interface Values {
   name: string;
@@ -25,7 +25,7 @@ interface Values {
   classIds: string[];
 }
 
-function toInput({
+function buildTeamInput({
   name,
   isSchoolTeam,
   squadName,
@@ -58,7 +58,7 @@ function TeamForm({ title, teamId, competition }: TeamFormProps) {
       coachId: team?.coachId ?? null,
       classIds: team?.classIds ?? [],
     },
-    submit: (values) => saveMutation.mutateAsync(toInput(values)),
+    submit: (values) => saveMutation.mutateAsync(buildTeamInput(values)),
     onSuccess() {
       toast.showSuccess('Team saved');
       navigation.goBack();
@@ -70,12 +70,12 @@ function TeamForm({ title, teamId, competition }: TeamFormProps) {
       <TextField
         label="Name on the ladder"
         kind="name"
-        hint="Spell it as the association’s draw does."
+        hint="Spell it as the association's draw does."
         {...form.getFieldProps('name')}
       />
       <RowGroup>
         <SwitchRow
-          title="Our school’s team"
+          title="Our school's team"
           subtitle="It has a coach, players and team sheets."
           {...form.getFieldProps('isSchoolTeam')}
         />

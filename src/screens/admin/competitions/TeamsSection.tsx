@@ -18,7 +18,7 @@ export function TeamsSection({ competition }: { competition: Schema<'Competition
       <EmptyState
         icon="account-group-outline"
         title="No teams yet"
-        message="Add the school’s team with its coach. Importing the draw adds the other schools."
+        message="Add the school's team with its coach. Importing the draw adds the other schools."
       >
         {addButton}
       </EmptyState>

@@ -16,7 +16,6 @@ interface VenueSheetProps {
 export function VenueSheet({ venue, onClose }: VenueSheetProps) {
   const toast = useToast();
   const mutation = useSaveVenueMutation(venue?.id);
-  const getFocusProps = useFocusChain(['name', 'address']);
   const { name = '', address = '', isArchived = false } = venue ?? {};
   const form = useForm<Schema<'CompetitionVenueInput'>>({
     initialValues: { name, address, isArchived },
@@ -26,6 +25,7 @@ export function VenueSheet({ venue, onClose }: VenueSheetProps) {
       onClose();
     },
   });
+  const getFocusProps = useFocusChain(['name', 'address'], form.submit);
 
   return (
     <FormSheet
@@ -41,9 +41,9 @@ export function VenueSheet({ venue, onClose }: VenueSheetProps) {
         {...form.getFieldProps('name')}
       />
       <TextField
-        {...getFocusProps('address')}
         label="Address"
         kind="name"
+        {...getFocusProps('address')}
         {...form.getFieldProps('address')}
       />
       {venue && (

@@ -10,7 +10,7 @@ export function DrawFormatGuide() {
       <EmptyState
         icon="file-table-outline"
         title="Bring in the season"
-        message="Save the association’s spreadsheet as CSV. You’ll see every change before anything is saved."
+        message="Save the association's spreadsheet as CSV. You'll see every change before anything is saved."
       />
       <SectionHeader title="Columns" note="In any order" />
       <RowGroup>

@@ -40,7 +40,7 @@ async function chooseFile({ preview = PREVIEW, size = 100 } = {}) {
     uri: 'file:///draw.csv',
     createFormData: () => new FormData(),
   };
-  const { requests } = await renderScreen(DrawImportScreen as React.ComponentType, {
+  const { requests } = await renderScreen(DrawImportScreen, {
     params: { competitionId: 'competition-1' },
     responses: {
       [`POST ${DRAW_PATH}/preview`]: preview,
@@ -61,7 +61,7 @@ test('a changed match shows its earlier time', async () => {
 test("a file without the school's team has a warning", async () => {
   await chooseFile();
 
-  expect(await screen.findByText('Our team isn’t in this file')).toBeOnTheScreen();
+  expect(await screen.findByText("Our team isn't in this file")).toBeOnTheScreen();
 });
 
 test('an unreadable row is named and blocks the import', async () => {
@@ -72,7 +72,7 @@ test('an unreadable row is named and blocks the import', async () => {
   await chooseFile({ preview: { ...PREVIEW, errors } });
 
   expect(await screen.findByText('Row 7')).toBeOnTheScreen();
-  expect(screen.getByText(/“soon” isn’t a time/)).toBeOnTheScreen();
+  expect(screen.getByText(/“soon” isn't a time/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
 });
 

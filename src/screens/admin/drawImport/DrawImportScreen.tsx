@@ -25,13 +25,13 @@ export function DrawImportScreen({ navigation, route }: ScreenProps<'DrawImport'
     const file = await files.pickCsv();
     if (!file) return;
     if ((file.size ?? 0) > MAX_FILE_SIZE) {
-      return toast.showError('That file is over 1 MB. Check that it’s the draw, saved as CSV.');
+      return toast.showError("That file is over 1 MB. Check that it's the draw, saved as CSV.");
     }
     importMutation.reset();
     previewMutation.mutate(file);
   }
   const chooseFile = () =>
-    void previewPickedFile().catch(() => toast.showError('That file couldn’t be opened.'));
+    void previewPickedFile().catch(() => toast.showError("That file couldn't be opened."));
 
   if (!previewMutation.isSuccess) {
     const footer = (

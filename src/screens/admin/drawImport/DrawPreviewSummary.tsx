@@ -1,7 +1,7 @@
 import { Banner } from '../../../components/Banner';
 import { StatisticPanel } from '../../../components/StatisticPanel';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
-import { formatRound } from '../../../domain/matchLabels';
+import { formatFixture, formatRound } from '../../../domain/matchLabels';
 import { formatCount, formatList } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 
@@ -15,7 +15,7 @@ export function countActions(
 }
 
 function describeMatch(match: Schema<'MatchSummary'>): string {
-  return `${match.homeTeam.name} ${match.awayTeam ? `v ${match.awayTeam.name}` : 'bye'} (${formatRound(match)})`;
+  return `${formatFixture(match.homeTeam.name, match.awayTeam?.name)} (${formatRound(match)})`;
 }
 
 function PreviewNotes({ preview }: { preview: DrawPreview }) {
@@ -30,7 +30,7 @@ function PreviewNotes({ preview }: { preview: DrawPreview }) {
       {!matches.some((match) => match.isSchoolMatch) && (
         <Banner
           tone="warning"
-          title="Our team isn’t in this file"
+          title="Our team isn't in this file"
           message="Check that its name on the ladder is spelt as it is in the draw."
         />
       )}

@@ -3,7 +3,7 @@ import type { Messages } from './types';
 export const competitionsMessages = {
   team_name_taken: 'This competition already has a team with that name.',
   team_has_matches: "This team is in the draw, so it can't be deleted. Delete its matches first.",
-  team_has_members: 'This team still has players. Remove them before making it another school’s.',
+  team_has_members: "This team still has players. Remove them before making it another school's.",
   venue_name_taken: "There's already a venue with that name. It may be archived.",
   match_already_played: "This match has been played, so it can't be deleted or given other teams.",
   match_has_replies:
