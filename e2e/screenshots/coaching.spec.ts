@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures.ts';
 
 test.use({ dataSet: 'seed' });
 
-test("a coach's classes and rosters", async ({ openApp }) => {
+test("a coach's classes and rosters", async ({ server, openApp }) => {
   const phone = await openApp('sam@example.com');
   await expect(phone.getText('15A Girls squad')).toBeVisible();
   await phone.captureScreen('coaching-classes');
@@ -26,6 +26,14 @@ test("a coach's classes and rosters", async ({ openApp }) => {
   await phone.tapButton('Back');
   await phone.selectOption('Session', 'Tue 2 Mar');
   await phone.captureScreen('coaching-roster-future');
+  await server.database
+    .updateTable('classSessions')
+    .set({ cancelledAt: server.clock.getNow() })
+    .where('sessionDate', '=', '2027-03-09')
+    .execute();
+  await phone.selectOption('Session', 'Tue 9 Mar');
+  await expect(phone.getText('This session is cancelled')).toBeVisible();
+  await phone.captureScreen('coaching-roster-cancelled');
   await phone.selectOption('Session', 'Tue 23 Feb');
 
   await phone.goOffline();

@@ -73,6 +73,7 @@ test.describe('mid-season', () => {
     await phone.tapButton('Back');
 
     await phone.tapTab('Ladder');
+    await phone.captureScreen('competitions-ladder');
     await phone.tapButton('Adjust points');
     await phone.tapButton('Update ladder');
     await expect(phone.getText('Please fill this in.')).toBeVisible();
@@ -81,6 +82,9 @@ test.describe('mid-season', () => {
 
     await phone.tapButton('Edit competition');
     await phone.captureScreen('competitions-editor');
+    await phone.captureScreen('competitions-match-rules', {
+      subject: phone.getText('Personal foul limit'),
+    });
     await phone.scrollToEnd();
     await phone.captureScreen('competitions-rules');
   });
@@ -121,10 +125,17 @@ test('before any team', async ({ server, openApp }) => {
   await coachPhone.tapTab('Teams');
   await coachPhone.captureScreen('teams-empty');
 
-  await createCompetition(server, { name: 'Independent Girls’ Schools Summer Championship' });
   const phone = await openApp(await createAdmin(server));
   await phone.tapTab('Teams');
   await phone.tapButton('Set up a competition');
+  await phone.captureScreen('competitions-list-empty');
+  await phone.tapButton('Venues');
+  await phone.captureScreen('competitions-venues-empty');
+
+  await createCompetition(server, { name: "Independent Girls' Schools Summer Championship" });
+  await phone.restart();
+  await phone.tapTab('Teams');
+  await phone.tapButton('Competitions');
   await phone.tapButton('Independent');
   await phone.captureScreen('competitions-empty');
 });

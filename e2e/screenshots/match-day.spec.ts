@@ -86,7 +86,10 @@ test.describe('with the seed', () => {
     await phone.tapButton(/Round 7/);
     await phone.captureScreen('match-day-staff');
     await phone.tapTab('Bus list');
-    await phone.captureScreen('match-day-bus-list');
+    await phone.captureScreen('match-day-bus-list', { subject: phone.getText('Chloe Marsh') });
+    await phone.tapButton('Roll');
+    await phone.captureScreen('match-day-roll-early');
+    await phone.tapButton('Back');
 
     await phone.tapButton('Team sheet');
     await phone.captureScreen('match-day-sheet');
@@ -123,6 +126,8 @@ test.describe('with the seed', () => {
     await phone.getControl('checkbox', 'Present: Anika').click();
     await expect(phone.getText('2 marks will send')).toBeVisible();
     await phone.captureScreen('match-day-roll-offline');
+    await phone.tapButton('Mark the other');
+    await phone.captureScreen('match-day-roll-complete');
     await phone.goOnline();
     await phone.tapButton('Back');
     await phone.tapButton('Back');
@@ -140,6 +145,10 @@ test.describe('with the seed', () => {
     await phone.tapButton('Save stand-down');
     await expect(phone.getButton('Change stand-down')).toBeVisible();
     await phone.captureScreen('match-day-player-stood-down');
+    await phone.tapButton('Change stand-down');
+    await phone.captureScreen('match-day-stand-down-edit', {
+      subject: phone.getButton('Clear to play'),
+    });
   });
 
   test('an administrator adds a player', async ({ openApp }) => {
@@ -149,7 +158,7 @@ test.describe('with the seed', () => {
     await phone.tapButton('Players');
     await phone.tapButton('Add players');
     await phone.captureScreen('match-day-add-empty');
-    await phone.tapTab('All water polo');
+    await phone.tapButton('Show all water polo');
     await phone.getControl('checkbox', /Playing age/).click();
     await phone.captureScreen('match-day-add');
     await phone.tapButton('Add 1 player');

@@ -37,11 +37,17 @@ test('scoring', async ({ server, openApp }) => {
   await phone.tapButton('More');
   await phone.captureScreen('scoring-all-events');
   await phone.tapButton('Assist');
+  await phone.tapButton('Blue bench');
+  await phone.captureScreen('scoring-bench-selected');
+  await phone.tapButton('Close');
 
   await phone.tapButton('Match log');
   await phone.captureScreen('scoring-log');
   await phone.tapButton(/Goal, Anika/);
   await phone.captureScreen('scoring-edit-event');
+  await phone.tapButton('Close');
+  await phone.tapButton('Add an event');
+  await phone.captureScreen('scoring-add-event');
   await phone.tapButton('Close');
   await phone.tapButton('Back');
 
@@ -76,4 +82,38 @@ test('scoring', async ({ server, openApp }) => {
   await phone.tapButton('Save result');
   await expect(phone.getText('Say why the result is changing.')).toBeVisible();
   await phone.captureScreen('scoring-correction');
+  await phone.fillField('Reason', 'The table missed a goal');
+  await phone.tapButton('Save result');
+  await expect(phone.getText('The events add up to 1–1')).toBeVisible();
+  await phone.captureScreen('scoring-result-corrected');
+  await phone.tapButton('Correct the match log');
+  await phone.captureScreen('scoring-log-locked');
+});
+
+test('an early start without a team sheet, with a long team name', async ({ server, openApp }) => {
+  const { coach, opponent } = await createSchoolMatch(server);
+  await server.database
+    .updateTable('teams')
+    .set({ name: 'Kingsford Southern Highlands College' })
+    .where('id', '=', opponent.id)
+    .execute();
+  const phone = await openApp(coach);
+  await openKingsfordMatch(phone);
+
+  await phone.tapButton('Enter result');
+  await phone.fillField('Wattle Bay goals', '12');
+  await phone.captureScreen('scoring-result-entry-long-name');
+  await phone.fillField('Wattle Bay goals', '');
+  await phone.tapButton('Back');
+
+  await phone.tapButton('Score match');
+  await phone.captureScreen('scoring-start-warnings');
+  await phone.tapButton('Start the match');
+  await phone.captureScreen('scoring-pad-long-name');
+  await phone.tapButton('Match log');
+  await phone.captureScreen('scoring-log-empty');
+  await phone.tapButton('Back');
+  await phone.tapButton('Back');
+  await expect(phone.getButton('Open scoring')).toBeVisible();
+  await phone.captureScreen('scoring-live-long-name');
 });

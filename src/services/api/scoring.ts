@@ -1,4 +1,4 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { buildScoringLog, type ScoringChange } from '../../domain/scoringLog';
 import { useOutgoingQueue, useQueuedChanges } from '../offline/useOutgoingQueue';
@@ -15,18 +15,24 @@ export function getScoringQueryOptions(matchId: string) {
   });
 }
 
+/** The log of the data of `query`, with this phone's queued changes applied. */
+function useScoringLog(matchId: string, query: UseQueryResult<Schema<'MatchScoring'>>) {
+  const { data, dataUpdatedAt } = query;
+  const { queryKey } = getScoringQueryOptions(matchId);
+  const { bodies, unsentBodies } = useQueuedChanges<ScoringChange>(queryKey, dataUpdatedAt);
+  const log = useMemo(() => data && buildScoringLog(data, bodies), [data, bodies]);
+  return { log, unsentCount: unsentBodies.length };
+}
+
 /** The query, with `data` replaced by the log that includes this phone's queued changes. */
-export function useScoringQuery(matchId: string, { isPolling = false, isEnabled = true } = {}) {
-  const options = getScoringQueryOptions(matchId);
-  const { data, error, dataUpdatedAt, isFetching, isStale, refetch } = useQuery({
-    ...options,
-    enabled: isEnabled,
+export function useScoringQuery(matchId: string, { isPolling = false } = {}) {
+  const query = useQuery({
+    ...getScoringQueryOptions(matchId),
     refetchInterval: ({ state }) =>
       isPolling && state.data?.match.status === 'live' && LIVE_REFETCH_INTERVAL_MS,
   });
-  const { bodies, unsentBodies } = useQueuedChanges<ScoringChange>(options.queryKey, dataUpdatedAt);
-  const log = useMemo(() => data && buildScoringLog(data, bodies), [data, bodies]);
-  const unsentCount = unsentBodies.length;
+  const { log, unsentCount } = useScoringLog(matchId, query);
+  const { error, dataUpdatedAt, isFetching, isStale, refetch } = query;
   return { data: log, error, dataUpdatedAt, isFetching, isStale, refetch, unsentCount };
 }
 
@@ -35,8 +41,9 @@ export function useScoringQuery(matchId: string, { isPolling = false, isEnabled 
  * `score` is undefined if that data already has every change. It reads the cache and never fetches.
  */
 export function useQueuedScore(matchId: string, dataUpdatedAt: number) {
-  const { data: log, unsentCount } = useScoringQuery(matchId, { isEnabled: false });
-  const { bodies } = useQueuedChanges(getScoringQueryOptions(matchId).queryKey, dataUpdatedAt);
+  const options = getScoringQueryOptions(matchId);
+  const { log, unsentCount } = useScoringLog(matchId, useQuery({ ...options, enabled: false }));
+  const { bodies } = useQueuedChanges(options.queryKey, dataUpdatedAt);
   if (!log || log.match.status === 'scheduled' || bodies.length === 0)
     return { score: undefined, unsentCount };
   const { status, shootoutWinnerId } = log.match;
@@ -63,20 +70,20 @@ export function useScoringQueue(matchId: string, label: string) {
   };
 }
 
-export function useTakeOverScoring(matchId: string) {
+export function useTakeOverScoringMutation(matchId: string) {
   return useMutation({
     mutationFn: (deviceId: string) =>
       api.put('/matches/{matchId}/scorer', { params: { matchId }, body: { deviceId } }),
   });
 }
 
-export function useCancelScoring(matchId: string) {
+export function useCancelScoringMutation(matchId: string) {
   return useMutation({
     mutationFn: () => api.delete('/matches/{matchId}/scorer', { params: { matchId } }),
   });
 }
 
-export function useEnterResult(matchId: string) {
+export function useEnterResultMutation(matchId: string) {
   return useMutation({
     mutationFn: (body: Schema<'MatchResultInput'>) =>
       api.put('/matches/{matchId}/result', { params: { matchId }, body }),

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { CoachNotes } from '../../../components/cards/CoachNotes';
-import { SafetyDetailsSheet } from '../../../components/cards/SafetyDetailsSheet';
 import { Dialog } from '../../../components/Dialog';
 import { CheckRow } from '../../../components/fields/CheckRow';
 import { SelectField } from '../../../components/fields/Select';
@@ -13,7 +12,6 @@ import type { ScreenQuery } from '../../../components/layout/screenQuery';
 import { StaleDataBanner } from '../../../components/layout/StaleDataBanner';
 import { Meter } from '../../../components/Meter';
 import { Pill } from '../../../components/Pill';
-import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
@@ -25,6 +23,7 @@ import { useAssessmentFormQuery } from '../../../services/api/assessments';
 import type { Schema } from '../../../services/api/types';
 import { useVenueClock } from '../../../services/api/useVenueClock';
 import { activityIcons } from '../../../theme/tokens';
+import { SafetyDetailsRow } from '../SafetyDetailsRow';
 import { LevelChangeField, listLevelOptions } from './LevelChangeField';
 import { useAssessmentForm } from './useAssessmentForm';
 
@@ -33,24 +32,6 @@ const SUBMIT_LABELS = {
   promotion: 'Save and move up',
   correction: 'Save and change level',
 };
-
-function SafetyDetailsRow({ child }: { child: Schema<'Child'> }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const { hasMedicalNotes } = child;
-  return (
-    <>
-      <RowGroup>
-        <Row
-          icon={hasMedicalNotes ? 'medical-bag' : 'phone-outline'}
-          tone={hasMedicalNotes ? 'danger' : 'neutral'}
-          title={hasMedicalNotes ? 'Medical note and contacts' : 'Emergency contacts'}
-          onPress={() => setIsOpen(true)}
-        />
-      </RowGroup>
-      {isOpen && <SafetyDetailsSheet child={child} onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
 
 type AssessmentEditorProps = ScreenProps<'Assessment'> & {
   record: Schema<'AssessmentForm'>;
@@ -98,11 +79,22 @@ function AssessmentEditor({ record, query, route, navigation }: AssessmentEditor
           {skills.length > 0 && <Meter value={achievedCount} max={skills.length} tone="accent" />}
         </SummaryCard>
       )}
-      <SafetyDetailsRow child={child} />
+      {!hasLevel && (
+        <SummaryCard tone={discipline} watermark={activityIcons[discipline]}>
+          <SummaryHeader
+            eyebrow="First assessment"
+            title="No level yet"
+            subtitle={`Choose where ${child.firstName} starts.`}
+          />
+        </SummaryCard>
+      )}
+      <RowGroup>
+        <SafetyDetailsRow child={child} />
+      </RowGroup>
       {!hasLevel && (
         <SelectField
           label="Starting level"
-          hint={`${child.firstName} has no level yet. We'll tell the family when you save.`}
+          hint="We'll tell the family when you save."
           options={listLevelOptions(record.levels)}
           emptyMessage="The office hasn't set up any levels for this sport yet."
           {...form.getFieldProps('levelId')}

@@ -5,6 +5,7 @@ import { EventsButton, InboxButton } from '../../../components/HeaderButtons';
 import { listPageItems, ListScreen } from '../../../components/layout/ListScreen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { formatDate } from '../../../domain/dates';
+import { preventLineBreaks } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useProfile } from '../../../services/api/profile';
 import {
@@ -48,7 +49,7 @@ export function ClassesScreen({ navigation }: ScreenProps<'Classes'>) {
     return {
       icon,
       title,
-      message: `The next one is on ${formatDate(nextDate, 'long')}.`,
+      message: `The next one is on ${preventLineBreaks(formatDate(nextDate, 'long'))}.`,
       action: { label: 'Go to the next class', onPress: () => pickDate(nextDate) },
     };
   }

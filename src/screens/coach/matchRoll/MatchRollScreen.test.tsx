@@ -34,6 +34,14 @@ test('one tap marks only the expected, unmarked players present', async () => {
   );
 });
 
+test('a complete roll says so', async () => {
+  await renderRoll('2027-02-27T08:00:00+11:00', NETWORK_ERROR);
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Present: Billie Tran' }));
+
+  expect(await screen.findByText('Everyone is marked')).toBeOnTheScreen();
+});
+
 test('a mark made offline is shown and counted as unsent', async () => {
   await renderRoll('2027-02-27T08:00:00+11:00', NETWORK_ERROR);
 

@@ -1,15 +1,15 @@
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { ListScreen } from '../../../components/layout/ListScreen';
-import { useToast } from '../../../components/Toast';
-import { applyMarks, formatBulkMarkLabel } from '../../../domain/attendance';
+import { applyMarks } from '../../../domain/attendance';
 import { formatDateTime, getDatePart } from '../../../domain/dates';
 import { formatUnsentNote } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useMarkRoll, useMatchQuery, useQueuedRollMarks } from '../../../services/api/matchDay';
 import type { Schema } from '../../../services/api/types';
 import { useVenueClock } from '../../../services/api/useVenueClock';
+import { AttendanceFooter } from '../roster/AttendanceFooter';
 import { AttendanceTotals } from '../roster/AttendanceTotals';
+import { useStorageErrorToast } from '../useStorageErrorToast';
 import { RollRow, type RollPlayer } from './RollRow';
 
 /** The expected players first, each with their latest queued mark. */
@@ -25,7 +25,7 @@ function listRollPlayers(
 
 export function MatchRollScreen({ route }: ScreenProps<'MatchRoll'>) {
   const { matchId, teamId } = route.params;
-  const toast = useToast();
+  const showStorageError = useStorageErrorToast();
   const clock = useVenueClock();
   const query = useMatchQuery(matchId);
   const match = query.data;
@@ -42,7 +42,7 @@ export function MatchRollScreen({ route }: ScreenProps<'MatchRoll'>) {
     (match.actions.canMarkRoll || getDatePart(match.startsAt) <= clock.getToday());
 
   function markPlayers(childIds: string[], isPresent: boolean | null) {
-    markRoll(childIds, isPresent).catch(toast.showError);
+    markRoll(childIds, isPresent).catch(showStorageError);
   }
 
   return (
@@ -76,11 +76,11 @@ export function MatchRollScreen({ route }: ScreenProps<'MatchRoll'>) {
       }}
       footer={
         isOpen &&
-        unmarkedIds.length > 0 && (
-          <Button
-            icon="check-all"
-            label={formatBulkMarkLabel(countedPlayers)}
-            onPress={() => markPlayers(unmarkedIds, true)}
+        countedPlayers.length > 0 && (
+          <AttendanceFooter
+            marks={countedPlayers}
+            unsentCount={unsentCount}
+            onMarkRemaining={() => markPlayers(unmarkedIds, true)}
           />
         )
       }

@@ -24,6 +24,12 @@ function PlayerDetails({ player }: { player: RollPlayer }) {
   const description = describePlayer(player);
   return (
     <>
+      {player.selection && (
+        // A narrow phone has no room for the cap badge.
+        <View className="regular:hidden">
+          <Text variant="caption">{`Cap ${player.selection.capNumber}`}</Text>
+        </View>
+      )}
       {description !== '' && <Text variant="caption">{description}</Text>}
       {player.hasMedicalNotes && <MedicalNoteFlag />}
     </>

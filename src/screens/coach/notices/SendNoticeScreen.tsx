@@ -1,7 +1,6 @@
-import { useRef } from 'react';
-import type { TextInput } from 'react-native';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { TextField } from '../../../components/fields/TextField';
+import { useFocusChain } from '../../../components/fields/useFocusChain';
 import { useForm } from '../../../components/fields/useForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -37,8 +36,8 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
   const fixedAudienceId = classId ?? teamId;
   const audienceOptions = useProfile().role === 'admin' ? ADMIN_AUDIENCES : COACH_AUDIENCES;
   const toast = useToast();
-  const bodyRef = useRef<TextInput>(null);
-  const sendNotice = useSendNoticeMutation();
+  const getFocusProps = useFocusChain(['title', 'body']);
+  const mutation = useSendNoticeMutation();
   const form = useForm<NoticeInput, Schema<'AudienceSummary'>>({
     initialValues: {
       audienceType: fixedAudienceId ? (classId ? 'class' : 'team') : audienceOptions[0].value,
@@ -47,7 +46,7 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
       body: '',
     },
     submit: (values) =>
-      sendNotice.mutateAsync({ ...values, audienceId: values.audienceId ?? undefined }),
+      mutation.mutateAsync({ ...values, audienceId: values.audienceId ?? undefined }),
     onSuccess({ recipientCount }) {
       toast.showSuccess(`Sent to ${formatRecipients(recipientCount)}`);
       navigation.goBack();
@@ -56,6 +55,7 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
   const audienceType = form.values.audienceType ?? 'class';
   const audienceQuery = useAudienceQuery(audienceType, form.values.audienceId ?? undefined);
   const audience = audienceQuery.data;
+  const placeholderTitle = audienceQuery.isFetching ? 'Counting…' : 'Choose who';
 
   function changeAudienceType(type: Schema<'AudienceType'>) {
     form.setValue('audienceType', type);
@@ -72,13 +72,7 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
       <SummaryCard tone="brand" watermark="bullhorn">
         <SummaryHeader
           eyebrow={audience ? `To ${audience.name}` : 'To'}
-          title={
-            audience
-              ? formatRecipients(audience.recipientCount)
-              : audienceQuery.isFetching
-                ? 'Counting…'
-                : 'Choose who'
-          }
+          title={audience ? formatRecipients(audience.recipientCount) : placeholderTitle}
           subtitle="Sent to their inbox and their phone."
         />
       </SummaryCard>
@@ -102,16 +96,14 @@ export function SendNoticeScreen({ navigation, route }: ScreenProps<'SendNotice'
       <TextField
         label="Title"
         placeholder="Indoor pool today"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => bodyRef.current?.focus()}
+        {...getFocusProps('title')}
         {...form.getFieldProps('title')}
       />
       <TextField
-        ref={bodyRef}
         label="Message"
         multiline
         hint="We add your name at the end."
+        {...getFocusProps('body')}
         {...form.getFieldProps('body')}
       />
     </FormScreen>

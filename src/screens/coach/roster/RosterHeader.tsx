@@ -3,7 +3,7 @@ import { Banner } from '../../../components/Banner';
 import { FilterSelect } from '../../../components/fields/Select';
 import { Text } from '../../../components/Text';
 import { formatDate } from '../../../domain/dates';
-import { joinDetails } from '../../../domain/text';
+import { joinDetails, preventLineBreaks } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { AttendanceTotals } from './AttendanceTotals';
 
@@ -16,7 +16,9 @@ function RosterSummary({ roster: { isCancelled, sessionDate, children }, today }
   if (isCancelled)
     return <Banner tone="warning" icon="calendar-remove" title="This session is cancelled" />;
   if (sessionDate > today) {
-    return <Banner message={`Marking opens on ${formatDate(sessionDate, 'long')}.`} />;
+    return (
+      <Banner message={`Marking opens on ${preventLineBreaks(formatDate(sessionDate, 'long'))}.`} />
+    );
   }
   if (children.length === 0) return null;
   return <AttendanceTotals marks={children} />;

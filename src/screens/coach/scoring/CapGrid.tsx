@@ -11,6 +11,7 @@ import {
   type ScoringLog,
 } from '../../../domain/scoringLog';
 import { formatCount, joinDetails } from '../../../domain/text';
+import type { ColorName } from '../../../theme/tokens';
 
 interface CapGridProps {
   log: ScoringLog;
@@ -26,6 +27,14 @@ interface CapButtonProps extends CapKey, Pick<CapGridProps, 'isCompact' | 'setSe
   personalFoulCount: number;
   isOutOfMatch: boolean;
   isSelected: boolean;
+}
+
+function CapCaption({ text, color }: { text: string; color: ColorName }) {
+  return (
+    <Text variant="pill" color={color} className="-mt-1" allowFontScaling={false}>
+      {text}
+    </Text>
+  );
 }
 
 function FoulDots({ count }: { count: number }) {
@@ -64,10 +73,11 @@ const CapButton = memo(function CapButton(props: CapButtonProps) {
           isOut={isOutOfMatch}
           className={isCompact ? 'h-touch' : 'h-control'}
         >
+          {cap.capNumber === null && (
+            <CapCaption text="Bench" color={cap.side === 'home' ? 'body' : 'white'} />
+          )}
           {isOutOfMatch ? (
-            <Text variant="pill" className="-mt-1" allowFontScaling={false}>
-              Out
-            </Text>
+            <CapCaption text="Out" color="body" />
           ) : (
             <FoulDots count={personalFoulCount} />
           )}

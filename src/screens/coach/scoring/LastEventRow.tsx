@@ -8,13 +8,15 @@ import { formatOrdinal } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import type { Scorer } from './useScorer';
 
-function describeConsequence({ state, rules }: ScoringLog, event: Schema<'MatchEvent'>) {
+/** The foul count of the player of `event`; undefined unless it is a personal foul or a red card. */
+function describeFoulState({ state, rules }: ScoringLog, event: Schema<'MatchEvent'>) {
   const player = findPlayer(state, event);
   if (!player || !(isPersonalFoul(event.type) || event.type === 'red_card')) return undefined;
-  if (player.isOutOfMatch) return { text: 'out of the match', isWarning: true };
+  if (player.isOutOfMatch) return { text: 'Out of the match', color: 'danger' } as const;
   const text = `${formatOrdinal(player.personalFoulCount)} foul`;
-  const isWarning = player.personalFoulCount === rules.personalFoulLimit - 1;
-  return { text: isWarning ? `${text}, next is out` : text, isWarning };
+  return player.personalFoulCount === rules.personalFoulLimit - 1
+    ? ({ text: `${text}, next is out`, color: 'warning' } as const)
+    : ({ text, color: 'body' } as const);
 }
 
 export function LastEventRow({ log, scorer }: { log: ScoringLog; scorer: Scorer }) {
@@ -23,19 +25,18 @@ export function LastEventRow({ log, scorer }: { log: ScoringLog; scorer: Scorer 
     return <Text className="py-3 text-center">Tap a cap, then what happened.</Text>;
   }
 
-  const consequence = describeConsequence(log, event);
+  const foulState = describeFoulState(log, event);
   const description = `${EVENT_LABELS[event.type]}, ${formatCap(event)}`.toLowerCase();
   return (
     <View className="flex-row items-center gap-3">
-      <Text
-        aria-live="polite"
-        variant="caption"
-        weight={consequence?.isWarning ? 'bold' : 'medium'}
-        color={consequence?.isWarning ? 'warning' : 'secondary'}
-        className="flex-1"
-      >
-        {`Last: ${description}${consequence ? ` (${consequence.text})` : ''}`}
-      </Text>
+      <View accessible aria-live="polite" className="flex-1">
+        <Text variant="caption">{`Last: ${description}`}</Text>
+        {foulState && (
+          <Text variant="caption" weight="bold" color={foulState.color}>
+            {foulState.text}
+          </Text>
+        )}
+      </View>
       <Button
         label="Undo"
         icon="undo"

@@ -11,7 +11,7 @@ import { useScoringQuery } from '../../../services/api/scoring';
 import type { Schema } from '../../../services/api/types';
 import { EventRow } from '../../common/match/EventRow';
 import { EventSheet } from './EventSheet';
-import { useScoringDeviceId } from './useScorer';
+import { useScoringDeviceId } from './useScoringDeviceId';
 
 export function MatchLogScreen({ route }: ScreenProps<'MatchLog'>) {
   const query = useScoringQuery(route.params.matchId);

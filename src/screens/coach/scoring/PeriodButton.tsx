@@ -38,7 +38,10 @@ export function PeriodButton({ log, scorer, onFinalised }: PeriodButtonProps) {
       message: [
         scoreText,
         shootoutLeader && `${getTeamName(log, shootoutLeader)} won the shoot-out.`,
-        'Families are told and the ladder updates. A later change needs a reason.',
+        log.match.stage === 'regular'
+          ? 'Families are told and the ladder updates.'
+          : 'Families are told.',
+        'A later change needs a reason.',
       ]
         .filter(Boolean)
         .join('\n'),

@@ -9,16 +9,18 @@ import { FormScreen } from '../../../components/layout/FormScreen';
 import { QueryGate } from '../../../components/layout/QueryGate';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
+import { SummaryCard } from '../../../components/SummaryCard';
+import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { formatDateTime } from '../../../domain/dates';
-import { formatFixture } from '../../../domain/matchLabels';
+import { formatRound } from '../../../domain/matchLabels';
 import { MATCH_SIDES } from '../../../domain/matchState';
 import { getTeamName, type ScoringLog } from '../../../domain/scoringLog';
 import { joinDetails } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
-import { useEnterResult, useScoringQuery } from '../../../services/api/scoring';
+import { useEnterResultMutation, useScoringQuery } from '../../../services/api/scoring';
 import type { Schema } from '../../../services/api/types';
+import { Scoreline } from '../../common/match/Scoreline';
 
 type ResultInput = Schema<'MatchResultInput'>;
 
@@ -50,7 +52,7 @@ function ResultForm({ log }: { log: ScoringLog }) {
   const { match, rules, isLocked, corrections } = log;
   const form = useForm<ResultInput>({
     initialValues: getInitialValues(log),
-    submit: useEnterResult(match.id).mutateAsync,
+    submit: useEnterResultMutation(match.id).mutateAsync,
     onSuccess() {
       toast.showSuccess('Result saved');
       navigation.goBack();
@@ -58,6 +60,9 @@ function ResultForm({ log }: { log: ScoringLog }) {
   });
   const { outcome, homeGoals, awayGoals } = form.values;
   const isPlayed = outcome === 'played';
+  const formatGoals = (goalCount: number | null) =>
+    isPlayed && Number.isInteger(goalCount) ? String(goalCount) : '–';
+  const hasGoalError = MATCH_SIDES.some((side) => form.getError(`${side}Goals`));
 
   return (
     <FormScreen
@@ -66,12 +71,14 @@ function ResultForm({ log }: { log: ScoringLog }) {
       form={form}
       submitLabel="Save result"
     >
-      <SummaryCard tone="water_polo" watermark="water-polo">
-        <SummaryHeader
-          icon="scoreboard-outline"
-          title={formatFixture(match.homeTeam.name, match.awayTeam?.name)}
-          subtitle={formatDateTime(match.startsAt)}
+      <SummaryCard tone="water_polo" watermark="water-polo" className="gap-2 p-3">
+        <Scoreline
+          log={log}
+          score={{ home: formatGoals(homeGoals), away: formatGoals(awayGoals) }}
         />
+        <Text variant="caption" color="white" className="text-center">
+          {joinDetails(formatRound(match), formatDateTime(match.startsAt))}
+        </Text>
       </SummaryCard>
       <SelectField
         label="Outcome"
@@ -79,7 +86,8 @@ function ResultForm({ log }: { log: ScoringLog }) {
         {...form.getFieldProps('outcome')}
       />
       {isPlayed && (
-        <View className="flex-row gap-3">
+        // A long team name wraps above its input, and an error appears below it.
+        <View className={`flex-row gap-3 ${hasGoalError ? 'items-start' : 'items-end'}`}>
           {MATCH_SIDES.map((side) => (
             <NumberField
               key={side}

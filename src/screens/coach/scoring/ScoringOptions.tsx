@@ -3,10 +3,10 @@ import { RowGroup } from '../../../components/Card';
 import { requestConfirmation } from '../../../components/confirm';
 import { Row } from '../../../components/Row';
 import { useToast } from '../../../components/Toast';
-import { formatPeriod } from '../../../domain/matchLabels';
+import { formatClock, formatPeriod } from '../../../domain/matchLabels';
 import type { ScoringLog } from '../../../domain/scoringLog';
 import { formatCount } from '../../../domain/text';
-import { useCancelScoring } from '../../../services/api/scoring';
+import { useCancelScoringMutation } from '../../../services/api/scoring';
 import type { PeriodClock } from './usePeriodClock';
 import type { Scorer } from './useScorer';
 
@@ -20,8 +20,18 @@ interface ScoringOptionsProps {
 export function ScoringOptions({ log, scorer, clock }: ScoringOptionsProps) {
   const navigation = useNavigation();
   const toast = useToast();
-  const cancellation = useCancelScoring(log.match.id);
+  const cancelMutation = useCancelScoringMutation(log.match.id);
   const { currentPeriod, rules, events } = log;
+
+  async function resetClock() {
+    const isConfirmed = await requestConfirmation({
+      icon: 'timer-refresh-outline',
+      title: 'Reset the clock?',
+      message: `It stops and goes back to ${formatClock(rules.periodDurationMin * 60)}.`,
+      confirmLabel: 'Reset',
+    });
+    if (isConfirmed) clock.reset();
+  }
 
   async function cancelScoring() {
     const isConfirmed = await requestConfirmation({
@@ -30,7 +40,7 @@ export function ScoringOptions({ log, scorer, clock }: ScoringOptionsProps) {
       confirmLabel: 'Stop scoring',
     });
     if (!isConfirmed) return;
-    cancellation.mutate(undefined, { onSuccess: navigation.goBack, onError: toast.showError });
+    cancelMutation.mutate(undefined, { onSuccess: navigation.goBack, onError: toast.showError });
   }
 
   return (
@@ -42,18 +52,29 @@ export function ScoringOptions({ log, scorer, clock }: ScoringOptionsProps) {
         subtitle={`${formatCount(events.length, 'event')} · edit, delete or add`}
         onPress={() => navigation.navigate('MatchLog', { matchId: log.match.id })}
       />
-      {currentPeriod <= rules.periodCount && (
-        <Row icon="timer-refresh-outline" title="Reset the clock" onPress={clock.reset} />
+      {clock.isInUse && (
+        <Row
+          icon="timer-refresh-outline"
+          title="Reset the clock"
+          hasChevron={false}
+          onPress={() => void resetClock()}
+        />
       )}
       {currentPeriod > 1 && (
         <Row
           icon="skip-previous"
           title={`Back to the ${formatPeriod(currentPeriod - 1, rules.periodCount).toLowerCase()}`}
+          hasChevron={false}
           onPress={() => scorer.setPeriod(currentPeriod - 1)}
         />
       )}
       {events.length === 0 && (
-        <Row icon="close" title="Started by mistake?" onPress={() => void cancelScoring()} />
+        <Row
+          icon="close"
+          title="Started by mistake?"
+          hasChevron={false}
+          onPress={() => void cancelScoring()}
+        />
       )}
     </RowGroup>
   );

@@ -90,6 +90,7 @@ export function ScoringPad({ log, scorer, unsentCount }: ScoringPadProps) {
             cap={selectedCap}
             maxButtonCount={isCompact ? 6 : 9}
             onSelect={(type) => recordEvent(selectedCap, type)}
+            onClose={() => setSelectedCap(null)}
           />
         )}
       </View>

@@ -9,6 +9,7 @@ const SCORING = {
   match: {
     id: 'match-1',
     status: 'live',
+    stage: 'regular',
     homeTeam: { id: 'team-1', name: 'Kingsford' },
     awayTeam: { id: 'team-2', name: 'Wattle Bay' },
   },
@@ -60,6 +61,31 @@ test('Undo removes the last event', async () => {
   await pressButtons(/^Blue 7/, 'Goal', 'Undo');
 
   expect(screen.getByLabelText('Wattle Bay 0')).toBeOnTheScreen();
+});
+
+test('Close hides the event types without recording one', async () => {
+  await renderScoring();
+
+  await pressButtons(/^Blue 7/, 'Close');
+
+  expect(screen.queryByRole('button', { name: 'Goal' })).toBeNull();
+  expect(screen.getByText('Tap a cap, then what happened.')).toBeOnTheScreen();
+});
+
+test('the clock keeps running if its reset is cancelled', async () => {
+  await renderScoring();
+
+  await pressButtons('Start the clock', /Reset the clock/, 'Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Stop the clock' })).toBeOnTheScreen();
+});
+
+test('finalising a final does not mention the ladder', async () => {
+  await renderScoring({ currentPeriod: 4, match: { ...SCORING.match, stage: 'final' } });
+
+  await pressButtons('Full time');
+
+  expect(await screen.findByText(/Families are told/)).not.toHaveTextContent(/ladder/);
 });
 
 test('the foul before the limit gives a warning', async () => {

@@ -29,6 +29,8 @@ export function usePeriodClock({ match, currentPeriod, rules }: ScoringLog) {
   const getRemainingSeconds = (now: number) => Math.ceil(getRemainingMs(now) / 1000);
 
   return {
+    /** False until the scorer starts the clock in this period. */
+    isInUse,
     isRunning,
     getRemainingSeconds,
     /** The time to record with an event; null if the scorer is not using the clock. */

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { EmptyStateProps } from '../../../components/EmptyState';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { CheckRow } from '../../../components/fields/CheckRow';
 import { SearchField } from '../../../components/fields/SearchField';
@@ -21,12 +22,6 @@ const SCOPE_OPTIONS = [
   { value: 'all_classes', label: 'All water polo' },
 ] as const;
 
-const EMPTY_MESSAGES = {
-  linked_classes:
-    "No other child is enrolled in this team's classes. An administrator can link another class or add any water polo player.",
-  all_classes: 'Every child enrolled in water polo is already in this team.',
-};
-
 export function AddTeamMembersScreen({ route, navigation }: ScreenProps<'AddTeamMembers'>) {
   const { teamId } = route.params;
   const toast = useToast();
@@ -35,7 +30,8 @@ export function AddTeamMembersScreen({ route, navigation }: ScreenProps<'AddTeam
   const [childIds, setChildIds] = useState<string[]>([]);
   const team = useTeamMembersQuery(teamId).data;
   const query = useTeamCandidatesQuery(teamId, { search, scope });
-  const addition = useAddTeamMembersMutation(teamId);
+  const mutation = useAddTeamMembersMutation(teamId);
+  const candidates = listPageItems(query.data);
   const countText = formatCount(childIds.length, 'player');
 
   function toggleChild(childId: string) {
@@ -49,7 +45,23 @@ export function AddTeamMembersScreen({ route, navigation }: ScreenProps<'AddTeam
       toast.showSuccess(`${countText} added`);
       navigation.goBack();
     };
-    addition.mutate({ childIds }, { onSuccess });
+    mutation.mutate({ childIds }, { onSuccess });
+  }
+
+  function getEmptyState(): EmptyStateProps {
+    if (search !== '') {
+      return { icon: 'magnify', title: 'No one by that name', message: 'Try another spelling.' };
+    }
+    const heading = { icon: 'account-check-outline', title: 'Nobody to add' } as const;
+    if (scope === 'all_classes') {
+      return { ...heading, message: 'Every child enrolled in water polo is already in this team.' };
+    }
+    const message = "No other child is enrolled in this team's classes.";
+    if (!team?.canAddFromAnyClass) {
+      return { ...heading, message: `${message} An administrator can add any water polo player.` };
+    }
+    const action = { label: 'Show all water polo', onPress: () => setScope('all_classes') };
+    return { ...heading, message, action };
   }
 
   return (
@@ -69,7 +81,7 @@ export function AddTeamMembersScreen({ route, navigation }: ScreenProps<'AddTeam
           <SearchField label="Search by name" onSearch={setSearch} />
         </>
       }
-      items={listPageItems(query.data)}
+      items={candidates}
       getKey={(child) => child.id}
       renderItem={(child) => (
         <CheckRow
@@ -80,25 +92,19 @@ export function AddTeamMembersScreen({ route, navigation }: ScreenProps<'AddTeam
           onPress={() => toggleChild(child.id)}
         />
       )}
-      emptyState={
-        search === ''
-          ? {
-              icon: 'account-check-outline',
-              title: 'Nobody to add',
-              message: EMPTY_MESSAGES[scope],
-            }
-          : { icon: 'magnify', title: 'No one by that name', message: 'Try another spelling.' }
-      }
+      emptyState={getEmptyState()}
       footer={
-        <>
-          <ErrorBanner error={addition.error} />
-          <OnlineButton
-            label={childIds.length === 0 ? 'Choose players to add' : `Add ${countText}`}
-            isDisabled={childIds.length === 0}
-            isLoading={addition.isPending}
-            onPress={addMembers}
-          />
-        </>
+        (childIds.length > 0 || Boolean(candidates?.length)) && (
+          <>
+            <ErrorBanner error={mutation.error} />
+            <OnlineButton
+              label={childIds.length === 0 ? 'Choose players to add' : `Add ${countText}`}
+              isDisabled={childIds.length === 0}
+              isLoading={mutation.isPending}
+              onPress={addMembers}
+            />
+          </>
+        )
       }
     />
   );

@@ -31,11 +31,11 @@ function StandDownForm(props: StandDownProps & { standDown?: Schema<'StandDown'>
   const navigation = useNavigation();
   const toast = useToast();
   const clock = useVenueClock();
-  const saving = useSaveStandDownMutation({ teamId, childId });
-  const ending = useEndStandDownMutation({ teamId, childId });
+  const saveMutation = useSaveStandDownMutation({ teamId, childId });
+  const endMutation = useEndStandDownMutation({ teamId, childId });
   const form = useForm<StandDownBody>({
     initialValues: standDown ?? { reason: null, endDate: null, note: '' },
-    submit: saving.mutateAsync,
+    submit: saveMutation.mutateAsync,
     onSuccess: () => {
       toast.showSuccess('Stand-down saved');
       navigation.goBack();
@@ -50,7 +50,7 @@ function StandDownForm(props: StandDownProps & { standDown?: Schema<'StandDown'>
       confirmLabel: 'Clear to play',
     });
     if (!isConfirmed) return;
-    await ending.mutateAsync();
+    await endMutation.mutateAsync();
     form.markSaved();
     toast.showSuccess(`${firstName} is cleared to play`);
     navigation.goBack();
@@ -59,7 +59,7 @@ function StandDownForm(props: StandDownProps & { standDown?: Schema<'StandDown'>
   return (
     <FormScreen form={form} eyebrow={firstName} title="Stand-down" submitLabel="Save stand-down">
       <Banner
-        message={`${firstName} can't be selected in any team, and comes off the team sheets in this time. The family is told the date only.`}
+        message={`Until it ends, ${firstName} comes off every team sheet and can't be selected. The family is told only the date.`}
       />
       <SelectField label="Reason" options={REASON_OPTIONS} {...form.getFieldProps('reason')} />
       <DateField
@@ -78,7 +78,7 @@ function StandDownForm(props: StandDownProps & { standDown?: Schema<'StandDown'>
           label="Clear to play"
           variant="secondary"
           icon="check"
-          isLoading={ending.isPending}
+          isLoading={endMutation.isPending}
           onPress={() => void endStandDown().catch(toast.showError)}
         />
       )}

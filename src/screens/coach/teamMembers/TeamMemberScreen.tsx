@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { Banner } from '../../../components/Banner';
 import { RowGroup } from '../../../components/Card';
-import { SafetyDetailsSheet } from '../../../components/cards/SafetyDetailsSheet';
 import { requestConfirmation } from '../../../components/confirm';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
@@ -21,6 +19,7 @@ import {
   useTeamMembersQuery,
 } from '../../../services/api/teamMembers';
 import type { Schema } from '../../../services/api/types';
+import { SafetyDetailsRow } from '../SafetyDetailsRow';
 
 interface MemberProps {
   teamId: string;
@@ -54,7 +53,7 @@ function MemberSummary({ team, member }: Omit<MemberProps, 'teamId'>) {
 function RemoveButton({ teamId, team, member }: MemberProps) {
   const navigation = useNavigation();
   const toast = useToast();
-  const removal = useRemoveTeamMemberMutation({ teamId, childId: member.id });
+  const mutation = useRemoveTeamMemberMutation({ teamId, childId: member.id });
 
   async function removeMember() {
     const isConfirmed = await requestConfirmation({
@@ -64,7 +63,7 @@ function RemoveButton({ teamId, team, member }: MemberProps) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await removal.mutateAsync();
+    await mutation.mutateAsync();
     toast.showSuccess(`${member.firstName} is removed`);
     navigation.goBack();
   }
@@ -73,7 +72,7 @@ function RemoveButton({ teamId, team, member }: MemberProps) {
     <OnlineButton
       label="Remove from team"
       variant="danger"
-      isLoading={removal.isPending}
+      isLoading={mutation.isPending}
       onPress={() => void removeMember().catch(toast.showError)}
     />
   );
@@ -81,7 +80,6 @@ function RemoveButton({ teamId, team, member }: MemberProps) {
 
 function MemberContent({ teamId, team, member }: MemberProps) {
   const navigation = useNavigation();
-  const [isSafetySheetOpen, setIsSafetySheetOpen] = useState(false);
   const isStoodDown = member.standDownEndDate !== null;
   const standDownParams = { teamId, childId: member.id, firstName: member.firstName, isStoodDown };
 
@@ -95,13 +93,7 @@ function MemberContent({ teamId, team, member }: MemberProps) {
         />
       )}
       <RowGroup>
-        <Row
-          icon="medical-bag"
-          tone={member.hasMedicalNotes ? 'danger' : 'neutral'}
-          title="Medical and emergency"
-          subtitle={member.hasMedicalNotes ? 'Has a medical note' : 'No medical note'}
-          onPress={() => setIsSafetySheetOpen(true)}
-        />
+        <SafetyDetailsRow child={member} />
         <Row
           icon="bandage"
           tone="warning"
@@ -113,9 +105,6 @@ function MemberContent({ teamId, team, member }: MemberProps) {
         />
       </RowGroup>
       <RemoveButton teamId={teamId} team={team} member={member} />
-      {isSafetySheetOpen && (
-        <SafetyDetailsSheet child={member} onClose={() => setIsSafetySheetOpen(false)} />
-      )}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
 import { formatDate } from '../../../domain/dates';
 import { formatStandDown } from '../../../domain/matchDay';
-import { formatCount, getFullName, joinDetails } from '../../../domain/text';
+import { formatCount, getFullName, joinDetails, preventLineBreaks } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useTeamMembersQuery } from '../../../services/api/teamMembers';
 import type { Schema } from '../../../services/api/types';
@@ -23,7 +23,7 @@ function TeamSummary({ team }: { team: Schema<'TeamMembers'> }) {
       <SummaryHeader
         icon="water-polo"
         title={team.competitionName}
-        subtitle={`Aged ${team.maxAge} or under on ${formatDate(team.ageCutoffDate, 'withYear')}`}
+        subtitle={`Aged ${team.maxAge} or under on ${preventLineBreaks(formatDate(team.ageCutoffDate, 'withYear'))}`}
       />
       <StatisticPanel
         statistics={[

@@ -13,29 +13,31 @@ import type { Schema } from '../../../services/api/types';
 interface CapOptionProps {
   capNumber: number;
   /** The teammate who wears this cap. */
-  wearerName?: string;
+  teammateName?: string;
   isSelected: boolean;
   onPress(): void;
 }
 
-function CapOption({ capNumber, wearerName, isSelected, onPress }: CapOptionProps) {
-  const restingClasses = wearerName ? 'border-subtle bg-subtle' : 'border-outline bg-white';
-  const surfaceClasses = isSelected ? 'border-cap-blue bg-cap-blue' : restingClasses;
+function CapOption({ capNumber, teammateName, isSelected, onPress }: CapOptionProps) {
+  const unselectedClasses = teammateName ? 'border-subtle bg-subtle' : 'border-outline bg-white';
+  const surfaceClasses = isSelected ? 'border-cap-blue bg-cap-blue' : unselectedClasses;
   return (
     <View className="w-1/5 p-1">
       <Pressable
         role="radio"
         aria-checked={isSelected}
-        aria-label={wearerName ? `Cap ${capNumber}, swap with ${wearerName}` : `Cap ${capNumber}`}
+        aria-label={
+          teammateName ? `Cap ${capNumber}, swap with ${teammateName}` : `Cap ${capNumber}`
+        }
         className={`h-12 items-center justify-center rounded-chip border active:opacity-60 ${surfaceClasses}`}
         onPress={onPress}
       >
         <Text variant="figure" color={isSelected ? 'white' : 'ink'} allowFontScaling={false}>
           {capNumber}
         </Text>
-        {wearerName ? (
+        {teammateName ? (
           <Text variant="pill" weight="medium" allowFontScaling={false} className="-mt-0.5">
-            {getInitials(wearerName)}
+            {getInitials(teammateName)}
           </Text>
         ) : null}
       </Pressable>
@@ -57,10 +59,10 @@ export function CapSheet({ sheet, player, entries, onChange, onClose }: CapSheet
   const entry = entries.find((entry) => entry.childId === childId);
   if (!entry) return null;
 
-  function getWearerName(capNumber: number): string | undefined {
-    const wearerId = entries.find((entry) => entry.capNumber === capNumber)?.childId;
-    const wearer = sheet.players.find((player) => player.childId === wearerId);
-    return wearer && wearerId !== childId ? getFullName(wearer) : undefined;
+  function getTeammateName(capNumber: number): string | undefined {
+    const assigneeId = entries.find((entry) => entry.capNumber === capNumber)?.childId;
+    const assignee = sheet.players.find((player) => player.childId === assigneeId);
+    return assignee && assigneeId !== childId ? getFullName(assignee) : undefined;
   }
 
   return (
@@ -75,7 +77,7 @@ export function CapSheet({ sheet, player, entries, onChange, onClose }: CapSheet
             <CapOption
               key={capNumber}
               capNumber={capNumber}
-              wearerName={getWearerName(capNumber)}
+              teammateName={getTeammateName(capNumber)}
               isSelected={capNumber === entry.capNumber}
               onPress={() => onChange(assignCap(entries, childId, capNumber))}
             />

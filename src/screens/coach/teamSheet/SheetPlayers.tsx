@@ -67,7 +67,10 @@ export function SheetPlayers({ sheet, entries, onChange }: SheetPlayersProps) {
 
   return (
     <>
-      <SectionHeader title="Selected" />
+      <SectionHeader
+        title="Selected"
+        note={sheet.isEditable && selections.length > 0 ? 'Tap to edit a cap' : undefined}
+      />
       {selections.length === 0 ? (
         <Banner
           tone="neutral"
@@ -100,7 +103,10 @@ export function SheetPlayers({ sheet, entries, onChange }: SheetPlayersProps) {
 
       {sheet.isEditable && otherPlayers.length > 0 && (
         <>
-          <SectionHeader title="Not selected" note={isFull ? 'Sheet is full' : undefined} />
+          <SectionHeader
+            title="Not selected"
+            note={isFull ? 'Sheet is full' : `Room for ${sheet.playerLimit - entries.length}`}
+          />
           <RowGroup>
             {otherPlayers.map((player) => (
               <Row

@@ -57,6 +57,14 @@ test('a full sheet takes no more players', async () => {
   expect(await findButton('Select Chloe Tran')).toBeDisabled();
 });
 
+test('an edited sheet is no longer labelled as published', async () => {
+  await renderSheet({ status: 'published' });
+
+  fireEvent.press(await findButton('Select Chloe Tran'));
+
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+});
+
 test('a sheet with warnings is published only after confirmation', async () => {
   const warnings = [{ code: 'unavailable', childId: 'billie' }];
   const { requests } = await renderSheet({}, { [`POST ${SHEET_PATH}/check`]: { warnings } });

@@ -9,7 +9,6 @@ import { StatisticPanel } from '../../../components/StatisticPanel';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { formatDateTime } from '../../../domain/dates';
 import { formatSideColour } from '../../../domain/matchLabels';
-import type { SheetEntry } from '../../../domain/teamSheet';
 import type { ScreenProps } from '../../../navigation/types';
 import { useTeamSheetQuery } from '../../../services/api/matchDay';
 import type { Schema } from '../../../services/api/types';
@@ -21,7 +20,13 @@ type TeamSheet = Schema<'TeamSheet'>;
 
 const STATUS_LABELS = { none: 'Not saved', draft: 'Draft', published: 'Published' } as const;
 
-function SheetSummary({ sheet, entries }: { sheet: TeamSheet; entries: SheetEntry[] }) {
+interface SheetProps {
+  sheet: TeamSheet;
+  editor: SheetEditor;
+}
+
+function SheetSummary({ sheet, editor: { entries, isDirty } }: SheetProps) {
+  const status = isDirty ? 'none' : sheet.status;
   const goalkeeperCount = entries.filter((entry) => entry.isGoalkeeper).length;
   return (
     <SummaryCard tone="water_polo" watermark="clipboard-list-outline">
@@ -30,10 +35,7 @@ function SheetSummary({ sheet, entries }: { sheet: TeamSheet; entries: SheetEntr
         title={`v ${sheet.opponentName}`}
         subtitle={formatDateTime(sheet.startsAt)}
         trailing={
-          <Pill
-            tone={sheet.status === 'published' ? 'accent' : 'panel'}
-            label={STATUS_LABELS[sheet.status]}
-          />
+          <Pill tone={status === 'published' ? 'accent' : 'panel'} label={STATUS_LABELS[status]} />
         }
       />
       <StatisticPanel
@@ -47,7 +49,7 @@ function SheetSummary({ sheet, entries }: { sheet: TeamSheet; entries: SheetEntr
   );
 }
 
-function SheetFooter({ sheet, editor }: { sheet: TeamSheet; editor: SheetEditor }) {
+function SheetFooter({ sheet, editor }: SheetProps) {
   const isOnline = useIsOnline();
   const isPublished = sheet.status === 'published';
   return (
@@ -71,7 +73,7 @@ function SheetFooter({ sheet, editor }: { sheet: TeamSheet; editor: SheetEditor 
           isDisabled={
             !isOnline || editor.pendingAction === 'draft' || (isPublished && !editor.isDirty)
           }
-          onPress={editor.publish}
+          onPress={editor.publishSheet}
         />
       </View>
     </>
@@ -106,7 +108,7 @@ export function TeamSheetScreen({ route, navigation }: ScreenProps<'TeamSheet'>)
           />
         ) : (
           <>
-            <SheetSummary sheet={sheet} entries={editor.entries} />
+            <SheetSummary sheet={sheet} editor={editor} />
             {sheet.status === 'none' && sheet.entries.length > 0 && (
               <Banner message="Started from your last team sheet. Families see it once you publish." />
             )}

@@ -39,8 +39,8 @@ function confirmWarnings(warnings: Warning[], players: TeamSheet['players']): Pr
 export function useSheetEditor(params: MatchTeamParams, sheet: TeamSheet | undefined) {
   const navigation = useNavigation();
   const toast = useToast();
-  const check = useCheckTeamSheetMutation(params);
-  const save = useSaveTeamSheetMutation(params);
+  const checkMutation = useCheckTeamSheetMutation(params);
+  const saveMutation = useSaveTeamSheetMutation(params);
   const [edit, setEdit] = useState<{ entries: SheetEntry[]; isSaved: boolean } | null>(null);
   const [pendingAction, setPendingAction] = useState<'draft' | 'publish' | null>(null);
   const [error, setError] = useState<unknown>(null);
@@ -59,15 +59,15 @@ export function useSheetEditor(params: MatchTeamParams, sheet: TeamSheet | undef
   });
 
   async function saveDraft() {
-    await save.mutateAsync({ entries, isPublished: false });
+    await saveMutation.mutateAsync({ entries, isPublished: false });
     setEdit((current) => (current === edit ? { entries, isSaved: true } : current));
     toast.showSuccess('Draft saved');
   }
 
-  async function publish() {
-    const { warnings } = await check.mutateAsync(entries);
+  async function publishSheet() {
+    const { warnings } = await checkMutation.mutateAsync(entries);
     if (warnings.length > 0 && !(await confirmWarnings(warnings, players))) return;
-    await save.mutateAsync({ entries, isPublished: true });
+    await saveMutation.mutateAsync({ entries, isPublished: true });
     isPublishedRef.current = true;
     toast.showSuccess('Team sheet published');
     navigation.goBack();
@@ -91,7 +91,7 @@ export function useSheetEditor(params: MatchTeamParams, sheet: TeamSheet | undef
       setError(null);
     },
     saveDraft: () => runAction('draft', saveDraft),
-    publish: () => runAction('publish', publish),
+    publishSheet: () => runAction('publish', publishSheet),
   };
 }
 

@@ -29,8 +29,8 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
         icon: 'water-polo',
         title: 'No teams yet',
         message: isAdmin
-          ? 'Set up a competition, then add the school’s team to it.'
-          : 'When an administrator makes you a team’s coach, its matches and ladder appear here.',
+          ? "Set up a competition, then add the school's team to it."
+          : "When an administrator makes you a team's coach, its matches and ladder appear here.",
         action: isAdmin ? { label: 'Set up a competition', onPress: openCompetitions } : undefined,
       }}
     />

@@ -27,7 +27,11 @@ function describeChild(child: MatchChild): { title: string; subtitle: string } {
     const cap = `${CAP_COLOUR_NAMES[child.capColour]} cap ${selection.capNumber}`;
     return {
       title: `${firstName} is selected`,
-      subtitle: joinDetails(cap, formatRoles(selection)),
+      subtitle: joinDetails(
+        cap,
+        formatRoles(selection),
+        !availability && child.canReply && 'Please confirm',
+      ),
     };
   }
   if (child.isSheetPublished) {

@@ -42,6 +42,14 @@ test('an unavailable child can be given a reason', async () => {
   await waitFor(() => expect(requests).toContainEqual({ operation: REPLY_OPERATION, body }));
 });
 
+test('a selected child without a reply is asked to confirm', async () => {
+  const selection = { capNumber: 7, isGoalkeeper: false, isCaptain: false };
+
+  await renderMatch({ children: [buildMatchChild({ selection })] });
+
+  expect(await screen.findByText(/cap 7 · Please confirm/)).toBeOnTheScreen();
+});
+
 test('the calendar entry starts at the arrival time', async () => {
   const { device } = await renderMatch({});
 

@@ -10,8 +10,8 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useMatchQuery } from '../../../services/api/matchDay';
 import { useScoringPrefetch } from '../../../services/api/scoring';
 import type { Schema } from '../../../services/api/types';
-
 import { ChildCard } from './ChildCard';
+import { FreezeOnBlur } from './FreezeOnBlur';
 import { LiveMatch } from './LiveMatch';
 import { MatchFacts } from './MatchFacts';
 import { getMatchHeading } from './matchHeading';
@@ -82,24 +82,26 @@ export function MatchDetailScreen({ route, navigation }: ScreenProps<'MatchDetai
   useScoringPrefetch(matchId, match?.actions.canScore ?? false);
 
   return (
-    <QueryScreen
-      query={query}
-      {...(match ? getMatchHeading(match) : { title: 'Match' })}
-      offlineNote={formatUnsentNote(query.unsentScoringCount, 'change')}
-      renderFooter={(match) => match.actions.canEnterResult && <ResultButtons match={match} />}
-      actions={
-        match?.actions.canEditMatch && (
-          <IconButton
-            icon="pencil-outline"
-            label="Edit match"
-            onPress={() =>
-              navigation.navigate('MatchEditor', { competitionId: match.competitionId, matchId })
-            }
-          />
-        )
-      }
-    >
-      {(match) => <MatchContent match={match} />}
-    </QueryScreen>
+    <FreezeOnBlur>
+      <QueryScreen
+        query={query}
+        {...(match ? getMatchHeading(match) : { title: 'Match' })}
+        offlineNote={formatUnsentNote(query.unsentScoringCount, 'change')}
+        renderFooter={(match) => match.actions.canEnterResult && <ResultButtons match={match} />}
+        actions={
+          match?.actions.canEditMatch && (
+            <IconButton
+              icon="pencil-outline"
+              label="Edit match"
+              onPress={() =>
+                navigation.navigate('MatchEditor', { competitionId: match.competitionId, matchId })
+              }
+            />
+          )
+        }
+      >
+        {(match) => <MatchContent match={match} />}
+      </QueryScreen>
+    </FreezeOnBlur>
   );
 }

@@ -42,7 +42,7 @@ export function MatchFacts({ match }: { match: Match }) {
         {venue && (isPlayed || isScheduled) && (
           <Row
             icon="map-marker-outline"
-            tone="swimming"
+            tone="water_polo"
             title={venue.name}
             subtitle={venue.address}
           />

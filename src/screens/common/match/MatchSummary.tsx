@@ -57,7 +57,7 @@ function ForfeitSummary({ match }: { match: Match }) {
   );
 }
 
-interface NoPlaySummaryProps {
+interface UnplayedSummaryProps {
   tone: Tone;
   icon: IconName;
   title: string;
@@ -65,7 +65,7 @@ interface NoPlaySummaryProps {
   message: string;
 }
 
-function NoPlaySummary({ tone, icon, title, subtitle, message }: NoPlaySummaryProps) {
+function UnplayedSummary({ tone, icon, title, subtitle, message }: UnplayedSummaryProps) {
   return (
     <SummaryCard tone={tone} watermark={icon}>
       <SummaryHeader icon={icon} title={title} subtitle={subtitle} />
@@ -76,33 +76,33 @@ function NoPlaySummary({ tone, icon, title, subtitle, message }: NoPlaySummaryPr
 
 /** The card that leads a match without a score to follow. */
 export function MatchSummary({ match }: { match: Match }) {
-  const formerTime = `Was ${formatDateTime(match.startsAt)}`;
+  const previousTimeText = `Was ${formatDateTime(match.startsAt)}`;
   switch (match.status) {
     case 'forfeit':
       return <ForfeitSummary match={match} />;
     case 'postponed':
       return (
-        <NoPlaySummary
+        <UnplayedSummary
           tone="warning"
           icon="calendar-clock"
           title="Postponed"
-          subtitle={formerTime}
+          subtitle={previousTimeText}
           message="We'll let you know when there's a new date."
         />
       );
     case 'cancelled':
       return (
-        <NoPlaySummary
+        <UnplayedSummary
           tone="danger"
           icon="calendar-remove"
           title="Cancelled"
-          subtitle={formerTime}
+          subtitle={previousTimeText}
           message="This match won't be played."
         />
       );
     case 'bye':
       return (
-        <NoPlaySummary
+        <UnplayedSummary
           tone="neutral"
           icon="sleep"
           title="No match this round"

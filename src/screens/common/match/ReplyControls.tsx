@@ -52,10 +52,10 @@ interface ReplyProps {
 }
 
 function ReasonSheet({ match, child, onClose }: ReplyProps & { onClose(): void }) {
-  const reply = useReplyMutation({ matchId: match.id, childId: child.childId });
+  const mutation = useReplyMutation({ matchId: match.id, childId: child.childId });
   const form = useForm<{ reason: string }>({
     initialValues: { reason: child.availability?.reason ?? '' },
-    submit: ({ reason }) => reply.mutateAsync({ isAvailable: false, reason }),
+    submit: ({ reason }) => mutation.mutateAsync({ isAvailable: false, reason }),
     onSuccess: onClose,
   });
   return (
@@ -77,14 +77,14 @@ function ReasonSheet({ match, child, onClose }: ReplyProps & { onClose(): void }
 }
 
 export function ReplyControls({ match, child }: ReplyProps) {
-  const reply = useReplyMutation({ matchId: match.id, childId: child.childId });
+  const mutation = useReplyMutation({ matchId: match.id, childId: child.childId });
   const isOnline = useIsOnline();
   const toast = useToast();
   const [isReasonOpen, setIsReasonOpen] = useState(false);
-  const availability = { ...child.availability, ...(reply.isPending && reply.variables) };
+  const availability = { ...child.availability, ...(mutation.isPending && mutation.variables) };
 
   function sendReply(body: { isAvailable: boolean; takesBus?: boolean }) {
-    reply.mutate(body, { onError: toast.showError });
+    mutation.mutate(body, { onError: toast.showError });
   }
 
   return (

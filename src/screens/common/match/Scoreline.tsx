@@ -7,21 +7,28 @@ import { getTeamName, type ScoringLog } from '../../../domain/scoringLog';
 
 interface ScorelineProps extends PropsWithChildren {
   log: ScoringLog;
+  /** Replaces the score of `log`. */
+  score?: Record<MatchSide, number | string>;
   /** Leaves out the cap colours and shrinks the score, for a short screen. */
   isCompact?: boolean;
 }
 
-function TeamScore({ log, side, isCompact }: ScorelineProps & { side: MatchSide }) {
+function TeamScore({
+  log,
+  score = log.score,
+  side,
+  isCompact,
+}: ScorelineProps & { side: MatchSide }) {
   const teamName = getTeamName(log, side);
   return (
     <View
       accessible
       role="group"
-      aria-label={`${teamName} ${log.score[side]}`}
+      aria-label={`${teamName} ${score[side]}`}
       className="flex-1 items-center"
     >
       <Text variant={isCompact ? 'title' : 'score'} color="white">
-        {log.score[side]}
+        {score[side]}
       </Text>
       <Text
         variant={isCompact ? 'label' : 'rowTitle'}

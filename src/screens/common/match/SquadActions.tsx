@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { RowGroup } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -38,7 +40,14 @@ export function SquadActions({ match, squad }: SquadProps) {
             tone="water_polo"
             title="Team sheet"
             subtitle={selectedCount > 0 ? formatCount(selectedCount, 'player') : 'Pick the team'}
-            trailing={<Pill {...SHEET_PILLS[squad.sheetStatus]} />}
+            trailing={
+              <View className="flex-row items-center gap-1.5">
+                <Pill {...SHEET_PILLS[squad.sheetStatus]} />
+                <View className="hidden regular:flex">
+                  <Icon name="chevron-right" color="secondary" />
+                </View>
+              </View>
+            }
             onPress={() => navigation.navigate('TeamSheet', params)}
           />
         )}

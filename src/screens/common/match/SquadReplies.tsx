@@ -31,7 +31,7 @@ function describeReply({ availability, standDownEndDate }: Player) {
   return availability?.takesBus ? 'On the bus' : availability?.reason;
 }
 
-function ReplyList({ players }: { players: Player[] }) {
+function PlayerList({ players, hasReplies }: { players: Player[]; hasReplies: boolean }) {
   return (
     <RowGroup>
       {players.map((player) => (
@@ -39,8 +39,8 @@ function ReplyList({ players }: { players: Player[] }) {
           key={player.childId}
           leading={<Avatar name={getFullName(player)} tone="water_polo" />}
           title={getFullName(player)}
-          subtitle={describeReply(player)}
-          trailing={<Pill {...STATUS_PILLS[getReplyStatus(player)]} />}
+          subtitle={hasReplies && describeReply(player)}
+          trailing={hasReplies && <Pill {...STATUS_PILLS[getReplyStatus(player)]} />}
         />
       ))}
     </RowGroup>
@@ -54,9 +54,9 @@ export function SquadReplies({ match, squad }: SquadProps) {
     statuses.flatMap((status) =>
       squad.players.filter((player) => getReplyStatus(player) === status),
     );
-  const passengers = squad.players.filter((player) => player.availability?.takesBus);
+  const busPlayers = squad.players.filter((player) => player.availability?.takesBus);
   const isBusList = match.busDepartsAt !== null && filter === 'bus';
-  const players = isBusList ? passengers : listPlayers(...STATUS_ORDER);
+  const players = isBusList ? busPlayers : listPlayers(...STATUS_ORDER);
 
   return (
     <>
@@ -81,12 +81,12 @@ export function SquadReplies({ match, squad }: SquadProps) {
           onChange={setFilter}
           options={[
             { value: 'all', label: 'Everyone' },
-            { value: 'bus', label: `Bus list (${passengers.length})` },
+            { value: 'bus', label: `Bus list (${busPlayers.length})` },
           ]}
         />
       )}
       {players.length > 0 ? (
-        <ReplyList players={players} />
+        <PlayerList players={players} hasReplies={!isBusList} />
       ) : (
         <Banner
           tone="neutral"

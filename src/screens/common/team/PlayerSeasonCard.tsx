@@ -13,7 +13,7 @@ export function PlayerSeasonCard({ player }: { player: Schema<'PlayerSeasonStati
       <View className="flex-row items-center gap-3">
         <Avatar name={getFullName(player)} />
         <View className="flex-1">
-          <Text variant="rowTitle">{`${firstName}’s season`}</Text>
+          <Text variant="rowTitle">{`${firstName}'s season`}</Text>
           <Text variant="caption">
             {matchCount === 0
               ? 'The totals start with the first match played.'

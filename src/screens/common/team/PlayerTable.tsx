@@ -69,7 +69,7 @@ export function PlayerTable({ players }: { players: Player[] }) {
         ))}
       </RowGroup>
       <Text variant="caption" className="text-center">
-        {COLUMNS.map(({ heading, name }) => `${heading}\u00A0${name}`).join(' · ')}
+        {COLUMNS.map(({ heading, name }) => `${heading}\u00A0${name}`).join(', ')}
       </Text>
     </>
   );

@@ -85,7 +85,7 @@ function renderTeam(
   params = {},
   statistics: unknown = STATISTICS,
 ) {
-  return renderScreen(TeamScreen as React.ComponentType, {
+  return renderScreen(TeamScreen, {
     params: { teamId: 'team-1', ...params },
     responses: {
       'GET /teams/team-1': { ...TEAM, ...team },
@@ -111,7 +111,7 @@ test('a lost shoot-out is a loss, not a draw', async () => {
 test("with a childId it opens on that child's season", async () => {
   await renderTeam({}, { childId: 'child-1' });
 
-  expect(await screen.findByText('Anika’s season')).toBeOnTheScreen();
+  expect(await screen.findByText("Anika's season")).toBeOnTheScreen();
   expect(screen.getByText('62%')).toBeOnTheScreen();
 });
 
