@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createClass, createTerm } from '../factories/catalogue.ts';
+import { createClass, createLevel, createProgram, createTerm } from '../factories/catalogue.ts';
 import { createAdmin, createCoach } from '../factories/users.ts';
 import { createCompetition, createTeam } from '../factories/water-polo.ts';
 import { useTestServer } from '../support/test-server.ts';
@@ -37,6 +37,21 @@ test('a copy is open and empty, with the dates of the new term', async () => {
     '2027-05-04',
     '2027-05-11',
   ]);
+});
+
+test.each([
+  ['keeps a level that is in use', null, 'Junior'],
+  ['drops an archived level', new Date(0), null],
+])('a copy %s', async (_behaviour, archivedAt, expectedLevelName) => {
+  const level = await createLevel(server, await createProgram(server), { archivedAt });
+  const { copyClasses, listCopies } = await arrangeCopy({
+    programId: level.programId,
+    levelId: level.id,
+  });
+
+  await copyClasses().expect(200);
+
+  expect(await listCopies()).toMatchObject([{ levelName: expectedLevelName }]);
 });
 
 test('concurrent requests copy a class once', async () => {

@@ -75,6 +75,18 @@ test('a mandate that fails starts the 14 days of an enrolment that awaits it', a
   });
 });
 
+test('a mandate that fails during a debit leaves the invoice processing', async () => {
+  const booking = await client.enrolWithPendingMandate();
+  await client.advanceDays(8);
+
+  await server.paymentGateway.failMandate(booking.providerMethodId);
+
+  expect(await client.getEnrolment(booking)).toMatchObject({
+    pendingReason: 'payment_failed',
+    invoice: { status: 'processing' },
+  });
+});
+
 test('an enrolment keeps its capacity for as long as its mandate and debit are pending', async () => {
   const booking = await client.enrolWithPendingMandate();
 

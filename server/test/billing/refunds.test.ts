@@ -203,7 +203,7 @@ test('a partial refund that a late return cancelled is sent once a retry is paid
   });
 });
 
-test('voiding a failed invoice is audited and keeps the spot', async () => {
+test('voiding a failed invoice is audited and keeps the enrolment', async () => {
   const booking = await client.enrolAndFailDebit();
 
   await sendAdminAction(booking, 'void');

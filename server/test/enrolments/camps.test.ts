@@ -10,7 +10,7 @@ const client = new EnrolmentClient(server);
 
 const BY_CARD = { paymentMethod: 'card', returnUrl: RETURN_URL };
 
-/** A family with no mandate holds the only spot of a camp of 24000 cents. */
+/** A family with no mandate has a card hold in a camp with a capacity of 1 and a price of 24000 cents. */
 async function holdByCard() {
   const target = { campId: (await createCamp(server, { capacity: 1 })).id };
   return { ...(await client.enrol(await createFamily(server), target, BY_CARD)), target };

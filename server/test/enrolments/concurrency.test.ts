@@ -51,7 +51,7 @@ test('of two overlapping classes requested at once, one is refused', async () =>
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
 });
 
-test('a cancellation that is sent twice offers the spot to the first child only', async () => {
+test('a cancellation that is sent twice makes an offer to the first child only', async () => {
   const { holder, first, second } = await client.fillClass();
 
   await repeatConcurrently(2, () => client.cancel(holder).expect(204));

@@ -18,7 +18,7 @@ async function moveEnrolment(booking, targetClass) {
     .send({ classId: targetClass.id, reason: 'Ready for the next level' });
 }
 
-test('a move to a dearer class at the same time leaves the invoice unchanged', async () => {
+test('a move to a class with a higher price leaves the invoice unchanged', async () => {
   const booking = await client.enrolAndPay();
   const { enrolmentId, ...expectedInvoice } = await client.getInvoice(booking);
   const targetClass = await createClassInTerm(booking, { pricePerSessionCents: 4000 });

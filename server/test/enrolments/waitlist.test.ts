@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { HOUR_MS } from '../../src/time/clock.ts';
-import { createClass } from '../factories/catalogue.ts';
+import { createCamp, createClass } from '../factories/catalogue.ts';
 import { createAdmin, createFamily } from '../factories/users.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { EnrolmentClient } from './support.ts';
@@ -101,6 +101,24 @@ describe.each([
     expect(await client.getEnrolment(fullClass.first)).toMatchObject(OFFER);
     expect(newcomer).toMatchObject({ status: 'waitlisted', waitlistPos: 2 });
   });
+});
+
+test('account deletion advances the waitlist of each class and camp separately', async () => {
+  const { holder, first, second } = await client.fillClass();
+  const camp = { campId: (await createCamp(server, { capacity: 1 })).id };
+  await client.enrol(holder, camp, { paymentMethod: 'card' });
+  const firstInCamp = await client.enrolNewFamily(camp);
+  const secondInCamp = await client.enrolNewFamily(camp);
+
+  await server.request(holder.parent).delete('/me').expect(204);
+
+  const bookings = [first, second, firstInCamp, secondInCamp];
+  expect(await Promise.all(bookings.map((booking) => client.getEnrolment(booking)))).toMatchObject([
+    OFFER,
+    { waitlistPos: 1 },
+    OFFER,
+    { waitlistPos: 1 },
+  ]);
 });
 
 test('an offer is emailed with its 48-hour deadline', async () => {

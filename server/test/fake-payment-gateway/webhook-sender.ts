@@ -2,7 +2,7 @@ import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import type { WebhookEvent } from '../../src/gateways/payment-gateway.ts';
 
-export const SIGNATURE_HEADER = 'x-fake-signature';
+const SIGNATURE_HEADER = 'x-fake-signature';
 const DELIVERY_TIMEOUT_MS = 30_000;
 
 export interface DeliveryOptions {

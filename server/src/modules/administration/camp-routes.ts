@@ -1,6 +1,7 @@
 import { createPageSchema } from '../../http/pagination.ts';
 import { ADMIN_ROLES, defineRoute } from '../../http/route.ts';
 import { noContentSchema } from '../../http/schemas.ts';
+import { reasonRequestSchema } from '../enrolments/schemas.ts';
 import { archiveCamp, restoreCamp } from './archive-offering.ts';
 import {
   adminCampDetailSchema,
@@ -15,7 +16,6 @@ import { getCamp } from './get-offering.ts';
 import { listCamps } from './list-offerings.ts';
 import {
   archivedInputSchema,
-  cancellationInputSchema,
   closedInputSchema,
   offeringListQuerySchema,
   offeringUpdateSchema,
@@ -83,7 +83,7 @@ export const campRoutes = [
     path: '/admin/camps/{campId}/cancel',
     summary: 'Cancel a camp with its enrolments, and refund what remains',
     roles: ADMIN_ROLES,
-    body: cancellationInputSchema,
+    body: reasonRequestSchema,
     response: noContentSchema,
     handle: (context, { params, body }) => cancelCamp(context, params.campId, body.reason),
   }),

@@ -46,12 +46,7 @@ export function cancelCamp(context: UserContext, campId: string, reason: string)
 
     await updateCampRow(context.database, campId, { cancelledAt: context.now });
     await cancelOfferingEnrolments(context, { campId });
-    if (camp.coachId) {
-      await notifyCoach(context, camp.coachId, {
-        title: `${camp.title} is cancelled`,
-        body: reason,
-      });
-    }
+    await notifyCoach(context, camp.coachId, { title: `${camp.title} is cancelled`, body: reason });
     await recordAuditEntry(context, {
       action: 'cancel_camp',
       subjectId: campId,

@@ -34,7 +34,7 @@ function groupComingDates(sessions: SessionKey[], today: string): Map<string, st
   return datesByClassId;
 }
 
-function describeDates(prefix: string, dates: string[] | undefined): string {
+function formatDateSentence(prefix: string, dates: string[] | undefined): string {
   return dates ? `${prefix} ${dates.map(formatDate).join(', ')}.` : '';
 }
 
@@ -55,8 +55,8 @@ export async function notifyTermDateChanges(
       category: 'classes',
       title: `New dates for ${className}`,
       body: [
-        describeDates('No class on', removedDates.get(classId)),
-        describeDates('Now also on', addedDates.get(classId)),
+        formatDateSentence('No class on', removedDates.get(classId)),
+        formatDateSentence('Now also on', addedDates.get(classId)),
       ]
         .join(' ')
         .trim(),
@@ -65,12 +65,12 @@ export async function notifyTermDateChanges(
   );
 }
 
-/** Notifies a coach of a change to their work, unless they made it. */
+/** Notifies the coach, if there is one, of a change to their work, unless they made it. */
 export async function notifyCoach(
   context: UserContext,
-  coachId: string,
+  coachId: string | null,
   message: Pick<NewNotification, 'title' | 'body' | 'subject'>,
 ): Promise<void> {
-  if (coachId === context.user.id) return;
+  if (coachId === null || coachId === context.user.id) return;
   await createNotifications(context, [{ ...message, userId: coachId, category: 'classes' }]);
 }

@@ -1,6 +1,7 @@
 import { createPageSchema } from '../../http/pagination.ts';
 import { ADMIN_ROLES, defineRoute } from '../../http/route.ts';
 import { noContentSchema } from '../../http/schemas.ts';
+import { reasonRequestSchema } from '../enrolments/schemas.ts';
 import { archiveClass, restoreClass } from './archive-offering.ts';
 import { cancelClass } from './cancel-offering.ts';
 import {
@@ -16,7 +17,6 @@ import { getClass } from './get-offering.ts';
 import { listClasses } from './list-offerings.ts';
 import {
   archivedInputSchema,
-  cancellationInputSchema,
   closedInputSchema,
   offeringUpdateSchema,
   savedRecordSchema,
@@ -85,7 +85,7 @@ export const classRoutes = [
     path: '/admin/classes/{classId}/cancel',
     summary: 'Cancel a class with its enrolments, and refund what remains',
     roles: ADMIN_ROLES,
-    body: cancellationInputSchema,
+    body: reasonRequestSchema,
     response: noContentSchema,
     handle: (context, { params, body }) => cancelClass(context, params.classId, body.reason),
   }),

@@ -6,8 +6,8 @@ import type { TermInput } from './term-schemas.ts';
 
 /** Invoices and pickers identify a term by its name alone. */
 export async function assertUnusedTermName(database: Database, name: string, termId?: string) {
-  const namesake = await findTermByName(database, name);
-  if (namesake && namesake.id !== termId) {
+  const existingTerm = await findTermByName(database, name);
+  if (existingTerm && existingTerm.id !== termId) {
     throw administrationProblems.createForField(
       'name',
       'term_name_taken',

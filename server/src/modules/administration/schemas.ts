@@ -1,12 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/pagination.ts';
-import {
-  createTextSchema,
-  disciplineSchema,
-  idSchema,
-  instantSchema,
-  reasonSchema,
-} from '../../http/schemas.ts';
+import { createTextSchema, disciplineSchema, idSchema, instantSchema } from '../../http/schemas.ts';
 import { enrolmentStatusSchema, pendingReasonSchema } from '../enrolments/schemas.ts';
 
 export const nameSchema = createTextSchema(120);
@@ -21,7 +15,6 @@ export const clientIdSchema = idSchema
 export const savedRecordSchema = z.object({ id: idSchema });
 export const archivedInputSchema = z.object({ isArchived: z.boolean() });
 export const closedInputSchema = z.object({ isClosed: z.boolean() });
-export const cancellationInputSchema = z.object({ reason: reasonSchema });
 
 export const offeringListQuerySchema = pageQuerySchema.extend({
   search: createTextSchema(100, 0).optional(),

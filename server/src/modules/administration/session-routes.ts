@@ -1,5 +1,6 @@
 import { ADMIN_ROLES, defineRoute } from '../../http/route.ts';
 import { noContentSchema } from '../../http/schemas.ts';
+import { reasonRequestSchema } from '../enrolments/schemas.ts';
 import { assignSubstitute } from './assign-substitute.ts';
 import { cancelSession } from './cancel-session.ts';
 import {
@@ -8,7 +9,6 @@ import {
   substituteInputSchema,
 } from './class-schemas.ts';
 import { previewSessions } from './plan-sessions.ts';
-import { cancellationInputSchema } from './schemas.ts';
 
 export const sessionRoutes = [
   defineRoute({
@@ -25,7 +25,7 @@ export const sessionRoutes = [
     path: '/admin/sessions/{sessionId}/cancel',
     summary: 'Cancel one session',
     roles: ADMIN_ROLES,
-    body: cancellationInputSchema,
+    body: reasonRequestSchema,
     response: noContentSchema,
     handle: (context, { params, body }) => cancelSession(context, params.sessionId, body.reason),
   }),

@@ -67,8 +67,8 @@ export function updateTerm(context: Context, termId: string, input: TermInput) {
     );
     // An added session reopens a class whose last session had passed.
     await offerFreeCapacity(context, addedSessions);
-    const lostSessions = removedSessions.filter((session) => !session.cancelledAt);
-    await notifyTermDateChanges(context, addedSessions, lostSessions);
+    const removedScheduledSessions = removedSessions.filter((session) => !session.cancelledAt);
+    await notifyTermDateChanges(context, addedSessions, removedScheduledSessions);
     return {
       id: termId,
       addedSessionCount: addedSessions.length,

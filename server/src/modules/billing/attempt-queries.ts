@@ -73,14 +73,3 @@ export function claimAttemptsToCheck(database: Database, now: Date, leaseEnd: Da
     .returning('id as attemptId')
     .execute();
 }
-
-/** Returns false if the event was stored before. */
-export async function insertWebhookEvent(database: Database, id: string, receivedAt: Date) {
-  const event = await database
-    .insertInto('webhookEvents')
-    .values({ id, receivedAt })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return event !== undefined;
-}

@@ -9,12 +9,16 @@ import { revokeMandates } from './revoke-mandate.ts';
 export async function closeFamilyBilling(context: Context, parentId: string): Promise<void> {
   const { database } = context;
   const invoices = await lockDraftAndProcessingInvoices(database, parentId);
-  const processing = invoices.find((invoice) => invoice.status === 'processing');
-  if (processing) {
-    throw billingProblems.create('invoice_processing', `invoice ${processing.id} is processing`, {
-      className: processing.title,
-      amountCents: processing.amountCents,
-    });
+  const processingInvoice = invoices.find((invoice) => invoice.status === 'processing');
+  if (processingInvoice) {
+    throw billingProblems.create(
+      'invoice_processing',
+      `invoice ${processingInvoice.id} is processing`,
+      {
+        className: processingInvoice.title,
+        amountCents: processingInvoice.amountCents,
+      },
+    );
   }
   await voidInvoices(context, invoices);
 

@@ -22,43 +22,53 @@ export async function advanceMandate(context: Context, mandate: Mandate, status:
   return { ...mandate, status };
 }
 
-async function addMandate(context: Context, provided: ProviderMandate, status: MandateStatus) {
+async function addMandate(
+  context: Context,
+  providerMandate: ProviderMandate,
+  status: MandateStatus,
+) {
   const { database, now } = context;
-  const { submittedAt, ...columns } = provided;
+  const { submittedAt, ...columns } = providerMandate;
   const values = { ...columns, createdAt: submittedAt, updatedAt: now };
-  const mandates = await listMandates(database, provided.parentId);
+  const mandates = await listMandates(database, providerMandate.parentId);
 
   if (mandates.some((mandate) => mandate.createdAt > submittedAt)) {
-    const superseded = await insertMandate(database, { ...values, status: 'revoked' });
-    await revokeMandates(context, [superseded]);
+    const supersededMandate = await insertMandate(database, { ...values, status: 'revoked' });
+    await revokeMandates(context, [supersededMandate]);
     return null;
   }
-  const replaced = mandates.find((mandate) => isUsableStatus(mandate.status));
-  if (replaced && isUsableStatus(status)) await revokeMandates(context, [replaced]);
+  const replacedMandate = mandates.find((mandate) => isUsableStatus(mandate.status));
+  if (replacedMandate && isUsableStatus(status)) await revokeMandates(context, [replacedMandate]);
   return insertMandate(database, { ...values, status });
 }
 
 /** For a form that was submitted while its parent's account was being deleted. */
-async function revokeOrphanedMandate(context: Context, provided: ProviderMandate) {
-  const orphan = await insertMandate(context.database, {
-    providerCustomerId: provided.providerCustomerId,
-    providerMethodId: provided.providerMethodId,
+async function revokeOrphanedMandate(context: Context, providerMandate: ProviderMandate) {
+  const mandate = await insertMandate(context.database, {
+    providerCustomerId: providerMandate.providerCustomerId,
+    providerMethodId: providerMandate.providerMethodId,
     status: 'revoked',
-    createdAt: provided.submittedAt,
+    createdAt: providerMandate.submittedAt,
     updatedAt: context.now,
   });
-  await revokeMandates(context, [orphan]);
+  await revokeMandates(context, [mandate]);
   return null;
 }
 
 /** Returns the mandate if the gateway's report changed what its parent can be debited under. */
 export async function recordMandateStatus(
   context: Context,
-  provided: ProviderMandate,
+  providerMandate: ProviderMandate,
   status: MandateStatus,
 ): Promise<Mandate | null> {
-  const parent = await lockParent(context.database, provided.parentId);
-  const known = await findMandate(context.database, 'providerMethodId', provided.providerMethodId);
-  if (known) return advanceMandate(context, known, status);
-  return parent ? addMandate(context, provided, status) : revokeOrphanedMandate(context, provided);
+  const parent = await lockParent(context.database, providerMandate.parentId);
+  const savedMandate = await findMandate(
+    context.database,
+    'providerMethodId',
+    providerMandate.providerMethodId,
+  );
+  if (savedMandate) return advanceMandate(context, savedMandate, status);
+  return parent
+    ? addMandate(context, providerMandate, status)
+    : revokeOrphanedMandate(context, providerMandate);
 }

@@ -15,14 +15,18 @@ const RESEND_DELAY_MS = 5 * MINUTE_MS;
 
 async function recordRefundSent(
   context: Context,
-  sent: { invoiceId: string; refundId: string; providerRefundId: string },
+  {
+    invoiceId,
+    refundId,
+    providerRefundId,
+  }: { invoiceId: string; refundId: string; providerRefundId: string },
 ): Promise<void> {
   const { database } = context;
-  const invoice = await lockInvoice(database, sent.invoiceId);
-  const refund = await findRefund(database, sent.refundId);
+  const invoice = await lockInvoice(database, invoiceId);
+  const refund = await findRefund(database, refundId);
   if (!invoice || !refund || refund.status === 'sent') return;
 
-  await markRefundSent(database, sent.refundId, sent.providerRefundId);
+  await markRefundSent(database, refundId, providerRefundId);
   await notifyRefundSent(context, invoice, refund.amountCents);
   if (refund.status !== 'cancelled') return;
 
@@ -60,11 +64,13 @@ export const sendRefundTask: Task<{ refundId: string }> = {
  */
 export async function reconcileRefunds(context: Context, attemptId: string): Promise<void> {
   for (const refund of await listPendingAttemptRefunds(context.database, attemptId)) {
-    const sent = await callPaymentGateway(context, (gateway) =>
+    const providerRefund = await callPaymentGateway(context, (gateway) =>
       gateway.findRefund(refund.refundId),
     );
-    if (!sent) continue;
-    await runInTransaction(context, (context) => recordRefundSent(context, { ...refund, ...sent }));
+    if (!providerRefund) continue;
+    await runInTransaction(context, (context) =>
+      recordRefundSent(context, { ...refund, ...providerRefund }),
+    );
   }
 }
 

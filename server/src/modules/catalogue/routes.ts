@@ -1,7 +1,7 @@
 import { createPageSchema } from '../../http/pagination.ts';
 import { ALL_ROLES, defineRoute } from '../../http/route.ts';
 import { listOpenTerms } from './class-queries.ts';
-import { listPrograms } from './queries.ts';
+import { listPrograms } from './program-queries.ts';
 import { getCamp, listCamps } from './read-camps.ts';
 import { getClass, listClasses } from './read-classes.ts';
 import {

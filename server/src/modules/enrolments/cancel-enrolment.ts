@@ -58,8 +58,11 @@ export function cancelEnrolmentAsAdmin(
   reason: string,
 ): Promise<void> {
   return runInTransaction(context, async (context) => {
-    const found = requireFound(await findEnrolment(context.database, enrolmentId), 'enrolment');
-    const enrolment = await lockEnrolment(context, found);
+    const unlockedEnrolment = requireFound(
+      await findEnrolment(context.database, enrolmentId),
+      'enrolment',
+    );
+    const enrolment = await lockEnrolment(context, unlockedEnrolment);
     if (enrolment.status === 'cancelled') return;
     assertNotCompleted(enrolment);
 

@@ -58,8 +58,8 @@ export const chargeDueInvoicesScan: Scan = {
 /** A repeat while the first retry is processing changes nothing. */
 export function retryInvoice(context: UserContext, invoiceId: string): Promise<void> {
   return runInTransaction(context, async (context) => {
-    const found = await findInvoice(context.database, invoiceId);
-    requireFound(found?.parentId === context.user.id ? found : null, 'invoice');
+    const unlockedInvoice = await findInvoice(context.database, invoiceId);
+    requireFound(unlockedInvoice?.parentId === context.user.id ? unlockedInvoice : null, 'invoice');
     requirePaymentGateway(context);
 
     const { invoice } = await lockInvoiceWithEnrolment(context, invoiceId);

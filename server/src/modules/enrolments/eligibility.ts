@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { getAge } from '../../time/dates.ts';
 import type { Candidate } from './candidate-queries.ts';
 import {
@@ -7,12 +8,9 @@ import {
   type OfferingState,
 } from './offering.ts';
 import { enrolmentProblems } from './problems.ts';
+import type { refusalSchema } from './schemas.ts';
 
-interface Refusal {
-  code: 'outside_age_range' | 'enrolment_overlap' | 'enrolment_closed' | 'no_remaining_sessions';
-  /** For an overlap, the other class or camp; otherwise the requested one. */
-  className: string;
-}
+type Refusal = z.output<typeof refusalSchema>;
 
 const REFUSAL_DETAILS: Record<Refusal['code'], string> = {
   outside_age_range: "the child's age on the start date is outside minAge and maxAge",

@@ -47,14 +47,14 @@ export async function recordInvoiceFailures(
     .map((invoice) => {
       const enrolment = enrolments.get(invoice.id);
       const isHeld = enrolment && HELD_STATUSES.includes(enrolment.status);
-      const unpaid = isHeld
+      const unpaidEnrolment = isHeld
         ? toUnpaidEnrolment(enrolment, invoice.firstFailedAt ?? context.now)
         : null;
-      return { invoice, unpaid, heldUntil: unpaid?.pendingUntil ?? null };
+      return { invoice, unpaidEnrolment, heldUntil: unpaidEnrolment?.pendingUntil ?? null };
     });
   await updateEnrolmentStates(
     context.database,
-    failures.flatMap(({ unpaid }) => unpaid ?? []),
+    failures.flatMap(({ unpaidEnrolment }) => unpaidEnrolment ?? []),
   );
   await notifyPaymentsFailed(context, failures);
 }

@@ -1,14 +1,11 @@
 import type { Module } from '../../module.ts';
 import { adminEnrolmentRoutes } from './admin-routes.ts';
 import { chargeDueInvoicesScan, chargeInvoiceTask } from './charge-invoice.ts';
-import {
-  completeEnrolmentsScan,
-  expireEnrolmentsScan,
-  remindUnpaidInvoicesScan,
-} from './deadline-scans.ts';
+import { completeEnrolmentsScan, expireEnrolmentsScan } from './deadline-scans.ts';
 import { paymentRoutes } from './payment-routes.ts';
 import { enrolmentProblems } from './problems.ts';
 import { reconcileAttemptTask, reconcilePaymentsScan } from './reconcile-payments.ts';
+import { remindUnpaidInvoicesScan } from './remind-unpaid-invoices.ts';
 import { enrolmentRoutes } from './routes.ts';
 import { sendDebitTask } from './send-debit.ts';
 

@@ -51,14 +51,14 @@ export function moveEnrolment(
 ) {
   return runInTransaction(context, async (context) => {
     const { database, now, today } = context;
-    const found = requireFound(await findEnrolment(database, enrolmentId), 'enrolment');
-    const enrolment = await lockEnrolment(context, found, [{ classId }]);
+    const unlockedEnrolment = requireFound(await findEnrolment(database, enrolmentId), 'enrolment');
+    const enrolment = await lockEnrolment(context, unlockedEnrolment, [{ classId }]);
     const target = await getOffering(database, { classId });
     await assertMovable(context, enrolment, target);
 
     await endEnrolments(context, [{ enrolment, credit: null }], 'moved');
     const { childId, status, pendingReason, pendingUntil } = enrolment;
-    const moved = await insertEnrolment(database, {
+    const newEnrolment = await insertEnrolment(database, {
       childId,
       classId,
       status,
@@ -68,17 +68,17 @@ export function moveEnrolment(
       createdAt: now,
     });
     const invoice = await lockEnrolmentInvoice(database, enrolment.id);
-    if (invoice) await updateInvoice(database, invoice.id, { enrolmentId: moved.id });
+    if (invoice) await updateInvoice(database, invoice.id, { enrolmentId: newEnrolment.id });
 
     await offerFreeCapacity(context, [enrolment]);
-    await notifyMoved(context, { ...enrolment, id: moved.id }, target);
+    await notifyMoved(context, { ...enrolment, id: newEnrolment.id }, target);
     await recordAuditEntry(context, {
       action: 'move',
-      subjectId: moved.id,
+      subjectId: newEnrolment.id,
       familyId: enrolment.parentId,
       summary: `Moved a child from ${enrolment.offering.name} to ${target.name}`,
       reason,
     });
-    return moved;
+    return newEnrolment;
   });
 }

@@ -2,12 +2,12 @@ import type { IncomingHttpHeaders } from 'node:http';
 import { runInTransaction, type Context } from '../../context.ts';
 import type { WebhookEvent } from '../../gateways/payment-gateway.ts';
 import { idSchema } from '../../http/schemas.ts';
-import { insertWebhookEvent } from '../billing/attempt-queries.ts';
 import { requirePaymentGateway } from '../billing/gateway-access.ts';
 import { notifyMandateChanged } from '../billing/payment-notifications.ts';
 import { billingProblems } from '../billing/problems.ts';
 import { recordMandateStatus } from '../billing/record-mandate-status.ts';
 import { reconcileRefunds } from '../billing/send-refund.ts';
+import { insertWebhookEvent } from '../billing/webhook-queries.ts';
 import { applyPaymentOutcome, type PaymentOutcome } from './apply-payment-outcome.ts';
 import { applyMandateToEnrolments } from './mandate-effects.ts';
 

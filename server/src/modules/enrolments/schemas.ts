@@ -77,23 +77,24 @@ const offeringSchema = z
 
 const childSchema = z.object({ id: idSchema, firstName: z.string(), lastName: z.string() });
 
+export const refusalSchema = z
+  .object({
+    code: z.enum([
+      'outside_age_range',
+      'enrolment_overlap',
+      'enrolment_closed',
+      'no_remaining_sessions',
+    ]),
+    className: z.string().meta({ description: 'For an overlap, the other class or camp' }),
+  })
+  .meta({ id: 'EnrolmentRefusal' });
+
 const eligibilityShape = {
   age: z.int().meta({ description: 'On the start date of the term or camp' }),
   action: z
     .enum(['enrol', 'join_waitlist', 'accept_offer', 'view_enrolment', 'none'])
     .meta({ id: 'EnrolmentAction' }),
-  refusal: z
-    .object({
-      code: z.enum([
-        'outside_age_range',
-        'enrolment_overlap',
-        'enrolment_closed',
-        'no_remaining_sessions',
-      ]),
-      className: z.string().meta({ description: 'For an overlap, the other class or camp' }),
-    })
-    .meta({ id: 'EnrolmentRefusal' })
-    .nullable(),
+  refusal: refusalSchema.nullable(),
   enrolment: enrolmentStateSchema.nullable(),
 };
 
