@@ -4,7 +4,8 @@ import { parseConfig } from './config.ts';
 import type { Dependencies } from './context.ts';
 import { connectClient, createDatabase, createPool } from './database/connection.ts';
 import { createSmtpMailer } from './gateways/mailer.ts';
-import { closeHttpServer, getServerPort, openHttpServer } from './http/listen.ts';
+import { createExpressServer } from './http/express-server.ts';
+import { closeHttpServer, getServerPort, startListening } from './http/listen.ts';
 import { createBufferedStandardOutput, createLogger } from './logger.ts';
 import { runCommand, stopOnSignal } from './run-command.ts';
 import { systemClock } from './time/clock.ts';
@@ -24,8 +25,7 @@ await runCommand(async () => {
     logger,
   };
 
-  const server = await openHttpServer(config.PORT);
-  server.on('request', createApp(dependencies));
+  const server = await startListening(createExpressServer(createApp(dependencies)), config.PORT);
   const stopBackgroundWork = await startBackgroundWork(dependencies);
   logger.info({ port: getServerPort(server) }, 'server listening');
 

@@ -5,15 +5,20 @@ import { StartupError } from '../config.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
-/** Opens `port` (0 for any free port). The caller then adds a 'request' listener. */
-export async function openHttpServer(port: number, host?: string): Promise<Server> {
-  const server = createServer().listen({ port, host });
+/** `port` is 0 for any free port. */
+export async function startListening(server: Server, port: number, host?: string): Promise<Server> {
+  server.listen({ port, host });
   try {
     await once(server, 'listening');
     return server;
   } catch (error) {
     throw new StartupError(`Cannot listen on port ${port} (${(error as Error).message}).`);
   }
+}
+
+/** For a caller that needs the port before it can add its 'request' listener. */
+export function openHttpServer(port: number, host?: string): Promise<Server> {
+  return startListening(createServer(), port, host);
 }
 
 export function getServerPort(server: Server): number {
