@@ -1,8 +1,9 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type LogConfig } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import type { Logger } from 'pino';
 import { StartupError } from '../config.ts';
-import { createPreparingPool } from './prepared-query.ts';
+import { adaptPool } from './kysely-pool.ts';
 import type { DB } from './tables.generated.ts';
 
 export type Database = Kysely<DB>;
@@ -41,7 +42,7 @@ export function createPool(databaseUrl: string, logger: Logger, maxSize = 10): p
 
 export function createDatabase(pool: pg.Pool, log?: LogConfig): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
+    dialect: new PostgresDialect({ pool: adaptPool(pool), cursor: Cursor }),
     plugins: [new CamelCasePlugin()],
     log,
   });

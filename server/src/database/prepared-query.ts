@@ -1,5 +1,4 @@
-import type { CompiledQuery, Compilable, PostgresPool, PostgresPoolClient } from 'kysely';
-import type pg from 'pg';
+import type { CompiledQuery, Compilable } from 'kysely';
 import type { Database } from './connection.ts';
 
 /** The name of each prepared statement, by its SQL text. */
@@ -28,16 +27,6 @@ export function prepareQuery<Parameters extends unknown[], Row>(
   };
 }
 
-/** Adapts `pool` for Kysely, so that the SQL of a `prepareQuery` runs as a named statement. */
-export function createPreparingPool(pool: pg.Pool): PostgresPool {
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]) =>
-        client.query({ name: statementNames.get(text), text, values });
-      // Kysely's other overload of `query` takes a cursor, which the server does not use.
-      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
-    },
-    end: () => pool.end(),
-  };
+export function getStatementName(sqlText: string): string | undefined {
+  return statementNames.get(sqlText);
 }

@@ -58,3 +58,23 @@ test('an export of several batches has each row once', async () => {
 
   expect(await exportRecords('/admin/enrolments/export?status=cancelled')).toHaveLength(1200);
 });
+
+test('an export of 1,200 rows runs as many statements as an export of one row', async () => {
+  await insertCancelledEnrolments(1200);
+  const admin = server.request(await createAdmin(server));
+  const countStatements = async (status) => {
+    server.statementCount = 0;
+    await admin.get(`/admin/enrolments/export?status=${status}`).expect(200);
+    return server.statementCount;
+  };
+
+  expect(await countStatements('cancelled')).toBe(await countStatements('active'));
+});
+
+test('an export of more than 20,000 rows is refused with the limit', async () => {
+  await insertCancelledEnrolments(20_000);
+
+  const response = await server.request(await createAdmin(server)).get('/admin/enrolments/export');
+
+  expect(response.body).toMatchObject({ code: 'export_too_large', values: { limit: 20_000 } });
+});

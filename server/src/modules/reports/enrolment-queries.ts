@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { isAfterCursor } from '../../database/cursor.ts';
 import type { Discipline } from '../../database/tables.generated.ts';
 import type { PageQuery } from '../../http/pagination.ts';
 import { CHILD_NAME, selectMatchingChildIds } from './family-queries.ts';
@@ -31,8 +32,8 @@ function selectEnrolmentRows(database: Database) {
     .orderBy('enrolments.id', 'desc');
 }
 
-export function listEnrolmentRows(database: Database, filter: EnrolmentFilter & PageQuery) {
-  const { search, status, termId, discipline, cursor, limit } = filter;
+export function selectMatchingEnrolmentRows(database: Database, filter: EnrolmentFilter) {
+  const { search, status, termId, discipline } = filter;
   let query = selectEnrolmentRows(database);
   if (search) query = query.where('childId', 'in', selectMatchingChildIds(database, search));
   if (status) query = query.where('status', '=', status);
@@ -44,11 +45,15 @@ export function listEnrolmentRows(database: Database, filter: EnrolmentFilter & 
       sql<boolean>`(classes.program_id = any (${programIds}) or camps.program_id = any (${programIds}))`,
     );
   }
-  if (cursor) {
-    query = query.where(sql<boolean>`
-      (enrolments.created_at, enrolments.id) < (select created_at, id from enrolments where id = ${cursor})`);
-  }
-  return query.limit(limit + 1).execute();
+  return query;
+}
+
+export function listEnrolmentRows(database: Database, page: EnrolmentFilter & PageQuery) {
+  const key = sql`enrolments.created_at, enrolments.id`;
+  return selectMatchingEnrolmentRows(database, page)
+    .where(isAfterCursor(page.cursor, { table: 'enrolments', key, direction: 'desc' }))
+    .limit(page.limit + 1)
+    .execute();
 }
 
 export function listLiveEnrolmentRows(database: Database, parentId: string) {

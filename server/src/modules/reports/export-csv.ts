@@ -1,16 +1,15 @@
 import { stringify } from 'csv-stringify/sync';
+import type { Streamable } from 'kysely';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { Context } from '../../context.ts';
-import { createPage, type PageQuery } from '../../http/pagination.ts';
 import { getVenueDate } from '../../time/venue-time.ts';
-import { listEnrolmentRows, type EnrolmentRow } from './enrolment-queries.ts';
-import { listInvoiceRows, type InvoiceRow } from './invoice-queries.ts';
+import { selectMatchingEnrolmentRows, type EnrolmentRow } from './enrolment-queries.ts';
+import { selectMatchingInvoiceRows, type InvoiceRow } from './invoice-queries.ts';
 import { reportProblems } from './problems.ts';
 import type { EnrolmentFilter, InvoiceFilter } from './schemas.ts';
 
 export const MAX_EXPORT_ROW_COUNT = 20_000;
 
-/** Divides MAX_EXPORT_ROW_COUNT. */
 const BATCH_SIZE = 500;
 
 const CSV_OPTIONS = { record_delimiter: 'windows', quoted_match: /[\r\n]/, escape_formulas: true };
@@ -66,40 +65,41 @@ const FAILURE_COLUMNS: Columns<InvoiceRow> = {
   'Cancels on': (row, timeZone) => row.heldUntil && getVenueDate(row.heldUntil, timeZone),
 };
 
-/** Reads and formats BATCH_SIZE rows at a time, which bounds memory and lets other requests run. */
-async function createCsvFile<Row extends { id: string }>(
+/** Streams the rows of `query`, which bounds memory and lets other requests run between batches. */
+async function createCsvFile<Row>(
   context: Context,
   name: string,
   columns: Columns<Row>,
-  listRows: (page: PageQuery) => Promise<Row[]>,
+  query: { limit(rowCount: number): Streamable<Row> },
 ) {
   const getters = Object.values(columns);
-  let content = stringify([Object.keys(columns)], { ...CSV_OPTIONS, bom: true });
-  let cursor: string | undefined;
-  for (let rowCount = 0; rowCount < MAX_EXPORT_ROW_COUNT; rowCount += BATCH_SIZE) {
-    const { items, nextCursor } = createPage(
-      await listRows({ cursor, limit: BATCH_SIZE }),
-      BATCH_SIZE,
-    );
-    const records = items.map((row) => getters.map((getCell) => getCell(row, context.timeZone)));
-    content += stringify(records, CSV_OPTIONS);
-    if (!nextCursor)
-      return { content, contentType: 'text/csv', fileName: `${name}-${context.today}.csv` };
-    cursor = nextCursor;
+  const header = stringify([Object.keys(columns)], { ...CSV_OPTIONS, bom: true });
+  // A string that is built by concatenation retains its parts, at many times the size of its bytes.
+  const lines: Buffer[] = [];
+  for await (const row of query.limit(MAX_EXPORT_ROW_COUNT + 1).stream(BATCH_SIZE)) {
+    const cells = getters.map((getCell) => getCell(row, context.timeZone));
+    lines.push(Buffer.from(stringify([cells], CSV_OPTIONS)));
   }
-  const detail = `the filter matches more than ${MAX_EXPORT_ROW_COUNT} rows`;
-  throw reportProblems.create('export_too_large', detail, { limit: MAX_EXPORT_ROW_COUNT });
+  if (lines.length > MAX_EXPORT_ROW_COUNT) {
+    const detail = `the filter matches more than ${MAX_EXPORT_ROW_COUNT} rows`;
+    throw reportProblems.create('export_too_large', detail, { limit: MAX_EXPORT_ROW_COUNT });
+  }
+  return {
+    content: Buffer.concat([Buffer.from(header), ...lines]),
+    contentType: 'text/csv; charset=utf-8',
+    fileName: `${name}-${context.today}.csv`,
+  };
 }
 
 export function exportEnrolments(context: Context, filter: EnrolmentFilter) {
-  const listRows = (page: PageQuery) => listEnrolmentRows(context.database, { ...filter, ...page });
-  return createCsvFile(context, 'enrolments', ENROLMENT_COLUMNS, listRows);
+  const query = selectMatchingEnrolmentRows(context.database, filter);
+  return createCsvFile(context, 'enrolments', ENROLMENT_COLUMNS, query);
 }
 
 /** An export of failed invoices also has each one's cause and deadline. */
 export function exportInvoices(context: Context, filter: InvoiceFilter) {
-  const listRows = (page: PageQuery) => listInvoiceRows(context.database, { ...filter, ...page });
+  const query = selectMatchingInvoiceRows(context.database, filter);
   return filter.status === 'failed'
-    ? createCsvFile(context, 'failed-payments', FAILURE_COLUMNS, listRows)
-    : createCsvFile(context, 'invoices', INVOICE_COLUMNS, listRows);
+    ? createCsvFile(context, 'failed-payments', FAILURE_COLUMNS, query)
+    : createCsvFile(context, 'invoices', INVOICE_COLUMNS, query);
 }
