@@ -12,6 +12,7 @@ test('signing in', async ({ openApp }) => {
   await phone.tapButton('Sign in');
   await expect(phone.getText("don't match")).toBeVisible();
   await phone.captureScreen('accounts-sign-in-error');
+  await phone.captureScreen('accounts-sign-in-end', { subject: phone.getText('New here?') });
 
   await phone.tapButton('Email me a code');
   await phone.captureScreen('accounts-request-code');
@@ -76,6 +77,7 @@ test("a parent's account", async ({ openApp }) => {
   await expect(phone.getText('Enter an Australian mobile')).toBeVisible();
   await phone.captureScreen('accounts-edit-profile-error');
   await phone.tapButton('Back');
+  await phone.captureScreen('accounts-discard');
   await phone.tapButton('Discard');
 
   await phone.captureScreen('accounts-account-end', { subject: phone.getButton('Sign out') });
@@ -91,9 +93,15 @@ test("a parent's account", async ({ openApp }) => {
   await phone.captureScreen('accounts-account-offline');
 });
 
-test('editing a child', async ({ openApp }) => {
+test('adding and editing a child, and an expired session', async ({ server, openApp }) => {
   const phone = await openApp('priya@example.com');
   await phone.tapTab('Children');
+  await phone.tapButton('Add a child');
+  await phone.tapButton('Add child');
+  await expect(phone.getText('Please fill this in.')).toBeVisible();
+  await phone.captureScreen('accounts-add-child-errors');
+  await phone.tapButton('Back');
+
   await phone.tapButton(/Anika Nair/);
   await phone.tapButton(/^Edit/);
   await expect(phone.getButton('Delete child')).toBeVisible();
@@ -102,6 +110,11 @@ test('editing a child', async ({ openApp }) => {
   await phone.tapButton(/^Delete$/);
   await expect(phone.getText("can't be deleted yet")).toBeVisible();
   await phone.captureScreen('accounts-delete-child-refused');
+
+  await server.database.deleteFrom('authTokens').execute();
+  await phone.tapButton('View enrolment');
+  await expect(phone.getText("You've been signed out")).toBeVisible();
+  await phone.captureScreen('accounts-sign-in-expired');
 });
 
 test('staff and settings', async ({ openApp }) => {

@@ -1,5 +1,6 @@
 import { createInvoice, createMandate } from '../../server/test/factories/billing.ts';
 import { createFamily } from '../../server/test/factories/users.ts';
+import { submitDirectDebitForm } from '../support/enrolment.ts';
 import { expect, test } from '../support/fixtures.ts';
 import type { Phone } from '../support/phone.ts';
 
@@ -38,6 +39,15 @@ test.describe('with the seed', () => {
     await phone.tapButton('Close');
     await phone.tapButton('Stop direct debit');
     await phone.captureScreen('billing-direct-debit-stop');
+    await phone.tapButton('Keep it');
+    await phone.tapButton('Back');
+    await phone.tapButton('Back');
+
+    await phone.tapButton('Delete account');
+    await phone.tapButton('Delete my account');
+    await phone.tapButton('Delete for good');
+    await expect(phone.getText('is still processing')).toBeVisible();
+    await phone.captureScreen('billing-delete-account-refused');
   });
 
   test('long names, online and offline', async ({ openApp }) => {
@@ -59,6 +69,14 @@ test('a new family', async ({ server, openApp }) => {
 
   await phone.tapButton('Direct debit');
   await phone.captureScreen('billing-direct-debit-none');
+
+  await createInvoice(server, parent, { status: 'draft', dueDate: '2027-02-02' });
+  await phone.tapButton('Set up direct debit');
+  await submitDirectDebitForm(phone);
+  await expect(phone.getText('Next debit')).toBeVisible();
+  await phone.captureScreen('billing-payments-next-debit');
+  await phone.tapButton('Direct debit');
+  await phone.captureScreen('billing-direct-debit-pending');
 });
 
 test('a closed account, and invoices in the other states', async ({ server, openApp }) => {
@@ -81,6 +99,12 @@ test('a closed account, and invoices in the other states', async ({ server, open
 
   await phone.tapButton('15A Girls squad');
   await phone.captureScreen('billing-invoice-scheduled');
+  await phone.tapButton('Back');
+  await phone.tapButton('Water polo camp');
+  await phone.captureScreen('billing-invoice-part-refunded');
+  await phone.tapButton('Back');
+  await phone.tapButton('Try diving');
+  await phone.captureScreen('billing-invoice-void');
   await phone.tapButton('Back');
   await phone.tapButton('Add a bank account');
   await phone.captureScreen('billing-direct-debit-failed');

@@ -2,7 +2,12 @@ import { createMandate } from '../../server/test/factories/billing.ts';
 import { createCamp, createClass } from '../../server/test/factories/catalogue.ts';
 import { createEnrolment } from '../../server/test/factories/enrolments.ts';
 import { createChild, createFamily } from '../../server/test/factories/users.ts';
-import { openCamp, openClass, submitDirectDebitForm } from '../support/enrolment.ts';
+import {
+  openCamp,
+  openClass,
+  submitCardForm,
+  submitDirectDebitForm,
+} from '../support/enrolment.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 const MID_TERM_TIME = new Date('2027-02-22T09:00:00+11:00');
@@ -104,8 +109,14 @@ test('a waitlist, an offer, a new mandate and a failed debit', async ({ server, 
   });
   await expect(phone.getButton('Accept spot')).toBeVisible();
   await phone.captureScreen('enrolment-offer');
+  await phone.tapButton('Decline');
+  await phone.captureScreen('enrolment-decline');
+  await phone.tapButton('Not yet');
   await phone.tapButton('Accept spot');
   await phone.captureScreen('enrolment-confirm-no-mandate');
+  await phone.captureScreen('enrolment-confirm-no-mandate-end', {
+    subject: phone.getButton('Direct debit agreement'),
+  });
   await phone.tapButton('Set up direct debit');
   await submitDirectDebitForm(phone);
   await expect(phone.getButton('Done')).toBeVisible();
@@ -118,12 +129,15 @@ test('a waitlist, an offer, a new mandate and a failed debit', async ({ server, 
   await phone.captureScreen('enrolment-payment-failed');
 });
 
-test('empty, offline and a card hold', async ({ server, openApp }) => {
+test('empty, offline, and a camp paid by card', async ({ server, openApp }) => {
   const { parent } = await createFamily(server);
-  await createCamp(server);
+  await createCamp(server, { whatToBring: ['Swimmers', 'Two towels', 'Lunch and snacks'] });
   const phone = await openApp(parent);
   await phone.tapTab('Programs');
   await phone.captureScreen('enrolment-programs-empty');
+  await phone.selectOption('Day', 'Sunday');
+  await expect(phone.getText('No classes match')).toBeVisible();
+  await phone.captureScreen('enrolment-programs-no-match');
   await openCamp(phone);
   await phone.tapButton('Enrol Anika');
   await expect(phone.getButton('Enrol and pay')).toBeVisible();
@@ -139,4 +153,10 @@ test('empty, offline and a card hold', async ({ server, openApp }) => {
   await phone.getHostedForm().getByRole('button', { name: 'Cancel' }).click();
   await expect(phone.getText('Waiting for your card payment')).toBeVisible();
   await phone.captureScreen('enrolment-awaiting-card');
+
+  await phone.tapButton('Pay $240.00 by card');
+  await submitCardForm(phone);
+  await expect(phone.getText('Anika is in!')).toBeVisible();
+  await phone.tapButton('View enrolment');
+  await phone.captureScreen('enrolment-camp-active', { subject: phone.getText('What to bring') });
 });

@@ -21,6 +21,9 @@ test('a new family', async ({ server, openApp }) => {
   await phone.tapButton('Notification settings');
   await phone.captureScreen('inbox-settings-denied');
   await phone.restart();
+  await phone.tapButton('All events');
+  await phone.captureScreen('events-empty');
+  await phone.tapButton('Back');
   await phone.tapTab('News');
   await phone.captureScreen('news-empty');
 });
@@ -99,6 +102,9 @@ test.describe('the seeded school', () => {
     await phone.captureScreen('home-distance', { subject: phone.getText('km away') });
     await phone.tapButton('All events');
     await phone.captureScreen('events');
+    await phone.tapTab('Past');
+    await phone.captureScreen('events-past');
+    await phone.tapTab('Coming up');
     await phone.tapButton(/Term .* ends/);
     await phone.captureScreen('events-term-date');
     await phone.tapButton('Close');

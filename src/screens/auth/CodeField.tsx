@@ -36,7 +36,7 @@ export function CodeField({ value, onChange, error, ...input }: CodeFieldProps) 
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <View
               key={index}
-              className={`h-14 flex-1 items-center justify-center rounded-chip border bg-field ${getBorderClass(index)}`}
+              className={`min-h-14 flex-1 items-center justify-center rounded-chip border bg-field ${getBorderClass(index)}`}
             >
               <Text variant="stackTitle">{code.charAt(index)}</Text>
             </View>

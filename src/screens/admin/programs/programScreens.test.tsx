@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createProblem, type MockResponses } from '../../../../test/mockApi';
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderScreen';
 import type { Schema } from '../../../services/api/types';
 import { AdminProgramScreen } from './AdminProgramScreen';
@@ -33,10 +34,6 @@ function createOptions(responses: MockResponses) {
     params: { programId: 'polo', levelId: 'junior' },
     responses: { 'GET /admin/programs': [PROGRAM], ...responses },
   };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a renamed and moved skill is saved with its ID', async () => {
@@ -93,8 +90,10 @@ test('moving a level leaves an archived level at its index', async () => {
   await pressButton('Reorder');
   await pressButton('Move Senior up');
 
-  expect(saveOrder).toHaveBeenCalledWith(
-    expect.objectContaining({ body: { levelIds: ['senior', 'cadet', 'junior'] } }),
+  await waitFor(() =>
+    expect(saveOrder).toHaveBeenCalledWith(
+      expect.objectContaining({ body: { levelIds: ['senior', 'cadet', 'junior'] } }),
+    ),
   );
 });
 

@@ -1,5 +1,3 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner';
@@ -12,10 +10,9 @@ import { useSession } from '../../../contexts/SessionContext';
 import type { ScreenProps } from '../../../navigation/types';
 import { usePasswordSignInMutation, type Credentials } from '../../../services/api/auth';
 import { EmailField } from '../EmailField';
-import { SignInHero } from './SignInHero';
+import { SignInLayout } from './SignInLayout';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const insets = useSafeAreaInsets();
   const { state } = useSession();
   const form = useForm<Credentials>({
     initialValues: { email: '', password: '' },
@@ -25,55 +22,45 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const email = form.values.email ?? '';
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        className="bg-white"
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
-      >
-        <SignInHero />
-        <View className="gap-gap px-gutter pb-gutter pt-2">
-          <Text role="heading" variant="stackTitle">
-            Sign in
-          </Text>
-          {state.status === 'signed_out' && state.hasExpired && (
-            <Banner title="You've been signed out. Please sign in again." />
-          )}
-          <EmailField
-            textContentType="username"
-            {...form.getFieldProps('email')}
-            {...getFocusProps('email')}
-          />
-          <TextField
-            label="Password"
-            kind="password"
-            icon="lock-outline"
-            placeholder="Your password"
-            {...form.getFieldProps('password')}
-            {...getFocusProps('password')}
-          />
-          <LinkButton
-            label="Forgot your password?"
-            className="-my-3 self-end"
-            onPress={() => navigation.navigate('RequestCode', { purpose: 'reset_password', email })}
-          />
-          <ErrorBanner error={form.submitError} />
-          <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
-          <Button
-            label="Email me a code"
-            variant="secondary"
-            icon="email-fast-outline"
-            onPress={() => navigation.navigate('RequestCode', { purpose: 'sign_in', email })}
-          />
-          <LinkButton
-            prefix="New here?"
-            label="Create an account"
-            className="-mt-1.5"
-            onPress={() => navigation.navigate('SignUp', { email })}
-          />
-        </View>
-      </ScrollView>
-    </KeyboardAvoidingView>
+    <SignInLayout>
+      <Text role="heading" variant="stackTitle">
+        Sign in
+      </Text>
+      {state.status === 'signed_out' && state.hasExpired && (
+        <Banner title="You've been signed out. Please sign in again." />
+      )}
+      <EmailField
+        textContentType="username"
+        {...form.getFieldProps('email')}
+        {...getFocusProps('email')}
+      />
+      <TextField
+        label="Password"
+        kind="password"
+        icon="lock-outline"
+        placeholder="Your password"
+        {...form.getFieldProps('password')}
+        {...getFocusProps('password')}
+      />
+      <LinkButton
+        label="Forgot your password?"
+        className="-my-3 self-end"
+        onPress={() => navigation.navigate('RequestCode', { purpose: 'reset_password', email })}
+      />
+      <ErrorBanner error={form.submitError} />
+      <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
+      <Button
+        label="Email me a code"
+        variant="secondary"
+        icon="email-fast-outline"
+        onPress={() => navigation.navigate('RequestCode', { purpose: 'sign_in', email })}
+      />
+      <LinkButton
+        prefix="New here?"
+        label="Create an account"
+        className="-mt-1.5"
+        onPress={() => navigation.navigate('SignUp', { email })}
+      />
+    </SignInLayout>
   );
 }

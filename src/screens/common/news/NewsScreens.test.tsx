@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { ComponentType } from 'react';
 import { renderScreen } from '../../../../test/renderScreen';
 import type { Schema } from '../../../services/api/types';
 import { colors, fonts } from '../../../theme/tokens';
@@ -20,7 +19,7 @@ const POST: Schema<'NewsPost'> = {
 };
 
 async function renderPost(overrides: Partial<Schema<'NewsPost'>> = {}) {
-  const result = await renderScreen(NewsDetailScreen as ComponentType, {
+  const result = await renderScreen(NewsDetailScreen, {
     params: { postId: POST.id },
     responses: { 'GET /news/post-1': { ...POST, ...overrides }, 'POST /news/post-1/read': null },
   });
@@ -31,7 +30,7 @@ async function renderPost(overrides: Partial<Schema<'NewsPost'>> = {}) {
 test('the list shows only unread titles in bold', async () => {
   const items = [POST, { ...POST, id: 'post-2', title: 'Carnival', isRead: false }];
 
-  await renderScreen(NewsScreen as ComponentType, {
+  await renderScreen(NewsScreen, {
     responses: { 'GET /news': { items, nextCursor: null } },
   });
 

@@ -27,7 +27,7 @@ function LevelTile({ discipline, level, onPress }: DisciplineLevel & { onPress()
           {DISCIPLINE_NAMES[discipline]}
         </Text>
       </View>
-      <Text variant="figure" color="white" className="grow">
+      <Text variant="figure" color="white" className="grow" maxFontSizeMultiplier={1.3}>
         {level?.levelName ?? 'No level yet'}
       </Text>
       {level && level.skillCount > 0 && (

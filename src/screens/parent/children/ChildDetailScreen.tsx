@@ -7,6 +7,7 @@ import { getVisibleData } from '../../../components/layout/screenQuery';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { DISCIPLINE_NAMES, getFullName } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
+import { useChildEnrolmentsQuery } from '../../../services/api/enrolments';
 import { useProgressQuery } from '../../../services/api/progress';
 import type { Schema } from '../../../services/api/types';
 import { ChildEnrolments } from '../enrolment/ChildEnrolments';
@@ -52,8 +53,9 @@ function selectProgress(
 
 export function ChildDetailScreen({ route, navigation }: ScreenProps<'ChildDetail'>) {
   const { childId } = route.params;
-  const query = useProgressQuery(childId);
-  const headerChild = getVisibleData(query)?.child;
+  const progressQuery = useProgressQuery(childId);
+  const enrolmentsQuery = useChildEnrolmentsQuery(childId);
+  const headerChild = getVisibleData(progressQuery)?.child;
 
   function renderContent({ child, disciplines }: Schema<'ChildProgress'>) {
     const progress = selectProgress(disciplines, route.params.discipline);
@@ -95,7 +97,11 @@ export function ChildDetailScreen({ route, navigation }: ScreenProps<'ChildDetai
           />
         )
       }
-      query={query}
+      query={{
+        ...progressQuery,
+        refetch: (options) =>
+          Promise.all([progressQuery.refetch(options), enrolmentsQuery.refetch(options)]),
+      }}
     >
       {renderContent}
     </QueryScreen>

@@ -15,7 +15,7 @@ import { useChildEnrolmentsQuery } from '../../../services/api/enrolments';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
 import { getStatusPill, hasEnded } from './enrolmentStatus';
-import { formatDays, getActivity } from './offeringSchedule';
+import { formatDays, getActivity } from './offering';
 
 type Enrolment = Schema<'EnrolmentSummary'>;
 

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { QUOTE } from '../../../../test/enrolmentFixtures';
 import { createProblem, NETWORK_ERROR } from '../../../../test/mockApi';
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderScreen';
 import { EnrolConfirmScreen } from './EnrolConfirmScreen';
 
@@ -16,10 +17,6 @@ function renderQuote(quote, responses = {}, configureDevice = undefined) {
     },
     configureDevice,
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function listBodies(requests, operation) {
@@ -61,6 +58,14 @@ test('abandoning the direct debit form enrols nobody', async () => {
 
   expect(await screen.findByText(/nothing is booked or charged/)).toBeOnTheScreen();
   expect(listBodies(requests, 'POST /enrolments')).toEqual([]);
+});
+
+test('the direct debit agreement can be read before the first direct debit is set up', async () => {
+  await renderQuote({ ...QUOTE, mandate: NO_MANDATE });
+
+  await pressButton(/Direct debit agreement/);
+
+  expect(await screen.findByText('What you authorise')).toBeOnTheScreen();
 });
 
 test('a waitlist offer is accepted, not enrolled again', async () => {

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { PAID_INVOICE } from '../../../../test/billingFixtures';
 import { ENROLMENT } from '../../../../test/enrolmentFixtures';
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderScreen';
 import { EnrolmentDetailScreen } from './EnrolmentDetailScreen';
 
@@ -12,10 +13,6 @@ function renderEnrolment(overrides, responses = {}) {
     params: { enrolmentId: ENROLMENT.id },
     responses: { [`GET ${PATH}`]: { ...ENROLMENT, ...overrides }, ...responses },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 function renderWithPreview(effect) {
@@ -31,7 +28,10 @@ test.each([
   [{ pendingReason: 'awaiting_mandate' }, 'Waiting for your bank'],
   [{ pendingReason: 'waitlist_offer', pendingUntil }, /held until Thu 25 Feb, 3:30 pm/],
   [{ pendingReason: 'payment_failed', pendingUntil }, /Pay before then to keep it/],
-  [{ pendingReason: 'awaiting_card', pendingUntil }, 'Waiting for your card payment'],
+  [
+    { pendingReason: 'awaiting_card', pendingUntil },
+    /held until 3:30 pm. It's confirmed as soon as/,
+  ],
   [{ status: 'cancelled', cancellationReason: 'offer_expired' }, /wasn't accepted in time/],
   [{ status: 'completed' }, 'This ended on 6 Apr 2027.'],
 ])('describes %j', async (overrides, expectedText) => {
@@ -101,6 +101,20 @@ test('a cancelled enrolment promises the refund of a debit that is processing', 
   );
 
   expect(await screen.findByText(/We'll refund \$50.00/)).toBeOnTheScreen();
+});
+
+test('a camp enrolment lists what to bring', async () => {
+  const offering = { ...ENROLMENT.offering, id: 'camp-1', kind: 'camp', weekday: null };
+
+  await renderEnrolment(
+    { offering, sessions: [] },
+    {
+      'GET /camps/camp-1': { whatToBring: ['Two towels'] },
+      'GET /camps/camp-1/eligibility': { items: [] },
+    },
+  );
+
+  expect(await screen.findByText('Two towels')).toBeOnTheScreen();
 });
 
 test('reports an absence', async () => {

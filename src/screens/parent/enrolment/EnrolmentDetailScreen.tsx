@@ -1,18 +1,21 @@
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
+import { QueryPlaceholder } from '../../../components/layout/QueryPlaceholder';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { useOpenTab } from '../../../navigation/tabs';
 import type { ScreenProps } from '../../../navigation/types';
+import { useCatalogueCampQuery } from '../../../services/api/catalogue';
 import { useEnrolmentQuery } from '../../../services/api/enrolments';
 import type { Schema } from '../../../services/api/types';
 import { DeferredRefundBanner } from '../payments/DeferredRefundBanner';
+import { PackingList } from '../programs/PackingList';
 import { CancelEnrolmentButton } from './CancelEnrolmentButton';
 import { EnrolmentRows } from './EnrolmentRows';
-import { hasEnded } from './enrolmentStatus';
+import { canAttend, hasEnded } from './enrolmentStatus';
 import { EnrolmentStatusCard } from './EnrolmentStatusCard';
-import { getActivity } from './offeringSchedule';
+import { getActivity } from './offering';
 import { SessionRow } from './SessionRow';
 
 type EnrolmentProps = { enrolment: Schema<'EnrolmentDetail'> };
@@ -53,6 +56,12 @@ function ComingSessions({ enrolment }: EnrolmentProps) {
   );
 }
 
+function CampPackingList({ campId }: { campId: string }) {
+  const campQuery = useCatalogueCampQuery(campId);
+  if (!campQuery.data) return <QueryPlaceholder query={campQuery} hasSummary={false} />;
+  return <PackingList items={campQuery.data.whatToBring} />;
+}
+
 export function EnrolmentDetailScreen({ route }: ScreenProps<'EnrolmentDetail'>) {
   const query = useEnrolmentQuery(route.params.enrolmentId);
   return (
@@ -66,6 +75,9 @@ export function EnrolmentDetailScreen({ route }: ScreenProps<'EnrolmentDetail'>)
         <>
           <EnrolmentStatusCard enrolment={enrolment} />
           <EnrolmentRows enrolment={enrolment} />
+          {enrolment.offering.kind === 'camp' && canAttend(enrolment) && (
+            <CampPackingList campId={enrolment.offering.id} />
+          )}
           <ComingSessions enrolment={enrolment} />
           {hasEnded(enrolment) && <NextSteps enrolment={enrolment} />}
           {enrolment.canCancel && enrolment.pendingReason !== 'waitlist_offer' && (

@@ -10,16 +10,10 @@ import { useEnrolmentQuery } from '../../../services/api/enrolments';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
 import { EnrolmentRows } from './EnrolmentRows';
-import { describeStatus } from './enrolmentStatus';
-import { getActivity } from './offeringSchedule';
+import { canAttend, describeStatus } from './enrolmentStatus';
+import { getActivity } from './offering';
 
-type Enrolment = Schema<'EnrolmentDetail'>;
-
-function canAttend(enrolment: Enrolment | undefined): boolean {
-  return enrolment?.status === 'active' || enrolment?.pendingReason === 'awaiting_mandate';
-}
-
-function Outcome({ enrolment }: { enrolment: Enrolment }) {
+function Outcome({ enrolment }: { enrolment: Schema<'EnrolmentDetail'> }) {
   const { icon, title, message } = describeStatus(enrolment);
   return (
     <View className="gap-2 pb-2">

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { RowGroup } from '../../../components/Card';
 import { Row } from '../../../components/Row';
-import { formatDate, formatTime } from '../../../domain/dates';
+import { formatDate } from '../../../domain/dates';
 import { getInvoicePill } from '../../../domain/invoices';
 import { formatMoney } from '../../../domain/money';
-import { preventLineBreaks } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
-import { formatSchedule, getActivity } from './offeringSchedule';
+import { CancellationTermsRow } from './CancellationTermsRow';
+import { formatSchedule, getActivity } from './offering';
 
 function describeInvoice(invoice: Schema<'InvoiceSummary'>): string {
   const isCard = invoice.paymentMethod === 'card';
@@ -22,21 +22,6 @@ function describeInvoice(invoice: Schema<'InvoiceSummary'>): string {
   const isPartlyRefunded = invoice.status === 'paid' && invoice.refundedCents > 0;
   if (isPartlyRefunded) return `Paid, ${formatMoney(invoice.refundedCents)} refunded`;
   return texts[invoice.status];
-}
-
-/** `freeUntil` is the server's `freeCancellationUntil`. */
-export function CancellationTermsRow({ freeUntil }: { freeUntil: string | null }) {
-  return (
-    <Row
-      icon="undo-variant"
-      title="Change of plans?"
-      subtitle={
-        freeUntil
-          ? `Free to cancel until ${preventLineBreaks(`${formatDate(freeUntil)}, ${formatTime(freeUntil)}`)}`
-          : "The first session has started, so cancelling won't be refunded"
-      }
-    />
-  );
 }
 
 /** The enrolment's class or camp, its invoice and its cancellation terms. */

@@ -1,11 +1,11 @@
 import { StatisticPanel, type Statistic } from '../../../components/StatisticPanel';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
-import { formatDate, formatTime } from '../../../domain/dates';
+import { formatDate } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { describeStatus, listExpectedSessions } from './enrolmentStatus';
-import { listCampStatistics } from './offeringSchedule';
+import { getTimeStatistic, listCampStatistics } from './offering';
 import { PendingAction } from './PendingAction';
 
 type Enrolment = Schema<'EnrolmentDetail'>;
@@ -20,7 +20,7 @@ function listStatistics(enrolment: Enrolment): Statistic[] | null {
   if (!nextSession) return null;
   return [
     { value: formatDate(nextSession.date), label: 'Next session' },
-    { value: formatTime(offering.startTime), label: `${offering.durationMin} minutes` },
+    getTimeStatistic(offering),
     { value: sessions.length, label: 'To go' },
   ];
 }

@@ -3,7 +3,9 @@ import { CheckRow } from '../../../components/fields/CheckRow';
 import { Row } from '../../../components/Row';
 import { formatDate } from '../../../domain/dates';
 import type { Schema } from '../../../services/api/types';
-import { CancellationTermsRow } from './EnrolmentRows';
+import { AgreementRow } from '../payments/AgreementRow';
+import { CancellationTermsRow } from './CancellationTermsRow';
+import { isMandateNeeded } from './useQuoteConfirmation';
 
 type PaymentMethod = Schema<'PaymentMethod'>;
 
@@ -28,13 +30,12 @@ interface PaymentOptionsProps {
   onChange(method: PaymentMethod): void;
 }
 
-export function PaymentOptions({ quote, value, onChange }: PaymentOptionsProps) {
-  const hasChoice = quote.paymentMethods.length > 1;
+function MethodPicker({ quote, value, onChange }: PaymentOptionsProps) {
   return (
     <RowGroup>
       {quote.paymentMethods.map((method) => {
         const { title, subtitle } = describeMethod(method, quote);
-        return hasChoice ? (
+        return (
           <CheckRow
             key={method}
             role="radio"
@@ -43,11 +44,22 @@ export function PaymentOptions({ quote, value, onChange }: PaymentOptionsProps) 
             isChecked={method === value}
             onPress={() => onChange(method)}
           />
-        ) : (
-          <Row key={method} icon="bank" tone="success" title={title} subtitle={subtitle} />
         );
       })}
-      <CancellationTermsRow freeUntil={quote.freeCancellationUntil} />
     </RowGroup>
+  );
+}
+
+export function PaymentOptions({ quote, value, onChange }: PaymentOptionsProps) {
+  const hasChoice = quote.paymentMethods.length > 1;
+  return (
+    <>
+      {hasChoice && <MethodPicker quote={quote} value={value} onChange={onChange} />}
+      <RowGroup>
+        {!hasChoice && <Row icon="bank" tone="success" {...describeMethod(value, quote)} />}
+        {isMandateNeeded(quote, value) && <AgreementRow />}
+        <CancellationTermsRow freeUntil={quote.freeCancellationUntil} />
+      </RowGroup>
+    </>
   );
 }

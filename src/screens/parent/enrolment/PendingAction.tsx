@@ -7,7 +7,7 @@ import { formatMoney } from '../../../domain/money';
 import { useCardCheckoutMutation, useDeclineOfferMutation } from '../../../services/api/enrolments';
 import type { Schema } from '../../../services/api/types';
 import { useIsOnline } from '../../../services/offline/connectivity';
-import { toOfferingReference } from './offeringSchedule';
+import { toOfferingReference } from './offering';
 
 type EnrolmentProps = { enrolment: Schema<'EnrolmentDetail'> };
 

@@ -3,11 +3,11 @@ import { ChargeTotal } from '../../../components/cards/ChargeTotal';
 import { StatisticPanel, type Statistic } from '../../../components/StatisticPanel';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
-import { formatDateRange, formatTime } from '../../../domain/dates';
+import { formatDateRange } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
-import { getActivity, getWeekdayStatistic, listCampStatistics } from './offeringSchedule';
+import { getActivity, getTimeStatistic, getWeekdayStatistic, listCampStatistics } from './offering';
 import { SessionDates } from './SessionDates';
 
 type Quote = Schema<'EnrolmentQuote'>;
@@ -17,7 +17,7 @@ function listStatistics({ offering, pastDates, chargedDates }: Quote): Statistic
   const sessionCount = pastDates.length + chargedDates.length;
   return [
     getWeekdayStatistic(offering.weekday),
-    { value: formatTime(offering.startTime), label: `${offering.durationMin} minutes` },
+    getTimeStatistic(offering),
     { value: `${chargedDates.length} of ${sessionCount}`, label: 'Sessions' },
   ];
 }

@@ -4,7 +4,7 @@ import { formatDate, formatDateTime, formatTime } from '../../../domain/dates';
 import { formatOrdinal, preventLineBreaks } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import { activityIcons, type Tone } from '../../../theme/tokens';
-import { getActivity } from './offeringSchedule';
+import { getActivity } from './offering';
 
 type Enrolment = Schema<'EnrolmentDetail'>;
 
@@ -17,6 +17,10 @@ const PENDING_PILLS: Record<Schema<'PendingReason'>, PillProps> = {
 
 export function hasEnded({ status }: Schema<'EnrolmentState'>): boolean {
   return status === 'cancelled' || status === 'completed';
+}
+
+export function canAttend({ status, pendingReason }: Schema<'EnrolmentState'>): boolean {
+  return status === 'active' || pendingReason === 'awaiting_mandate';
 }
 
 export function getStatusPill(enrolment: Schema<'EnrolmentState'>): PillProps {
@@ -48,7 +52,8 @@ interface StatusDescription {
 
 function describePending(enrolment: Enrolment, reason: Schema<'PendingReason'>): StatusDescription {
   const { child, pendingUntil } = enrolment;
-  const deadline = pendingUntil ? ` until ${preventLineBreaks(formatDateTime(pendingUntil))}` : '';
+  const formatDeadline = reason === 'awaiting_card' ? formatTime : formatDateTime;
+  const deadline = pendingUntil ? ` until ${preventLineBreaks(formatDeadline(pendingUntil))}` : '';
   const hold = `${child.firstName}'s spot is held${deadline}.`;
   switch (reason) {
     case 'awaiting_mandate':

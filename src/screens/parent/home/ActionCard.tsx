@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Icon } from '../../../components/Icon';
 import { SummaryCard, SummaryHeader } from '../../../components/SummaryCard';
-import { formatDate, formatDateTime, formatTime } from '../../../domain/dates';
+import { formatDateTime, formatTime } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { preventLineBreaks } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
@@ -15,7 +15,7 @@ function describeAction({ type, childName, offeringName, deadline, failedInvoice
         tone: 'danger',
         icon: 'alert-circle-outline',
         title: `${failedInvoice ? formatMoney(failedInvoice.amountCents) : 'A payment'} didn't go through`,
-        subtitle: `Fix it${deadline ? ` by ${preventLineBreaks(formatDate(deadline, 'long'))}` : ''} to keep ${childName}'s spot in ${offeringName}.`,
+        subtitle: `Fix it${deadline ? ` by ${preventLineBreaks(formatDateTime(deadline))}` : ''} to keep ${childName}'s spot in ${offeringName}.`,
       } as const;
     case 'waitlist_offer':
       return {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderScreen';
 import type { Schema } from '../../../services/api/types';
 import type { Device } from '../../../services/device/Device';
@@ -67,6 +68,12 @@ test('a failed payment shows its amount and opens Payments', async () => {
   expect(navigationActions).toMatchObject([{ payload: { name: 'Payments' } }]);
 });
 
+test("a failed payment's deadline includes the time of day", async () => {
+  await renderHome({ actions: [{ ...ACTION, type: 'payment_failed' }] });
+
+  expect(screen.getByText(/Fix it by Thu 25 Feb, 3:30 pm/)).toBeOnTheScreen();
+});
+
 test('the position is not read before the user opts in', async () => {
   const { device } = await renderHome({});
 
@@ -78,7 +85,7 @@ test('the position is not read before the user opts in', async () => {
 test('opting in shows the distance to the venue', async () => {
   await renderHome({});
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show my distance' }));
+  await pressButton('Show my distance');
 
   expect(await screen.findByText('11 km away')).toBeOnTheScreen();
 });
@@ -88,7 +95,7 @@ test('after location is refused, the card shows the venue alone', async () => {
     jest.mocked(device.location.requestPermission).mockResolvedValue('denied'),
   );
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show my distance' }));
+  await pressButton('Show my distance');
 
   await waitFor(() => expect(screen.queryByText('Show my distance')).toBeNull());
   expect(screen.getByText(/1 Bay Road/)).toBeOnTheScreen();
@@ -98,7 +105,7 @@ test('after location is refused, the card shows the venue alone', async () => {
 test("the notification permission card opens the phone's settings", async () => {
   const { device } = await renderHome({}, denyPush);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await pressButton('Open settings');
 
   await waitFor(() => expect(device.links.openSettings).toHaveBeenCalled());
 });
@@ -106,7 +113,7 @@ test("the notification permission card opens the phone's settings", async () => 
 test('dismissing the notification permission card is stored on the phone', async () => {
   await renderHome({}, denyPush);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+  await pressButton('Not now');
 
   await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
   expect(await AsyncStorage.getItem('push-permission-card-dismissed')).toBe('true');

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { formatPhone } from '../../../domain/text';
+import { formatPhone, preventLineBreaks } from '../../../domain/text';
 import { useProfile } from '../../../services/api/profile';
 import { useSettingsQuery } from '../../../services/api/settings';
 
@@ -37,8 +37,9 @@ function listClauses(schoolName: string, contact: string) {
 export function AgreementSheet({ onClose }: { onClose(): void }) {
   const { schoolName } = useProfile();
   const settings = useSettingsQuery().data;
-  const channels = [settings?.contactEmail, formatPhone(settings?.contactPhone ?? '')];
-  const contact = channels.filter(Boolean).join(' or ') || 'the school office';
+  const phoneNumber = preventLineBreaks(formatPhone(settings?.contactPhone ?? ''));
+  const contact =
+    [settings?.contactEmail, phoneNumber].filter(Boolean).join(' or ') || 'the school office';
 
   return (
     <Sheet title="Direct debit agreement" onClose={onClose}>

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import type { ComponentType } from 'react';
+import { screen } from '@testing-library/react-native';
 import { ACTIVE_MANDATE, BILLING_SUMMARY } from '../../../../test/billingFixtures';
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderScreen';
 import type { HostedFormAdapter } from '../../../services/device/Device';
 import { DirectDebitSetupScreen } from './DirectDebitSetupScreen';
@@ -12,7 +12,7 @@ const NEW_MANDATE = { ...ACTIVE_MANDATE, id: 'mandate-2', status: 'pending' };
 /** `GET /mandate` returns the new mandate after `oldResponseCount` responses with the old one. */
 async function changeAccount(formResult: FormResult, oldResponseCount: number) {
   let responseCount = 0;
-  await renderScreen(DirectDebitSetupScreen as ComponentType, {
+  await renderScreen(DirectDebitSetupScreen, {
     responses: {
       'GET /billing-summary': BILLING_SUMMARY,
       'GET /mandate': () => (responseCount++ < oldResponseCount ? ACTIVE_MANDATE : NEW_MANDATE),
@@ -20,7 +20,7 @@ async function changeAccount(formResult: FormResult, oldResponseCount: number) {
     },
     configureDevice: (device) => jest.mocked(device.hostedForm.open).mockResolvedValue(formResult),
   });
-  fireEvent.press(await screen.findByRole('button', { name: 'Change bank account' }));
+  await pressButton('Change bank account');
 }
 
 test('a completed form waits for the webhook that creates the mandate', async () => {
@@ -43,14 +43,14 @@ test.each(['cancelled', 'dismissed'] as const)('a %s form changes nothing', asyn
 
 test('stopping first names the debit that would fail', async () => {
   const nextDebit = { dueDate: '2027-04-27', amountCents: 22_000 };
-  const { requests } = await renderScreen(DirectDebitSetupScreen as ComponentType, {
+  const { requests } = await renderScreen(DirectDebitSetupScreen, {
     responses: {
       'GET /billing-summary': { ...BILLING_SUMMARY, nextDebit },
       'DELETE /mandate': undefined,
     },
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Stop direct debit' }));
+  await pressButton('Stop direct debit');
 
   expect(await screen.findByText(/\$220\.00 is due on Tuesday 27 April/)).toBeOnTheScreen();
   expect(requests.map(({ operation }) => operation)).not.toContain('DELETE /mandate');

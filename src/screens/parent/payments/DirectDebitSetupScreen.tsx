@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { RowGroup } from '../../../components/Card';
 import { requestConfirmation } from '../../../components/confirm';
@@ -17,7 +16,7 @@ import {
 } from '../../../services/api/mandate';
 import type { Schema } from '../../../services/api/types';
 import { useIsOnline } from '../../../services/offline/connectivity';
-import { AgreementSheet } from './AgreementSheet';
+import { AgreementRow } from './AgreementRow';
 import { MandateCard } from './MandateCard';
 
 function describeStopEffect({ nextDebit, processingCents }: Schema<'BillingSummary'>): string {
@@ -64,7 +63,6 @@ export function DirectDebitSetupScreen({ navigation }: ScreenProps<'DirectDebitS
   const setupMutation = useDirectDebitSetupMutation();
   const toast = useToast();
   const isOnline = useIsOnline();
-  const [isAgreementOpen, setIsAgreementOpen] = useState(false);
 
   function openForm() {
     setupMutation.mutate(undefined, {
@@ -113,15 +111,9 @@ export function DirectDebitSetupScreen({ navigation }: ScreenProps<'DirectDebitS
               title="No surprises"
               subtitle="You see each debit's amount and date before you enrol."
             />
-            <Row
-              icon="file-document-outline"
-              title="Direct debit agreement"
-              subtitle="Your rights and our terms"
-              onPress={() => setIsAgreementOpen(true)}
-            />
+            <AgreementRow />
           </RowGroup>
           {summary.mandate.isUsable && <StopButton summary={summary} />}
-          {isAgreementOpen && <AgreementSheet onClose={() => setIsAgreementOpen(false)} />}
         </>
       )}
     </QueryScreen>

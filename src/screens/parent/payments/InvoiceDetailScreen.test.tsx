@@ -1,12 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { ComponentType } from 'react';
+import { screen, waitFor } from '@testing-library/react-native';
 import { ACTIVE_MANDATE, FAILED_INVOICE, PAID_INVOICE } from '../../../../test/billingFixtures';
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderScreen';
 import type { Schema } from '../../../services/api/types';
 import { InvoiceDetailScreen } from './InvoiceDetailScreen';
 
 function renderInvoice(invoice: Schema<'InvoiceDetail'>) {
-  return renderScreen(InvoiceDetailScreen as ComponentType, {
+  return renderScreen(InvoiceDetailScreen, {
     params: { invoiceId: invoice.id },
     responses: { 'GET /mandate': ACTIVE_MANDATE, 'GET /invoices/invoice-1': invoice },
   });
@@ -14,7 +14,7 @@ function renderInvoice(invoice: Schema<'InvoiceDetail'>) {
 
 async function shareReceipt(overrides: Partial<Schema<'InvoiceDetail'>> = {}) {
   const { device } = await renderInvoice({ ...PAID_INVOICE, ...overrides });
-  fireEvent.press(await screen.findByRole('button', { name: 'Share receipt' }));
+  await pressButton('Share receipt');
   await waitFor(() => expect(device.files.sharePdf).toHaveBeenCalled());
   const [html] = jest.mocked(device.files.sharePdf).mock.calls[0] ?? [];
   return html;
@@ -54,7 +54,7 @@ test('Share receipt is disabled while its PDF is being made', async () => {
   const { device } = await renderInvoice(PAID_INVOICE);
   jest.mocked(device.files.sharePdf).mockReturnValue(new Promise(() => undefined));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Share receipt' }));
+  await pressButton('Share receipt');
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Share receipt' })).toBeDisabled());
 });

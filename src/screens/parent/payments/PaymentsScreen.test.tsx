@@ -1,5 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import type { ComponentType } from 'react';
+import { screen } from '@testing-library/react-native';
 import {
   ACTIVE_MANDATE,
   BILLING_SUMMARY,
@@ -7,11 +6,12 @@ import {
   PAID_INVOICE,
 } from '../../../../test/billingFixtures';
 import { createProblem, NETWORK_ERROR, type MockResponses } from '../../../../test/mockApi';
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderScreen';
 import { PaymentsScreen } from './PaymentsScreen';
 
 function renderPayments(responses: MockResponses) {
-  return renderScreen(PaymentsScreen as ComponentType, {
+  return renderScreen(PaymentsScreen, {
     responses: {
       'GET /mandate': ACTIVE_MANDATE,
       'GET /billing-summary': BILLING_SUMMARY,
@@ -67,7 +67,7 @@ test('a failed payment states until when the spot is held', async () => {
 test('a refused retry says why', async () => {
   await renderFailedPayment(createProblem(503, 'payments_not_configured'));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry failed payment' }));
+  await pressButton('Retry failed payment');
 
   expect(await screen.findByText(/isn't taking payments in the app yet/)).toBeOnTheScreen();
 });
@@ -75,7 +75,7 @@ test('a refused retry says why', async () => {
 test('offline, the retry is disabled with the reason', async () => {
   await renderFailedPayment(NETWORK_ERROR);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry failed payment' }));
+  await pressButton('Retry failed payment');
 
   expect(await screen.findByText("You're offline. Reconnect to pay.")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry failed payment' })).toBeDisabled();

@@ -1,6 +1,4 @@
-import { Banner } from '../../../components/Banner';
 import { RowGroup } from '../../../components/Card';
-import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { DetailRow } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
@@ -11,10 +9,9 @@ import { formatCount } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { useCatalogueCampQuery } from '../../../services/api/catalogue';
 import type { Schema } from '../../../services/api/types';
-import { EnrolmentAction } from '../enrolment/EnrolmentAction';
-import { ChildPicker, selectChild } from './ChildPicker';
-import { ItemList } from './ItemList';
+import { OfferingDetailScreen } from './OfferingDetailScreen';
 import { OfferingSummary } from './OfferingSummary';
+import { PackingList } from './PackingList';
 
 type CampProps = { camp: Schema<'CatalogueCampDetail'> };
 
@@ -46,45 +43,23 @@ function CampInformation({ camp }: CampProps) {
         {camp.coachName ? <DetailRow label="Coach" value={camp.coachName} /> : null}
         <DetailRow label="Group" value={`Up to ${camp.availability.capacity}`} />
       </RowGroup>
-      <ItemList title="What to bring" items={camp.whatToBring} icon="check-circle" tone="camp" />
+      <PackingList items={camp.whatToBring} />
     </>
   );
 }
 
 export function CampDetailScreen({ navigation, route }: ScreenProps<'CampDetail'>) {
-  const { campId, childId } = route.params;
-  const query = useCatalogueCampQuery(campId);
+  const query = useCatalogueCampQuery(route.params.campId);
   return (
-    <QueryScreen
+    <OfferingDetailScreen
       query={query}
       eyebrow={query.data?.programName}
       title={query.data?.title ?? 'Camp'}
-      renderFooter={({ eligibilities }) => {
-        const selected = selectChild(eligibilities, childId);
-        return (
-          selected && (
-            <EnrolmentAction
-              eligibility={selected}
-              target={{ childId: selected.child.id, campId }}
-            />
-          )
-        );
-      }}
-    >
-      {(camp) => (
-        <>
-          {camp.isCancelled && <Banner tone="danger" title="This camp is cancelled" />}
-          <CampSummary camp={camp} />
-          <ChildPicker
-            eligibilities={camp.eligibilities}
-            startDate={camp.startDate}
-            minAge={camp.minAge}
-            childId={childId}
-            onChange={(id) => navigation.setParams({ childId: id })}
-          />
-          <CampInformation camp={camp} />
-        </>
-      )}
-    </QueryScreen>
+      params={route.params}
+      onChildChange={(childId) => navigation.setParams({ childId })}
+      getStartDate={(camp) => camp.startDate}
+      renderSummary={(camp) => <CampSummary camp={camp} />}
+      renderInformation={(camp) => <CampInformation camp={camp} />}
+    />
   );
 }

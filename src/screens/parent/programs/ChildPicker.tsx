@@ -7,18 +7,9 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { formatDate } from '../../../domain/dates';
 import type { Schema } from '../../../services/api/types';
 import { getStatusPill } from '../enrolment/enrolmentStatus';
+import { selectChild } from './selectChild';
 
 type Eligibility = Schema<'ChildEligibility'>;
-
-/** The child with `childId`; otherwise the first who can join, or who already has. */
-export function selectChild(eligibilities: Eligibility[], childId: string | undefined) {
-  return (
-    eligibilities.find(({ child }) => child.id === childId) ??
-    eligibilities.find(({ action }) => action !== 'none' && action !== 'view_enrolment') ??
-    eligibilities.find(({ action }) => action !== 'none') ??
-    eligibilities.at(0)
-  );
-}
 
 function EligibilityPill({
   eligibility,

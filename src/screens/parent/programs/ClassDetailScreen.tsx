@@ -1,26 +1,23 @@
-import { Banner } from '../../../components/Banner';
 import { Card, RowGroup } from '../../../components/Card';
-import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { DetailRow } from '../../../components/Row';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { formatAgeRange } from '../../../domain/ageRange';
-import { formatDateRange, formatTime } from '../../../domain/dates';
+import { formatDateRange } from '../../../domain/dates';
 import { formatShortMoney } from '../../../domain/money';
 import type { ScreenProps } from '../../../navigation/types';
 import { useCatalogueClassQuery } from '../../../services/api/catalogue';
 import type { Schema } from '../../../services/api/types';
-import { EnrolmentAction } from '../enrolment/EnrolmentAction';
-import { getWeekdayStatistic } from '../enrolment/offeringSchedule';
+import { getTimeStatistic, getWeekdayStatistic } from '../enrolment/offering';
 import { SessionDates } from '../enrolment/SessionDates';
-import { ChildPicker, selectChild } from './ChildPicker';
 import { ItemList } from './ItemList';
+import { OfferingDetailScreen } from './OfferingDetailScreen';
 import { OfferingSummary } from './OfferingSummary';
 
 type ClassProps = { classDetail: Schema<'CatalogueClassDetail'> };
 
 function ClassSummary({ classDetail }: ClassProps) {
-  const { term, weekday, startTime, durationMin, pricePerSessionCents } = classDetail;
+  const { term, weekday, pricePerSessionCents } = classDetail;
   return (
     <OfferingSummary
       activity={classDetail.discipline}
@@ -29,7 +26,7 @@ function ClassSummary({ classDetail }: ClassProps) {
       availability={classDetail.availability}
       statistics={[
         getWeekdayStatistic(weekday),
-        { value: formatTime(startTime), label: `${durationMin} minutes` },
+        getTimeStatistic(classDetail),
         { value: formatShortMoney(pricePerSessionCents), label: 'A session' },
       ]}
     />
@@ -72,39 +69,17 @@ function ClassInformation({ classDetail }: ClassProps) {
 }
 
 export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetail'>) {
-  const { classId, childId } = route.params;
-  const query = useCatalogueClassQuery(classId);
+  const query = useCatalogueClassQuery(route.params.classId);
   return (
-    <QueryScreen
+    <OfferingDetailScreen
       query={query}
       eyebrow={query.data?.programName}
       title={query.data?.name ?? 'Class'}
-      renderFooter={({ eligibilities }) => {
-        const selected = selectChild(eligibilities, childId);
-        return (
-          selected && (
-            <EnrolmentAction
-              eligibility={selected}
-              target={{ childId: selected.child.id, classId }}
-            />
-          )
-        );
-      }}
-    >
-      {(classDetail) => (
-        <>
-          {classDetail.isCancelled && <Banner tone="danger" title="This class is cancelled" />}
-          <ClassSummary classDetail={classDetail} />
-          <ChildPicker
-            eligibilities={classDetail.eligibilities}
-            startDate={classDetail.term.startDate}
-            minAge={classDetail.minAge}
-            childId={childId}
-            onChange={(id) => navigation.setParams({ childId: id })}
-          />
-          <ClassInformation classDetail={classDetail} />
-        </>
-      )}
-    </QueryScreen>
+      params={route.params}
+      onChildChange={(childId) => navigation.setParams({ childId })}
+      getStartDate={({ term }) => term.startDate}
+      renderSummary={(classDetail) => <ClassSummary classDetail={classDetail} />}
+      renderInformation={(classDetail) => <ClassInformation classDetail={classDetail} />}
+    />
   );
 }

@@ -62,8 +62,14 @@ export function OfferingCard({ offering, onPress }: OfferingCardProps) {
           <Text variant="caption">{subtitle}</Text>
         </View>
         <View className="items-end">
-          <Text variant="section">{priceCents === 0 ? 'Free' : formatShortMoney(priceCents)}</Text>
-          {priceCents > 0 && <Text variant="caption">{priceUnit}</Text>}
+          <Text variant="section" maxFontSizeMultiplier={1.3}>
+            {priceCents === 0 ? 'Free' : formatShortMoney(priceCents)}
+          </Text>
+          {priceCents > 0 && (
+            <Text variant="caption" maxFontSizeMultiplier={1.3}>
+              {priceUnit}
+            </Text>
+          )}
         </View>
       </View>
       <Meter value={capacity - remainingCapacity} max={capacity} tone={activity} />

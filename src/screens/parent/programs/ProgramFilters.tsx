@@ -1,10 +1,9 @@
 import { Chip, ChipRow } from '../../../components/Chip';
 import { FilterSelect, type Option } from '../../../components/fields/Select';
-import { formatDate, formatDateRange, formatWeekday } from '../../../domain/dates';
-import { DISCIPLINE_NAMES, joinDetails } from '../../../domain/text';
+import { formatWeekday } from '../../../domain/dates';
+import { DISCIPLINE_NAMES } from '../../../domain/text';
 import type { ProgramsFilter } from '../../../navigation/areas/enrolment';
 import type { Schema } from '../../../services/api/types';
-import { useVenueClock } from '../../../services/api/useVenueClock';
 import { activityIcons } from '../../../theme/tokens';
 
 const ACTIVITIES = ['water_polo', 'swimming', 'diving', 'camp'] as const;
@@ -73,28 +72,4 @@ export function ProgramFilters(props: ProgramFiltersProps) {
       </ChipRow>
     </>
   );
-}
-
-interface TermSelectProps {
-  terms: Schema<'CatalogueTerm'>[];
-  termId: string;
-  onChange(termId: string): void;
-}
-
-/** The labels have a bounded width, because the select shares the header with the title. */
-export function TermSelect({ terms, termId, onChange }: TermSelectProps) {
-  const today = useVenueClock().getToday();
-  const nextTerm = terms.find(({ startDate }) => startDate > today);
-
-  function getLabel(term: Schema<'CatalogueTerm'>): string {
-    if (term.startDate <= today) return 'This term';
-    return term === nextTerm ? 'Next term' : formatDate(term.startDate, 'shortMonth');
-  }
-
-  const options = terms.map((term) => ({
-    value: term.id,
-    label: getLabel(term),
-    description: joinDetails(term.name, formatDateRange(term.startDate, term.endDate)),
-  }));
-  return <FilterSelect label="Term" options={options} value={termId} onChange={onChange} />;
 }

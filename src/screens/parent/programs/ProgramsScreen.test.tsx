@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderScreen';
 import { ProgramsScreen } from './ProgramsScreen';
 
@@ -75,7 +76,7 @@ test('a deleted child is dropped from the filter', async () => {
 test('Clear filters leaves only the discipline', async () => {
   const { getLastFilter } = await renderPrograms({ discipline: 'diving', weekday: 7 });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+  await pressButton('Clear filters');
 
   await waitFor(() => expect(getLastFilter()).toEqual({ discipline: 'diving' }));
 });

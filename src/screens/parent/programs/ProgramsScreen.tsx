@@ -12,8 +12,9 @@ import {
 import { useChildrenQuery } from '../../../services/api/progress';
 import { activityIcons } from '../../../theme/tokens';
 import { isClass, OfferingCard, type CatalogueOffering } from './OfferingCard';
-import { ProgramFilters, TermSelect } from './ProgramFilters';
+import { ProgramFilters } from './ProgramFilters';
 import { resolveFilter } from './resolveFilter';
+import { TermSelect } from './TermSelect';
 
 const CLEARED_FILTER: ProgramsFilter = {
   childId: undefined,

@@ -26,6 +26,10 @@ export function getWeekdayStatistic(weekday: number): Statistic {
   return { value: name.length > 'Tuesday'.length ? name.slice(0, 3) : `${name}s`, label: 'Weekly' };
 }
 
+export function getTimeStatistic(offering: Pick<Offering, 'startTime' | 'durationMin'>): Statistic {
+  return { value: formatTime(offering.startTime), label: `${offering.durationMin} minutes` };
+}
+
 export function listCampStatistics({ startDate, startTime, endTime }: Offering): Statistic[] {
   return [
     { value: formatDate(startDate), label: 'First day' },

@@ -1,4 +1,4 @@
-import { selectChild } from './ChildPicker';
+import { selectChild } from './selectChild';
 
 const ineligibleChild = { child: { id: 'ineligible' }, action: 'none' };
 const enrolledChild = { child: { id: 'enrolled' }, action: 'view_enrolment' };
