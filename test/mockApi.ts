@@ -1,7 +1,7 @@
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { httpClient } from '../src/services/api/client';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** Such as "GET /me". */
   operation: string;
   query: unknown;

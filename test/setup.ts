@@ -20,6 +20,11 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(Number(timer)),
 });
 
+// A toast is added on the next animation frame, which a test has no reason to wait for.
+const requestFrame = requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((time) => void act(() => callback(time)));
+
 // FlatList renders further rows from a timer that a test has no reason to wait for.
 const { error } = console;
 console.error = (...values) => {

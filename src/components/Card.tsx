@@ -6,19 +6,17 @@ const SURFACE_CLASSES = 'rounded-card border border-line bg-white';
 
 interface CardProps extends PropsWithChildren {
   onPress?(): void;
-  accessibilityLabel?: string;
   /** Replaces the default padding and gap. */
   className?: string;
 }
 
-export function Card({ onPress, accessibilityLabel, className, children }: CardProps) {
+export function Card({ onPress, className, children }: CardProps) {
   const classes = `${SURFACE_CLASSES} ${className ?? 'gap-3 p-3.5'}`;
   const props = { style: { boxShadow: shadows.card }, children };
   if (!onPress) return <View className={classes} {...props} />;
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
       className={`${classes} active:opacity-70`}
       onPress={() => onPress()}
       {...props}

@@ -35,7 +35,7 @@ export function ConfirmHost() {
 
   if (!request) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = request;
-  const answer = (isConfirmed: boolean) => {
+  const submitAnswer = (isConfirmed: boolean) => {
     setRequest(null);
     runAfterModalDismissal(() => request.resolve(isConfirmed));
   };
@@ -45,14 +45,14 @@ export function ConfirmHost() {
       tone={isDestructive ? 'danger' : undefined}
       title={title}
       message={message}
-      onClose={() => answer(false)}
+      onClose={() => submitAnswer(false)}
     >
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
-        onPress={() => answer(true)}
+        onPress={() => submitAnswer(true)}
       />
-      <Button label={cancelLabel} variant="secondary" onPress={() => answer(false)} />
+      <Button label={cancelLabel} variant="secondary" onPress={() => submitAnswer(false)} />
     </Dialog>
   );
 }

@@ -5,7 +5,7 @@ export interface TextSelection {
   end: number;
 }
 
-export interface EditorState {
+interface EditorState {
   text: string;
   selection: TextSelection;
 }

@@ -29,7 +29,7 @@ export interface MatchEvent {
   type: MatchEventType;
 }
 
-export interface MatchRules {
+interface MatchRules {
   periodCount: number;
   personalFoulLimit: number;
   timeoutLimit: number;
@@ -37,7 +37,7 @@ export interface MatchRules {
 
 export type SideCounts = Record<MatchSide, number>;
 
-export interface PlayerState {
+interface PlayerState {
   side: MatchSide;
   capNumber: number;
   goalCount: number;
@@ -47,7 +47,7 @@ export interface PlayerState {
   isOutOfMatch: boolean;
 }
 
-export interface MatchState {
+interface MatchState {
   score: SideCounts;
   periodScores: SideCounts[];
   shootoutScore: SideCounts;

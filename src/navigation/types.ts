@@ -40,7 +40,7 @@ export type RootParams = { [Name in keyof AllParams]: AllParams[Name] };
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
 
-export type Screens = { [Name in keyof RootParams]?: ComponentType<ScreenProps<Name>> };
+type Screens = { [Name in keyof RootParams]?: ComponentType<ScreenProps<Name>> };
 
 /** The screens of one feature, grouped by who can open them. */
 export interface Area {

@@ -8,14 +8,14 @@ import { OutgoingQueue } from './offline/OutgoingQueue';
 import { openPersistedCache } from './offline/persistedCache';
 
 /** Everything that belongs to one signed-in user. Nothing in it is shared with the next user. */
-export interface Session {
+interface Session {
   userId: string;
   queryClient: QueryClient;
   queue: OutgoingQueue;
   eraseCache(): Promise<void>;
 }
 
-export type SessionState =
+type SessionState =
   | { status: 'restoring' }
   | { status: 'signed_out'; hasExpired: boolean }
   | { status: 'signed_in'; session: Session };

@@ -10,7 +10,7 @@ import { PickerField, type FieldLabelProps } from './Field';
 import { getInputErrorMessage, type FieldProps } from './useForm';
 
 /** The system's picker, open while it is mounted. `onChange` is called once, on confirmation. */
-export function DatePicker({ onChange, ...props }: DatePickerProps) {
+function DatePicker({ onChange, ...props }: DatePickerProps) {
   const { presentation, Picker } = useDevice().datePicker;
   const [draftValue, setDraftValue] = useState(props.value);
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FieldButton } from './Field';
 import { InputBox } from './InputBox';
 
@@ -7,17 +7,20 @@ const MAX_SEARCH_LENGTH = 100;
 
 interface SearchFieldProps {
   label: string;
-  /** Called with the trimmed text once typing pauses. Pass a stable function. */
+  /** Called with the trimmed text once typing pauses. */
   onSearch(text: string): void;
 }
 
 export function SearchField({ label, onSearch }: SearchFieldProps) {
   const [text, setText] = useState('');
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timerRef.current), []);
 
-  useEffect(() => {
-    const timer = setTimeout(() => onSearch(text.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text, onSearch]);
+  function changeText(newText: string) {
+    setText(newText);
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(() => onSearch(newText.trim()), DEBOUNCE_MS);
+  }
 
   return (
     <InputBox
@@ -29,9 +32,11 @@ export function SearchField({ label, onSearch }: SearchFieldProps) {
       autoCorrect={false}
       returnKeyType="search"
       trailing={
-        text !== '' && <FieldButton icon="close-circle" label="Clear" onPress={() => setText('')} />
+        text !== '' && (
+          <FieldButton icon="close-circle" label="Clear" onPress={() => changeText('')} />
+        )
       }
-      onChangeText={setText}
+      onChangeText={changeText}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
@@ -19,8 +19,6 @@ interface SelectProps<Value> extends Omit<FieldProps<Value>, 'error'> {
   options: readonly Option<Value>[];
   /** Shown in the sheet when there is no option. */
   emptyMessage?: string;
-  /** Above the options in the sheet, such as a search field. */
-  sheetHeader?: ReactNode;
 }
 
 /** A choice of one option, open while it is mounted. */
@@ -28,7 +26,6 @@ export function OptionSheet<Value>(props: SelectProps<Value> & { onClose(): void
   const { label, options, value, onChange, onClose } = props;
   return (
     <Sheet title={label} onClose={onClose}>
-      {props.sheetHeader}
       {options.length === 0 && (
         <Text>{props.emptyMessage ?? 'There is nothing to choose yet.'}</Text>
       )}

@@ -3,7 +3,7 @@ import type { ScrollViewProps } from 'react-native';
 import { FieldScrollView } from '../fields/FieldScrollView';
 import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './ScreenFrame';
 
-export type ScreenLayoutProps = ScreenFrameProps & Pick<ScrollViewProps, 'refreshControl'>;
+type ScreenLayoutProps = ScreenFrameProps & Pick<ScrollViewProps, 'refreshControl'>;
 
 /** A header over a scrolling column of cards. */
 export function Screen({

@@ -10,7 +10,7 @@ export const httpClient = axios.create({
   transitional: { clarifyTimeoutError: true },
 });
 
-export interface ApiCredentials {
+interface ApiCredentials {
   token: string;
   /** Called when the server answers this token with 401. */
   onRejected(): void;

@@ -33,10 +33,7 @@ type PathParameterOption<M extends Method, Path extends PathOf<M>> =
 
 type BodyOption<Body> = [Body] extends [undefined] ? { body?: undefined } : { body: Body };
 
-export type RequestOptions<M extends Method, Path extends PathOf<M>> = PathParameterOption<
-  M,
-  Path
-> &
+type RequestOptions<M extends Method, Path extends PathOf<M>> = PathParameterOption<M, Path> &
   BodyOption<RequestBody<M, Path>> & { query?: RequestQuery<M, Path> };
 
 /** The options argument is optional when the operation has no path parameter and no body. */

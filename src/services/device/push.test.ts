@@ -14,7 +14,9 @@ jest.mock('expo-notifications', () => {
     getDevicePushTokenAsync: async () => ({ data: 'device-token' }),
     getLastNotificationResponse: () => lastResponse,
     clearLastNotificationResponse: () => (lastResponse = null),
-    addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+    addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+    requestPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+    unregisterForNotificationsAsync: jest.fn(),
   };
 });
 
@@ -37,6 +39,18 @@ test.each([
   expect(await push.getToken()).toBe(expectedToken);
 });
 
+test('a refused request is denied, although Android can ask again', async () => {
+  expect(await push.requestPermission()).toBe('denied');
+});
+
+test('unregistering invalidates the device token', async () => {
+  isRunningInExpoGo.mockReturnValue(false);
+
+  await push.unregister();
+
+  expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
+});
+
 test('channels are created on Android only', async () => {
   await push.createChannels([{ id: 'news', name: 'News' }]);
 
@@ -52,4 +66,14 @@ test('the push that launched the app is reported once', () => {
   push.subscribeToTaps(listener);
 
   expect(listener.mock.calls).toEqual([[{ notificationId: '1' }]]);
+});
+
+test('a push that is tapped while the app runs is reported', () => {
+  const listener = jest.fn();
+  push.subscribeToTaps(listener);
+  const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+  emitResponse({ notification: { request: { content: { data: { notificationId: '2' } } } } });
+
+  expect(listener).toHaveBeenLastCalledWith({ notificationId: '2' });
 });

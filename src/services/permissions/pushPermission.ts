@@ -1,11 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { PermissionState } from '../device/Device';
+import { useStoredValue } from '../offline/useStoredValue';
 import { DEVICE_QUERY } from './deviceQuery';
 
 const PERMISSION_QUERY_KEY = ['device', 'push-permission'];
-const CARD_QUERY_KEY = ['device', 'push-permission-card'];
 const CARD_STORAGE_KEY = 'push-permission-card-dismissed';
 
 /** Undefined until the system has answered. */
@@ -36,17 +35,13 @@ export function usePushPermissionRequest() {
 
 /** Home's card about a denied permission, which stays dismissed on this phone. */
 export function usePushPermissionCard() {
-  const queryClient = useQueryClient();
   const permission = usePushPermission();
-  const { data: isDismissed = true } = useQuery({
-    ...DEVICE_QUERY,
-    queryKey: CARD_QUERY_KEY,
-    queryFn: async () => (await AsyncStorage.getItem(CARD_STORAGE_KEY)) !== null,
-  });
-  const dismissal = useMutation({
-    mutationFn: () => AsyncStorage.setItem(CARD_STORAGE_KEY, 'true'),
-    onSettled: () => queryClient.setQueryData(CARD_QUERY_KEY, true),
-    meta: { skipsInvalidation: true },
-  });
-  return { isVisible: permission === 'denied' && !isDismissed, dismiss: () => dismissal.mutate() };
+  const [isDismissed = true, setIsDismissed] = useStoredValue<boolean>(
+    CARD_STORAGE_KEY,
+    () => false,
+  );
+  return {
+    isVisible: permission === 'denied' && !isDismissed,
+    dismiss: () => setIsDismissed(true),
+  };
 }

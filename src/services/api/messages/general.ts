@@ -1,4 +1,4 @@
-import { formatCount } from '../../../domain/text';
+import { formatCount, preventLineBreaks } from '../../../domain/text';
 import type { Messages } from './types';
 
 export const generalMessages = {
@@ -22,7 +22,7 @@ export const generalMessages = {
   too_small: ({ limit }) => `Must be ${limit} or more.`,
   too_big: ({ limit }) => `Must be ${limit} or less.`,
   invalid_email: 'Enter an email address, like you@example.com.',
-  invalid_mobile: 'Enter an Australian mobile number, like 0412 345 678.',
+  invalid_mobile: `Enter an Australian mobile number, like ${preventLineBreaks('0412 345 678')}.`,
   invalid_phone: 'Enter a mobile number, or a landline with its area code.',
   end_before_start: "The end can't be before the start.",
 } satisfies Messages;
