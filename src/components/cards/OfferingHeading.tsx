@@ -26,8 +26,14 @@ export function OfferingHeading(props: OfferingHeadingProps) {
         <Text variant="caption">{subtitle}</Text>
       </View>
       <View className="items-end">
-        <Text variant="section">{priceCents === 0 ? 'Free' : formatShortMoney(priceCents)}</Text>
-        {priceCents > 0 && <Text variant="caption">{priceUnit}</Text>}
+        <Text variant="section" maxFontSizeMultiplier={1.3}>
+          {priceCents === 0 ? 'Free' : formatShortMoney(priceCents)}
+        </Text>
+        {priceCents > 0 && (
+          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+            {priceUnit}
+          </Text>
+        )}
       </View>
     </View>
   );

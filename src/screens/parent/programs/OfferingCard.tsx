@@ -1,16 +1,14 @@
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { OfferingHeading } from '../../../components/cards/OfferingHeading';
 import { Icon } from '../../../components/Icon';
-import { IconSquare } from '../../../components/IconSquare';
 import { Meter } from '../../../components/Meter';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { formatAgeRange } from '../../../domain/ageRange';
 import { addMinutes, formatDateRange, formatTimeRange } from '../../../domain/dates';
-import { formatShortMoney } from '../../../domain/money';
 import { DISCIPLINE_NAMES, joinDetails } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
-import { activityIcons } from '../../../theme/tokens';
 import { describeAvailability } from './describeAvailability';
 
 export type CatalogueOffering = Schema<'CatalogueClass'> | Schema<'CatalogueCamp'>;
@@ -48,30 +46,15 @@ interface OfferingCardProps {
 }
 
 export function OfferingCard({ offering, onPress }: OfferingCardProps) {
-  const { activity, title, subtitle, priceCents, priceUnit, category } = isClass(offering)
+  const { category, ...heading } = isClass(offering)
     ? describeClass(offering)
     : describeCamp(offering);
+  const { activity } = heading;
   const { capacity, remainingCapacity } = offering.availability;
 
   return (
     <Card onPress={onPress} className="gap-2.5 p-3.5">
-      <View className="flex-row items-center gap-3">
-        <IconSquare icon={activityIcons[activity]} tone={activity} isHiddenWhenNarrow />
-        <View className="flex-1">
-          <Text variant="rowTitle">{title}</Text>
-          <Text variant="caption">{subtitle}</Text>
-        </View>
-        <View className="items-end">
-          <Text variant="section" maxFontSizeMultiplier={1.3}>
-            {priceCents === 0 ? 'Free' : formatShortMoney(priceCents)}
-          </Text>
-          {priceCents > 0 && (
-            <Text variant="caption" maxFontSizeMultiplier={1.3}>
-              {priceUnit}
-            </Text>
-          )}
-        </View>
-      </View>
+      <OfferingHeading {...heading} />
       <Meter value={capacity - remainingCapacity} max={capacity} tone={activity} />
       <View className="flex-row items-center gap-3">
         <Text variant="caption" className="flex-1">
