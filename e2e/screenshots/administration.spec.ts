@@ -146,7 +146,8 @@ test('more staff than one page', async ({ server, openApp }) => {
   await createClass(server);
   for (const firstName of ['Amelia', 'Ben', 'Chloe', 'Dev', 'Elena']) {
     for (const lastName of ['Adams', 'Kaur', 'Nguyen', 'Rossi', 'Walker']) {
-      await createCoach(server, { fullName: `${firstName} ${lastName}` });
+      const email = `${firstName}.${lastName}@example.com`.toLowerCase();
+      await createCoach(server, { fullName: `${firstName} ${lastName}`, email });
     }
   }
   const phone = await openApp(await createAdmin(server));

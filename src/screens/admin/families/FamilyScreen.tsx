@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useFamilyQuery, useInvoiceReportQuery } from '../../../services/api/reports';
 import type { Schema } from '../../../services/api/types';
 import { CallButton } from '../CallButton';
+import { createCountStatistic } from '../createCountStatistic';
 import { FamilyChildren } from './FamilyChildren';
 
 function FamilySummary({ family }: { family: Schema<'Family'> }) {
@@ -23,8 +24,8 @@ function FamilySummary({ family }: { family: Schema<'Family'> }) {
       />
       <StatisticPanel
         statistics={[
-          { label: children.length === 1 ? 'Child' : 'Children', value: children.length },
-          { label: enrolments.length === 1 ? 'Enrolment' : 'Enrolments', value: enrolments.length },
+          createCountStatistic(children.length, 'Child', 'Children'),
+          createCountStatistic(enrolments.length, 'Enrolment'),
           {
             label: mandate?.last4 ? `Debit ···· ${mandate.last4}` : 'Direct debit',
             value: MANDATE_STATUS_PILLS[mandate?.status ?? 'none'].label,

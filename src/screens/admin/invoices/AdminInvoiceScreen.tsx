@@ -23,19 +23,24 @@ import { RefundSheet, VoidSheet } from './InvoiceSheets';
 
 type Invoice = Schema<'AdminInvoiceDetail'>;
 
+function describePayment({ status, failureReason, heldUntil, paymentMethod }: Invoice): string {
+  if (status === 'void') return 'Nothing to pay';
+  if (status !== 'failed') return paymentMethod === 'card' ? 'By card' : 'By direct debit';
+  return joinDetails(
+    FAILURE_REASONS[failureReason ?? 'other'].label,
+    heldUntil && preventLineBreaks(`Cancels ${formatDate(heldUntil, 'medium')}`),
+  );
+}
+
 function InvoiceSummary({ invoice }: { invoice: Invoice }) {
   const { label, tone } = getInvoicePill(invoice);
-  const { status, failureReason, heldUntil, paymentMethod } = invoice;
-  const details =
-    status === 'failed'
-      ? joinDetails(
-          FAILURE_REASONS[failureReason ?? 'other'].label,
-          heldUntil && preventLineBreaks(`Cancels ${formatDate(heldUntil, 'medium')}`),
-        )
-      : `By ${paymentMethod === 'card' ? 'card' : 'direct debit'}`;
   return (
     <SummaryCard tone={tone} watermark="receipt-text">
-      <SummaryHeader icon="receipt-text-outline" title={label} subtitle={details} />
+      <SummaryHeader
+        icon="receipt-text-outline"
+        title={label}
+        subtitle={describePayment(invoice)}
+      />
       <StatisticPanel
         statistics={[
           { label: 'Total', value: formatMoney(invoice.amountCents) },

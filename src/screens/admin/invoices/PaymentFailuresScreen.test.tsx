@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createProblem } from '../../../../test/mockApi';
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderScreen';
 import type { Schema } from '../../../services/api/types';
 import { PaymentFailuresScreen } from './PaymentFailuresScreen';
@@ -52,7 +53,7 @@ test('a failure shows its cause and its deadline', async () => {
 test("the call button dials the parent's mobile", async () => {
   const { device } = await renderFailures();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Call Priya Nair' }));
+  await pressButton('Call Priya Nair');
 
   expect(device.links.openUrl).toHaveBeenCalledWith('tel:+61491570006');
 });
@@ -64,7 +65,7 @@ test('an export above the row limit shows the limit and shares no file', async (
     }),
   });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Export as CSV' }));
+  await pressButton('Export as CSV');
 
   expect(await screen.findByText(/more than 20,000 rows/)).toBeOnTheScreen();
   expect(device.files.shareCsv).not.toHaveBeenCalled();

@@ -49,6 +49,7 @@ export function MarkdownField({
         ref={inputRef}
         aria-label={label}
         multiline
+        scrollEnabled
         placeholder="Write your story. Select words, then tap a button to format them."
         hasError={Boolean(error)}
         style={INPUT_STYLE}

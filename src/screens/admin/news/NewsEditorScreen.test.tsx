@@ -32,6 +32,12 @@ test('a formatting button applies to the selected words', async () => {
   expect(input).toHaveDisplayValue('Bring **two** caps');
 });
 
+test('the story scrolls inside its fixed height', async () => {
+  await renderEditor();
+
+  expect(screen.getByLabelText('Story')).toHaveProp('scrollEnabled', true);
+});
+
 test('a photo over 10 MB is refused without an upload', async () => {
   const { requests } = await renderEditor(10 * 1024 * 1024 + 1);
 

@@ -80,12 +80,12 @@ function CampForm({ camp }: { camp?: Schema<'AdminCampDetail'> }) {
         initialValue={values.startDate ?? undefined}
         {...getFieldProps('endDate')}
       />
-      <View className="flex-row gap-3">
-        <TimeField label="Starts" className="flex-1" {...getFieldProps('startTime')} />
+      <View className="gap-gap regular:flex-row">
+        <TimeField label="Starts" className="regular:flex-1" {...getFieldProps('startTime')} />
         <TimeField
           label="Ends"
           initialValue="15:00"
-          className="flex-1"
+          className="regular:flex-1"
           {...getFieldProps('endTime')}
         />
       </View>

@@ -98,10 +98,10 @@ function ClassForm({ savedClass, termId }: ClassFormProps) {
         <TimeField
           label="Starts"
           initialValue="16:00"
-          className="flex-1"
+          className="flex-[3]"
           {...getFieldProps('startTime')}
         />
-        <NumberField label="Minutes" className="flex-1" {...getNumberProps('durationMin')} />
+        <NumberField label="Minutes" className="flex-[2]" {...getNumberProps('durationMin')} />
       </View>
 
       <SectionHeader title="Spots and price" />

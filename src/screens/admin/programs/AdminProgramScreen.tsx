@@ -14,6 +14,7 @@ import {
 import type { Schema } from '../../../services/api/types';
 import { activityIcons } from '../../../theme/tokens';
 import { ArchiveButton } from '../ArchiveButton';
+import { createCountStatistic } from '../createCountStatistic';
 import { LevelList } from './LevelList';
 import { listActiveLevels, STREAM_NAMES } from './programs';
 
@@ -30,8 +31,8 @@ function ProgramSummary({ program }: { program: Schema<'AdminProgram'> }) {
       />
       <StatisticPanel
         statistics={[
-          { label: 'Levels', value: levels.length },
-          { label: 'Skills', value: levels.flatMap((level) => level.skills).length },
+          createCountStatistic(levels.length, 'Level'),
+          createCountStatistic(levels.flatMap((level) => level.skills).length, 'Skill'),
           { label: 'Prices', value: program.isTaxable ? 'With GST' : 'GST-free' },
         ]}
       />

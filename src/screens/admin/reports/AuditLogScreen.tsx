@@ -15,6 +15,8 @@ const ACTION_ICONS: Record<string, { icon: IconName; tone: Tone }> = {
   cancel_class: { icon: 'calendar-remove', tone: 'danger' },
   cancel_camp: { icon: 'calendar-remove', tone: 'danger' },
   role_change: { icon: 'badge-account-outline', tone: 'neutral' },
+  deactivate: { icon: 'account-off-outline', tone: 'danger' },
+  reactivate: { icon: 'account-check-outline', tone: 'success' },
   correct_result: { icon: 'scoreboard-outline', tone: 'water_polo' },
   adjust_points: { icon: 'scoreboard-outline', tone: 'water_polo' },
 };

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderScreen';
 import { CoachField } from './CoachField';
 
@@ -27,8 +28,14 @@ async function openSheet() {
           : { items: search === 'Zoe' ? [createCoach('Zoe')] : [], nextCursor: null },
     },
   });
-  await userEvent.press(await screen.findByRole('button', { name: 'Coach: Zara' }));
+  await pressButton('Coach: Zara');
 }
+
+test('the saved coach is listed although the first page does not have them', async () => {
+  await openSheet();
+
+  expect(await screen.findByRole('radio', { name: 'Zara' })).toBeChecked();
+});
 
 test('a coach beyond the first page is chosen through the search', async () => {
   await openSheet();

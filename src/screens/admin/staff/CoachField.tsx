@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { CheckRow } from '../../../components/fields/CheckRow';
 import { PickerField } from '../../../components/fields/Field';
 import { SearchField } from '../../../components/fields/SearchField';
@@ -18,15 +18,26 @@ const NO_COACH_LABEL = 'Not chosen yet';
 
 interface CoachSheetProps {
   selectedId: string | null;
+  /** Listed first if the first page does not have it. */
+  selectedMember: Member | undefined;
   isOptional?: boolean;
   onSelect(member: Member | null): void;
   onClose(): void;
 }
 
-function CoachSheet({ selectedId, isOptional, onSelect, onClose }: CoachSheetProps) {
+function CoachSheet({
+  selectedId,
+  selectedMember,
+  isOptional,
+  onSelect,
+  onClose,
+}: CoachSheetProps) {
   const [search, setSearch] = useState('');
   const query = useStaffQuery(search);
   const members = listPageItems(query.data)?.filter(({ status }) => status !== 'deactivated');
+  if (search === '' && selectedMember && !members?.some(({ id }) => id === selectedId)) {
+    members?.unshift(selectedMember);
+  }
   // `isPlaceholderData` keeps the field mounted between clearing a search and its result.
   const isSearchable = query.hasNextPage || query.isPlaceholderData || search !== '';
 
@@ -72,23 +83,22 @@ export function CoachField({ value, onChange, error, hint, isOptional }: CoachFi
   const [isOpen, setIsOpen] = useState(false);
   const [pickedMember, setPickedMember] = useState<Member | null>(null);
   const initialMember = useStaffMemberQuery(pickedMember ? null : value).data;
+  const selectedMember = pickedMember ?? initialMember;
 
   return (
     <PickerField
       label="Coach"
       hint={hint}
-      text={(pickedMember ?? initialMember)?.fullName}
+      text={selectedMember?.fullName}
       placeholder={isOptional && value === null ? NO_COACH_LABEL : 'Choose'}
       icon="chevron-down"
       errorMessage={getInputErrorMessage(error)}
-      onPress={() => {
-        Keyboard.dismiss();
-        setIsOpen(true);
-      }}
+      onPress={() => setIsOpen(true)}
     >
       {isOpen && (
         <CoachSheet
           selectedId={value}
+          selectedMember={selectedMember}
           isOptional={isOptional}
           onSelect={(member) => {
             setIsOpen(false);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../test/renderScreen';
 import { StaffMemberScreen } from './StaffMemberScreen';
 
@@ -28,9 +28,9 @@ test('a member with a class cannot be deactivated, and the row says why', async 
 });
 
 test.each([
-  ['active', 'Deactivate'],
-  ['deactivated', 'Reactivate'],
-])('for a member who is %s, %s sends the reason', async (status, label) => {
+  ['active', 'Deactivate', 'Deactivated'],
+  ['deactivated', 'Reactivate', 'Reactivated'],
+])('for a member who is %s, %s sends the reason', async (status, label, expectedToast) => {
   const operation = `POST /admin/staff/coach-1/${label.toLowerCase()}`;
   const { requests } = await renderMember({ status }, { [operation]: undefined });
 
@@ -38,6 +38,7 @@ test.each([
   fireEvent.changeText(screen.getByLabelText('Reason'), 'Change of season');
   fireEvent.press(screen.getByLabelText(label));
 
-  await waitFor(() => expect(screen.queryByLabelText('Reason')).toBeNull());
+  expect(await screen.findByText(expectedToast)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Reason')).toBeNull();
   expect(requests).toContainEqual({ operation, body: { reason: 'Change of season' } });
 });

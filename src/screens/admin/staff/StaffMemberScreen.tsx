@@ -67,7 +67,7 @@ export function StaffMemberScreen({ route }: ScreenProps<'StaffMember'>) {
   return (
     <QueryScreen
       eyebrow="Staff"
-      title={query.data ? `${getFirstName(query.data.fullName)}'s details` : 'Details'}
+      title={query.data ? getFirstName(query.data.fullName) : 'Staff member'}
       query={query}
       actions={
         query.data && <CallButton name={query.data.fullName} phoneNumber={query.data.mobile} />

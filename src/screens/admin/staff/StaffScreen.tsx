@@ -11,6 +11,7 @@ import { useProfile } from '../../../services/api/profile';
 import { useStaffQuery } from '../../../services/api/staff';
 import type { Schema } from '../../../services/api/types';
 import { ROLE_NAMES } from '../../common/account/PersonCard';
+import { createCountStatistic } from '../createCountStatistic';
 import { InviteStaffSheet } from './InviteStaffSheet';
 
 const SECTIONS = {
@@ -26,8 +27,8 @@ function StaffSummary({ counts }: { counts: Schema<'StaffCounts'> }) {
       <SummaryHeader icon="whistle-outline" title="Your team" subtitle={schoolName} />
       <StatisticPanel
         statistics={[
-          { label: counts.coaches === 1 ? 'Coach' : 'Coaches', value: counts.coaches },
-          { label: counts.administrators === 1 ? 'Admin' : 'Admins', value: counts.administrators },
+          createCountStatistic(counts.coaches, 'Coach', 'Coaches'),
+          createCountStatistic(counts.administrators, 'Admin'),
           { label: 'Invited', value: counts.invited },
         ]}
       />

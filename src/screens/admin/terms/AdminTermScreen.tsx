@@ -18,6 +18,7 @@ import {
 } from '../../../services/api/adminTerms';
 import type { Schema } from '../../../services/api/types';
 import { ArchiveButton } from '../ArchiveButton';
+import { createCountStatistic } from '../createCountStatistic';
 import { CopyClassesSheet } from './CopyClassesSheet';
 import { TERM_STATUS_LABELS } from './termText';
 
@@ -78,14 +79,14 @@ export function AdminTermScreen({ navigation, route }: ScreenProps<'AdminTerm'>)
             <SummaryHeader
               icon="calendar-range"
               title={formatDateRange(term.startDate, term.endDate)}
-              subtitle={`Starts on a ${formatDate(term.startDate, 'weekday')}`}
+              subtitle={`First day is a ${formatDate(term.startDate, 'weekday')}`}
               trailing={<Pill tone="accent" label={TERM_STATUS_LABELS[term.status]} />}
             />
             <StatisticPanel
               statistics={[
-                { label: 'Weeks', value: term.weekCount },
-                { label: 'Classes', value: term.classCount },
-                { label: 'Closed days', value: term.closureDates.length },
+                createCountStatistic(term.weekCount, 'Week'),
+                createCountStatistic(term.classCount, 'Class', 'Classes'),
+                createCountStatistic(term.closureDates.length, 'Closed day'),
               ]}
             />
           </SummaryCard>
