@@ -60,6 +60,7 @@ export function Button({
       <Text
         variant={size === 'small' ? 'label' : 'rowTitle'}
         color={color}
+        maxFontSizeMultiplier={1.5}
         className="shrink text-center"
       >
         {label}

@@ -44,7 +44,7 @@ export function Chip({ label, isSelected, onPress, icon, tone = 'brand' }: ChipP
       onPress={() => onPress()}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Pressable>

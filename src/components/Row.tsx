@@ -74,7 +74,9 @@ export function Row({
 export function DetailRow({ label, value }: { label: string; value: string }) {
   return (
     <View className="flex-row justify-between gap-4 py-3">
-      <Text color="secondary">{label}</Text>
+      <Text color="secondary" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
       <Text weight="bold" color="ink" className="flex-1 text-right">
         {value}
       </Text>

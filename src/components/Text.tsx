@@ -18,7 +18,8 @@ const VARIANTS = {
 
 /** Large variants grow less with the system's text size, as the platforms' own titles do. */
 function getMaxFontScale(fontSize: number): number {
-  return fontSize >= 24 ? 1.3 : 2;
+  if (fontSize >= 24) return 1.3;
+  return fontSize >= 20 ? 1.5 : 2;
 }
 
 export interface TextProps extends NativeTextProps {

@@ -26,7 +26,7 @@ export function InvoiceRow({ invoice, text, onPress }: InvoiceRowProps) {
       {...text}
       trailing={
         <>
-          <Text variant="rowTitle" weight="black">
+          <Text variant="rowTitle" weight="black" maxFontSizeMultiplier={1.3}>
             {formatMoney(invoice.amountCents)}
           </Text>
           <Pill {...getInvoicePill(invoice)} />

@@ -37,7 +37,7 @@ export function PaymentHistory({ invoice }: { invoice: Schema<'InvoiceDetail'> }
             {...ENTRY_STYLES[entry.status]}
             subtitle={joinDetails(formatDate(entry.occurredAt), describeEntry(entry))}
             trailing={
-              <Text variant="label" color="ink">
+              <Text variant="label" color="ink" maxFontSizeMultiplier={1.3}>
                 {formatMoney(entry.type === 'refund' ? -entry.amountCents : entry.amountCents)}
               </Text>
             }

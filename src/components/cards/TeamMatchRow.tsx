@@ -66,7 +66,10 @@ export function TeamMatchRow({ match: fetchedMatch, teamId, dataUpdatedAt }: Tea
       trailing={
         score && (
           <>
-            <Text variant="figure">{`${score.goalsFor}–${score.goalsAgainst}`}</Text>
+            <Text
+              variant="figure"
+              maxFontSizeMultiplier={1.3}
+            >{`${score.goalsFor}–${score.goalsAgainst}`}</Text>
             {match.status === 'live' ? (
               <MatchStatusPill status="live" />
             ) : (

@@ -84,7 +84,7 @@ export function FilterSelect<Value>(props: SelectProps<Value>) {
         className="min-h-touch flex-row items-center gap-1 rounded-chip border border-line bg-white pl-3.5 pr-2 active:opacity-60"
         onPress={() => setIsOpen(true)}
       >
-        <Text variant="label" numberOfLines={1} className="max-w-44">
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} className="max-w-44">
           {text}
         </Text>
         <Icon name="chevron-down" size={20} color="body" />
