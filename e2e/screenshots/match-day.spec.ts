@@ -133,6 +133,7 @@ test.describe('with the seed', () => {
     await phone.tapButton('Back');
 
     await phone.tapButton('Players');
+    await expect(phone.getButton('Anika Nair')).toBeVisible();
     await phone.captureScreen('match-day-players');
     await phone.tapButton('Anika Nair');
     await phone.captureScreen('match-day-player');
@@ -161,8 +162,13 @@ test.describe('with the seed', () => {
     await phone.tapButton('Show all water polo');
     await phone.getControl('checkbox', /Playing age/).click();
     await phone.captureScreen('match-day-add');
+    await phone.tapButton('Back');
+    await expect(phone.getText('Discard your changes?')).toBeVisible();
+    await phone.captureScreen('match-day-add-discard');
+    await phone.tapButton('Keep editing');
     await phone.tapButton('Add 1 player');
     await expect(phone.getText('1 player added')).toBeVisible();
+    await expect(phone.getButton('Add players')).toBeVisible();
   });
 });
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { CheckRow } from '../../../components/fields/CheckRow';
 import { PickerField } from '../../../components/fields/Field';
 import { SearchField } from '../../../components/fields/SearchField';
@@ -68,10 +68,7 @@ export function GroupField({
       placeholder="Choose"
       icon="chevron-down"
       errorMessage={getInputErrorMessage(error)}
-      onPress={() => {
-        Keyboard.dismiss();
-        setIsOpen(true);
-      }}
+      onPress={() => setIsOpen(true)}
     >
       {isOpen && (
         <GroupSheet

@@ -35,7 +35,7 @@ interface ScoreboardProps {
 export function Scoreboard({ log, clock, isCompact }: ScoreboardProps) {
   const { currentPeriod, rules, state } = log;
   const periodLabel = (
-    <Text variant="eyebrow" color="white">
+    <Text variant="eyebrow" color="white" maxFontSizeMultiplier={1.2}>
       {formatShortPeriod(currentPeriod, rules.periodCount)}
     </Text>
   );

@@ -16,13 +16,14 @@ import {
   useTeamMembersQuery,
   type CandidateScope,
 } from '../../../services/api/teamMembers';
+import { useDiscardConfirmation } from '../useDiscardConfirmation';
 
 const SCOPE_OPTIONS = [
   { value: 'linked_classes', label: "Team's classes" },
   { value: 'all_classes', label: 'All water polo' },
 ] as const;
 
-export function AddTeamMembersScreen({ route, navigation }: ScreenProps<'AddTeamMembers'>) {
+export function AddTeamMembersScreen({ route }: ScreenProps<'AddTeamMembers'>) {
   const { teamId } = route.params;
   const toast = useToast();
   const [search, setSearch] = useState('');
@@ -31,6 +32,7 @@ export function AddTeamMembersScreen({ route, navigation }: ScreenProps<'AddTeam
   const team = useTeamMembersQuery(teamId).data;
   const query = useTeamCandidatesQuery(teamId, { search, scope });
   const mutation = useAddTeamMembersMutation(teamId);
+  const { goBackAfterSave } = useDiscardConfirmation(childIds.length > 0);
   const candidates = listPageItems(query.data);
   const countText = formatCount(childIds.length, 'player');
 
@@ -43,7 +45,7 @@ export function AddTeamMembersScreen({ route, navigation }: ScreenProps<'AddTeam
   function addMembers() {
     const onSuccess = () => {
       toast.showSuccess(`${countText} added`);
-      navigation.goBack();
+      goBackAfterSave();
     };
     mutation.mutate({ childIds }, { onSuccess });
   }

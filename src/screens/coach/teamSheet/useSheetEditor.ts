@@ -1,7 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { requestConfirmation } from '../../../components/confirm';
-import { confirmDiscard } from '../../../components/fields/FormFooter';
 import { useToast } from '../../../components/Toast';
 import type { SheetEntry } from '../../../domain/teamSheet';
 import {
@@ -10,6 +8,7 @@ import {
   type MatchTeamParams,
 } from '../../../services/api/matchDay';
 import type { Schema } from '../../../services/api/types';
+import { useDiscardConfirmation } from '../useDiscardConfirmation';
 
 type TeamSheet = Schema<'TeamSheet'>;
 type Warning = Schema<'TeamSheetWarning'>;
@@ -37,15 +36,12 @@ function confirmWarnings(warnings: Warning[], players: TeamSheet['players']): Pr
 
 /** The unsaved entries of `sheet`, how to save them, and a question before they are discarded. */
 export function useSheetEditor(params: MatchTeamParams, sheet: TeamSheet | undefined) {
-  const navigation = useNavigation();
   const toast = useToast();
   const checkMutation = useCheckTeamSheetMutation(params);
   const saveMutation = useSaveTeamSheetMutation(params);
   const [edit, setEdit] = useState<{ entries: SheetEntry[]; isSaved: boolean } | null>(null);
   const [pendingAction, setPendingAction] = useState<'draft' | 'publish' | null>(null);
   const [error, setError] = useState<unknown>(null);
-  // A ref, because publishing navigates before the next render.
-  const isPublishedRef = useRef(false);
 
   const players = sheet?.players ?? [];
   // A child can leave the team while the sheet is being edited.
@@ -53,10 +49,7 @@ export function useSheetEditor(params: MatchTeamParams, sheet: TeamSheet | undef
     players.some((player) => player.childId === entry.childId),
   );
   const isDirty = edit?.isSaved === false;
-
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isPublishedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
+  const { goBackAfterSave } = useDiscardConfirmation(isDirty);
 
   async function saveDraft() {
     await saveMutation.mutateAsync({ entries, isPublished: false });
@@ -68,9 +61,8 @@ export function useSheetEditor(params: MatchTeamParams, sheet: TeamSheet | undef
     const { warnings } = await checkMutation.mutateAsync(entries);
     if (warnings.length > 0 && !(await confirmWarnings(warnings, players))) return;
     await saveMutation.mutateAsync({ entries, isPublished: true });
-    isPublishedRef.current = true;
     toast.showSuccess('Team sheet published');
-    navigation.goBack();
+    goBackAfterSave();
   }
 
   function runAction(name: 'draft' | 'publish', action: () => Promise<void>) {

@@ -25,7 +25,7 @@ export function LiveMatch({ matchId, children }: { matchId: string; children?: R
         <Banner
           tone="warning"
           title={`The events add up to ${formatScore(log.state.score)}`}
-          message="The ladder uses the result above. Correct the result or the log if one is wrong."
+          message="The result above stands. Correct the result or the log if one is wrong."
         />
       )}
       {(hasEvents || !log.isLocked) &&

@@ -5,6 +5,9 @@ import { formatSideColour } from '../../../domain/matchLabels';
 import type { MatchSide } from '../../../domain/matchState';
 import { getTeamName, type ScoringLog } from '../../../domain/scoringLog';
 
+/** A team has a third of the card's width, so larger text would break within a word. */
+const MAX_FONT_SCALE = 1.3;
+
 interface ScorelineProps extends PropsWithChildren {
   log: ScoringLog;
   /** Replaces the score of `log`. */
@@ -34,12 +37,18 @@ function TeamScore({
         variant={isCompact ? 'label' : 'rowTitle'}
         color="white"
         numberOfLines={isCompact ? 1 : 2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="text-center"
       >
         {teamName}
       </Text>
       {!isCompact && (
-        <Text variant="caption" color="white">
+        <Text
+          variant="caption"
+          color="white"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="text-center"
+        >
           {formatSideColour(side)} caps
         </Text>
       )}
