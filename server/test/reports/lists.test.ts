@@ -112,3 +112,18 @@ test('the audit log says who refunded, for which family and why', async () => {
     { action: 'refund', actorName: 'Jo Mitchell', familyName: 'Priya Nair', reason: 'Pool closed' },
   ]);
 });
+
+test('the audit log pages through every entry once', async () => {
+  const entry = { action: 'refund', summary: 'Refunded $1.00', reason: 'Pool closed' };
+  const entries = [1, 2, 3].map(() => ({
+    ...entry,
+    subjectId: crypto.randomUUID(),
+    createdAt: server.clock.getNow(),
+  }));
+  await server.database.insertInto('auditEntries').values(entries).execute();
+
+  const firstPage = await getPage('/admin/audit-entries', { limit: 2 });
+  const lastPage = await getPage('/admin/audit-entries', { cursor: firstPage.nextCursor });
+
+  expect(new Set([...firstPage.items, ...lastPage.items].map((item) => item.id)).size).toBe(3);
+});

@@ -1,5 +1,6 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { isAfterCursor } from '../../database/cursor.ts';
 import { selectEnrolmentCounts } from '../../database/enrolment-counts.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { CampListQuery } from './camp-schemas.ts';
@@ -30,12 +31,8 @@ export async function listCampRows(database: Database, filter: CampListQuery) {
     .orderBy('camps.id', 'desc')
     .limit(limit + 1);
   if (search) query = query.where(await createSearchCondition(database, 'camps', search));
-  if (cursor) {
-    query = query.where(
-      sql<boolean>`(camps.end_date, camps.id) < (select end_date, id from camps where id = ${cursor})`,
-    );
-  }
-  return query.execute();
+  const key = sql`camps.end_date, camps.id`;
+  return query.where(isAfterCursor(cursor, { table: 'camps', key, direction: 'desc' })).execute();
 }
 
 /** Returns undefined if `values.id` is in use. */

@@ -1,5 +1,6 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { isAfterCursor } from '../../database/cursor.ts';
 import { selectEnrolmentCounts } from '../../database/enrolment-counts.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import type { ClassListQuery } from './class-schemas.ts';
@@ -42,11 +43,8 @@ export async function listClassRows(database: Database, filter: ClassListQuery, 
     query = query.where(sql<boolean>`${age} between classes.min_age and classes.max_age`);
   }
   if (search) query = query.where(await createSearchCondition(database, 'classes', search));
-  if (cursor) {
-    query = query.where(sql<boolean>`(classes.weekday, classes.start_time, classes.id)
-      > (select weekday, start_time, id from classes where id = ${cursor})`);
-  }
-  return query.execute();
+  const key = sql`classes.weekday, classes.start_time, classes.id`;
+  return query.where(isAfterCursor(cursor, { table: 'classes', key, direction: 'asc' })).execute();
 }
 
 /** Returns undefined if `values.id` is in use. */

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { isAfterCursor } from '../../database/cursor.ts';
 import { selectOccupancy } from './occupancy-queries.ts';
 import type { CampQuery } from './schemas.ts';
 
@@ -33,11 +34,9 @@ export function listCampRows(database: Database, parentId: string, filter: CampF
       sql<boolean>`${age} between coalesce(camps.min_age, ${age}) and coalesce(camps.max_age, ${age})`,
     );
   }
-  if (cursor) {
-    query = query.where(sql<boolean>`(camps.start_date, camps.id) >
-      (select start_date, id from camps where id = ${cursor})`);
-  }
+  const key = sql`camps.start_date, camps.id`;
   return query
+    .where(isAfterCursor(cursor, { table: 'camps', key, direction: 'asc' }))
     .orderBy('camps.startDate')
     .orderBy('camps.id')
     .limit(limit + 1)

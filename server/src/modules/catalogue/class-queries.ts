@@ -1,6 +1,7 @@
 import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection.ts';
+import { isAfterCursor } from '../../database/cursor.ts';
 import type { DB } from '../../database/tables.generated.ts';
 import { selectOccupancy } from './occupancy-queries.ts';
 import type { ClassQuery } from './schemas.ts';
@@ -72,11 +73,9 @@ export function listClassRows(database: Database, parentId: string, filter: Clas
   if (levelId) query = query.where('classes.levelId', '=', levelId);
   if (weekday) query = query.where('classes.weekday', '=', weekday);
   if (age !== undefined) query = query.where('minAge', '<=', age).where('maxAge', '>=', age);
-  if (cursor) {
-    query = query.where(sql<boolean>`(classes.weekday, classes.start_time, classes.id) >
-      (select weekday, start_time, id from classes where id = ${cursor})`);
-  }
+  const key = sql`classes.weekday, classes.start_time, classes.id`;
   return query
+    .where(isAfterCursor(cursor, { table: 'classes', key, direction: 'asc' }))
     .orderBy('classes.weekday')
     .orderBy('classes.startTime')
     .orderBy('classes.id')

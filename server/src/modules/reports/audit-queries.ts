@@ -1,22 +1,20 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { isAfterCursor } from '../../database/cursor.ts';
 import type { PageQuery } from '../../http/pagination.ts';
 
 /** Newest first. */
 export function listAuditEntries(database: Database, { cursor, limit }: PageQuery) {
-  let query = database
-    .selectFrom('auditEntries as entries')
-    .leftJoin('userProfiles as actors', 'actors.id', 'entries.actorId')
-    .leftJoin('userProfiles as families', 'families.id', 'entries.familyId')
-    .selectAll('entries')
-    .select(['actors.fullName as actorName', 'families.fullName as familyName']);
-  if (cursor) {
-    query = query.where(sql<boolean>`
-      (entries.created_at, entries.id) < (select created_at, id from audit_entries where id = ${cursor})`);
-  }
-  return query
-    .orderBy('entries.createdAt', 'desc')
-    .orderBy('entries.id', 'desc')
+  const key = sql`audit_entries.created_at, audit_entries.id`;
+  return database
+    .selectFrom('auditEntries')
+    .leftJoin('userProfiles as actors', 'actors.id', 'auditEntries.actorId')
+    .leftJoin('userProfiles as families', 'families.id', 'auditEntries.familyId')
+    .selectAll('auditEntries')
+    .select(['actors.fullName as actorName', 'families.fullName as familyName'])
+    .where(isAfterCursor(cursor, { table: 'audit_entries', key, direction: 'desc' }))
+    .orderBy('auditEntries.createdAt', 'desc')
+    .orderBy('auditEntries.id', 'desc')
     .limit(limit + 1)
     .execute();
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection.ts';
+import { isAfterCursor } from '../../database/cursor.ts';
 import { containsWords } from '../../database/search.ts';
 import type { PageQuery } from '../../http/pagination.ts';
 
@@ -33,25 +34,27 @@ export function selectMatchingParentIds(database: Database, search: string) {
 
 /** By name. A staff member is a family if they have a child. */
 export function listFamilies(database: Database, page: PageQuery & { search?: string }) {
-  let query = // Under an OR, PostgreSQL answers an EXISTS by hashing the whole table.
-    database
-      .selectFrom('userProfiles')
-      .select(['id', 'fullName'])
-      .select(
-        sql<string[]>`array(
-        select ${CHILD_NAME} from children where parent_id = user_profiles.id order by dob
-      )`.as('childNames'),
-      )
-      .where('fullName', '!=', '').where(sql<boolean>`(
-      role = 'parent' or (select count(*) from children where parent_id = user_profiles.id) > 0
-    )`);
+  const childNames = sql<string[]>`array(
+    select ${CHILD_NAME} from children where parent_id = user_profiles.id order by dob
+  )`;
+  // Under an OR, PostgreSQL answers an EXISTS by hashing the whole table.
+  const isFamily = sql<boolean>`(
+    role = 'parent' or (select count(*) from children where parent_id = user_profiles.id) > 0
+  )`;
+  let query = database
+    .selectFrom('userProfiles')
+    .select(['id', 'fullName', childNames.as('childNames')])
+    .where('fullName', '!=', '')
+    .where(isFamily);
   if (page.search) query = query.where('id', 'in', selectMatchingParentIds(database, page.search));
-  if (page.cursor) {
-    query = query.where(
-      sql<boolean>`(full_name, id) > (select full_name, id from user_profiles where id = ${page.cursor})`,
-    );
-  }
   return query
+    .where(
+      isAfterCursor(page.cursor, {
+        table: 'user_profiles',
+        key: sql`full_name, id`,
+        direction: 'asc',
+      }),
+    )
     .orderBy('fullName')
     .orderBy('id')
     .limit(page.limit + 1)
