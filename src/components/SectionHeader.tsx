@@ -16,7 +16,7 @@ export function SectionHeader({ title, link, note }: SectionHeaderProps) {
         {title}
       </Text>
       {note ? (
-        <Text variant="label" color="secondary">
+        <Text variant="label" color="secondary" maxFontSizeMultiplier={1.5}>
           {note}
         </Text>
       ) : null}

@@ -27,10 +27,10 @@ export function Tile(props: TileProps) {
         {badge ? <Pill label={badge} tone="panel" /> : null}
       </View>
       <View>
-        <Text variant="figure" color="white" numberOfLines={2}>
+        <Text variant="figure" color="white" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
-        <Text variant="caption" color="white" numberOfLines={3}>
+        <Text variant="caption" color="white" numberOfLines={3} maxFontSizeMultiplier={1.5}>
           {subtitle}
         </Text>
       </View>
