@@ -12,6 +12,7 @@ import { prepareDatabase } from '../../server/dev/prepare-database.ts';
 import { migrateDatabase } from '../../server/src/database/migrate.ts';
 import { createToken } from '../../server/src/modules/auth/tokens.ts';
 import { TestClock } from '../../server/test/support/test-clock.ts';
+import { expectAccessible } from './accessibility.ts';
 import { Phone } from './phone.ts';
 
 /** A Tuesday afternoon. */
@@ -91,7 +92,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       return phone;
     });
     for (const phone of phones) {
-      await phone.expectAccessible();
+      await expectAccessible(phone.page);
       await phone.page.context().close();
     }
     expect(pageErrors).toEqual([]);

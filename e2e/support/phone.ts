@@ -1,11 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { expectAccessible } from './accessibility.ts';
 
 type Name = string | RegExp;
-
-/** Labels, roles and contrast. Rules about web pages and keyboards do not apply to a phone app. */
-const ACCESSIBILITY_TAGS = ['wcag2a', 'wcag2aa'];
-const WEB_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
 
 interface CaptureOptions {
   isLoading?: boolean;
@@ -17,6 +13,9 @@ const SCREENSHOT_SIZES = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
+
+/** The titles of the screens, sheets and dialogs that this worker's taps have checked. */
+const checkedTitles = new Set<string>();
 
 /** The app in one browser context. Its locators match only what is on the current screen. */
 export class Phone {
@@ -61,8 +60,7 @@ export class Phone {
   getControl(role: Parameters<Page['getByRole']>[0], name: Name): Locator {
     const pattern =
       typeof name === 'string' ? new RegExp(`^${name.replace(/\W/g, '\\$&')}(?!\\w)`) : name;
-    const topLayer = this.page.locator('#root, [aria-modal="true"]').last();
-    return topLayer.getByRole(role, { name: pattern }).first();
+    return this.getTopLayer().getByRole(role, { name: pattern }).first();
   }
 
   getButton(name: Name): Locator {
@@ -71,8 +69,7 @@ export class Phone {
 
   /** The error inside the field whose label is `label`. */
   getFieldError(label: string): Locator {
-    const topLayer = this.page.locator('#root, [aria-modal="true"]').last();
-    return topLayer.getByText(label, { exact: true }).locator('..').getByRole('alert');
+    return this.getTopLayer().getByText(label, { exact: true }).locator('..').getByRole('alert');
   }
 
   /** The banner of the latest mail, push or calendar entry. */
@@ -85,12 +82,12 @@ export class Phone {
   }
 
   async tapButton(name: Name): Promise<void> {
-    await this.getButton(name).click();
+    await this.tapControl(this.getButton(name));
   }
 
   /** A tab of the tab bar or of a segmented control. */
   async tapTab(name: Name): Promise<void> {
-    await this.getControl('tab', name).click();
+    await this.tapControl(this.getControl('tab', name));
   }
 
   async fillField(label: Name, text: string): Promise<void> {
@@ -99,7 +96,7 @@ export class Phone {
 
   async selectOption(label: string, option: Name): Promise<void> {
     await this.tapButton(`${label}:`);
-    await this.getControl('radio', option).click();
+    await this.tapControl(this.getControl('radio', option));
   }
 
   /** `value` is YYYY-MM-DD for a date field and HH:mm for a time field. */
@@ -114,20 +111,6 @@ export class Phone {
     return this.page.evaluate(() => JSON.stringify({ ...localStorage }));
   }
 
-  async expectAccessible(): Promise<void> {
-    const { violations } = await new AxeBuilder({ page: this.page })
-      .withTags(ACCESSIBILITY_TAGS)
-      .disableRules(WEB_ONLY_RULES)
-      // A toast fades in and out, so its contrast depends on the moment of the check.
-      .exclude('[data-testid="toast"]')
-      .setLegacyMode()
-      .analyze();
-    const findings = violations.flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.html.slice(-200)}`),
-    );
-    expect.soft(findings).toEqual([]);
-  }
-
   /** Writes screenshots/<width>/<name>.png at each size, and checks the screen's accessibility. */
   async captureScreen(name: string, { isLoading, subject }: CaptureOptions = {}): Promise<void> {
     if (!isLoading) await expect(this.getControl('progressbar', 'Loading')).toBeHidden();
@@ -138,7 +121,7 @@ export class Phone {
       await this.page.waitForTimeout(150);
       await this.page.screenshot({ path: `screenshots/${size.width}/${name}.png` });
     }
-    await this.expectAccessible();
+    await expectAccessible(this.page);
   }
 
   /** Scrolls the current screen or sheet to its end. */
@@ -146,6 +129,22 @@ export class Phone {
     await this.page.mouse.move(195, 500);
     await this.page.mouse.wheel(0, 10_000);
     await this.page.waitForTimeout(300);
+  }
+
+  /** The open sheet or dialog, or else the app. */
+  private getTopLayer(): Locator {
+    return this.page.locator('#root, [aria-modal="true"]').last();
+  }
+
+  /** The first tap on a screen, sheet or dialog checks its accessibility. */
+  private async tapControl(control: Locator): Promise<void> {
+    await control.waitFor();
+    const [title = ''] = await this.getTopLayer().getByRole('heading').allTextContents();
+    if (!checkedTitles.has(title)) {
+      checkedTitles.add(title);
+      await expectAccessible(this.page);
+    }
+    await control.click();
   }
 
   private async waitForFirstScreen(): Promise<void> {
