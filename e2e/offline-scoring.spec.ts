@@ -101,3 +101,17 @@ test('14 caps a side and the event buttons fit a 320-wide phone', async ({ serve
   expect(lastCapBox.x + lastCapBox.width).toBeLessThanOrEqual(320);
   expect(lastCapBox.y + lastCapBox.height).toBeLessThanOrEqual(panelTitleBox.y);
 });
+
+test('going back closes the event panel and stays on Scoring', async ({ server, openApp }) => {
+  const { coach } = await createSchoolMatch(server);
+  const phone = await openApp(coach);
+  await openKingsfordMatch(phone);
+  await phone.tapButton('Score match');
+  await phone.tapButton('Start the match');
+  await phone.tapButton('White 7');
+
+  await phone.tapButton('Back');
+
+  await expect(phone.getButton('Goal')).toBeHidden();
+  await expect(phone.getButton('White 7')).toBeVisible();
+});

@@ -36,6 +36,11 @@ export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00A0');
 }
 
+/** Lets an email that is wider than its line wrap before the @. */
+export function allowEmailLineBreak(email: string): string {
+  return email.replace('@', '\u200B@');
+}
+
 export function getFullName(person: { firstName: string; lastName: string }): string {
   return `${person.firstName} ${person.lastName}`;
 }

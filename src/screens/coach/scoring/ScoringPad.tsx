@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ScreenFrame, useContentPadding } from '../../../components/layout/ScreenFrame';
@@ -48,6 +48,9 @@ export function ScoringPad({ log, scorer, unsentCount }: ScoringPadProps) {
   const [size, setSize] = useState({ width: MIN_REGULAR_WIDTH, height: MIN_REGULAR_HEIGHT });
   const isCompact = size.height < MIN_REGULAR_HEIGHT;
   const syncStatus = describeSyncStatus(isOnline, unsentCount);
+
+  // Going back closes the event panel first, as it does a sheet.
+  usePreventRemove(selectedCap !== null, () => setSelectedCap(null));
 
   function recordEvent(cap: CapKey, type: MatchEventType) {
     scorer.addEvent({ ...cap, type, period: log.currentPeriod }, clock.getEventSeconds());

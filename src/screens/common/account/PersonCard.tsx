@@ -3,7 +3,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Pill } from '../../../components/Pill';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { Text } from '../../../components/Text';
-import { formatPhone } from '../../../domain/text';
+import { allowEmailLineBreak, formatPhone } from '../../../domain/text';
 import type { Schema } from '../../../services/api/types';
 import type { Tone } from '../../../theme/tokens';
 
@@ -30,7 +30,7 @@ export function PersonCard({ person, tone, note }: PersonCardProps) {
             {person.fullName}
           </Text>
           <Text variant="caption" color="white">
-            {person.email}
+            {allowEmailLineBreak(person.email)}
           </Text>
         </View>
       </View>
