@@ -29,8 +29,9 @@ export function adaptPool(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
-      if (!adaptedClients.has(client)) adaptedClients.set(client, adaptClient(client));
-      return adaptedClients.get(client)!;
+      const adaptedClient = adaptedClients.get(client) ?? adaptClient(client);
+      adaptedClients.set(client, adaptedClient);
+      return adaptedClient;
     },
     end: () => pool.end(),
   };

@@ -79,6 +79,28 @@ test.each(['Wanda Kowalczyk', 'WANDA KOWALCZYK'])(
   },
 );
 
+test.each(["Anna d'Arcy", 'Fatima al-Rashid', 'Anna de Vries'])(
+  'a notice loses the name %s as it was entered',
+  async (fullName) => {
+    const parent = await createParent(server, { fullName });
+    const { reader } = await deliverNotice(parent, `Thanks, ${fullName}`);
+
+    await deleteAccount(parent).expect(204);
+
+    expect(await listInboxBodies(reader)).toEqual([expect.stringContaining('Thanks, (removed)')]);
+  },
+);
+
+test('a notice loses a name whose capitals were corrected afterwards', async () => {
+  const parent = await createParent(server, { fullName: 'priya nair' });
+  const { reader } = await deliverNotice(parent, 'Thanks, Priya Nair');
+  await editProfile(parent, { fullName: 'Priya Nair' });
+
+  await deleteAccount(parent).expect(204);
+
+  expect(await listInboxBodies(reader)).toEqual([expect.stringContaining('Thanks, (removed)')]);
+});
+
 test('a notice loses a name after an edit that left the name unchanged', async () => {
   const parent = await createParent(server);
   const { reader, child } = await deliverNotice(parent, 'Priya Nair drives Wanda Kowalczyk');
@@ -204,6 +226,21 @@ test('a notice loses the signature of a deleted sender with a name of one word',
   expect(await listInboxBodies(reader)).toEqual([
     expect.stringMatching(/Go Jo!\s+From \(removed\) to/),
   ]);
+});
+
+test('a notice loses a signature whose capitals were corrected afterwards', async () => {
+  const { parent: reader } = await createFamily(server);
+  const sender = await createAdmin(server, { fullName: 'jo reid' });
+  await createAdmin(server);
+  await server
+    .request(sender)
+    .post('/notices')
+    .send({ audienceType: 'everyone', title: 'Hi', body: 'Bring a towel' });
+  await editProfile(sender, { fullName: 'Jo Reid' });
+
+  await deleteAccount(sender).expect(204);
+
+  expect(await listInboxBodies(reader)).toEqual([expect.stringContaining('From (removed) to')]);
 });
 
 test('a name with regular expression syntax can be deleted', async () => {

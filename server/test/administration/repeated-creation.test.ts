@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { createProgram } from '../factories/catalogue.ts';
+import { createLevel, createProgram } from '../factories/catalogue.ts';
 import { useTestServer } from '../support/test-server.ts';
-import { createAdminAgent, createCampInput, createClassInput } from './support.ts';
+import { createAdminAgent, createCampInput, createClassInput, listFieldErrors } from './support.ts';
 
 const server = useTestServer();
 
@@ -69,4 +69,18 @@ describe.each(RECORD_TYPES)('$table', ({ table, nameField, createRequest }) => {
 
     expect(await listRows()).toMatchObject([{ id, [nameField]: 'Edited' }]);
   });
+});
+
+test("the id of another program's level is refused, and that level is unchanged", async () => {
+  const admin = await createAdminAgent(server);
+  const level = await createLevel(server, await createProgram(server), { name: 'Junior' });
+  const otherProgram = await createProgram(server);
+
+  const response = await admin
+    .post(`/admin/programs/${otherProgram.id}/levels`)
+    .send({ id: level.id, name: 'Senior', skills: [{ name: 'Back dive' }] });
+
+  const levels = await server.database.selectFrom('levels').select('name').execute();
+  expect(levels).toEqual([{ name: 'Junior' }]);
+  expect(listFieldErrors(response)).toEqual(['id: invalid']);
 });

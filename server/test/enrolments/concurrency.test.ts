@@ -1,11 +1,18 @@
 import { expect, test } from 'vitest';
+import { createAdminAgent } from '../administration/support.ts';
 import { createPayingFamily } from '../factories/billing.ts';
 import { createClass } from '../factories/catalogue.ts';
+import { createChild, createParent } from '../factories/users.ts';
+import { countBlockedSessions } from '../support/blocked-sessions.ts';
 import { useTestServer } from '../support/test-server.ts';
 import { EnrolmentClient } from './support.ts';
 
 const server = useTestServer();
 const client = new EnrolmentClient(server);
+
+const LOWER_ID = '00000000-0000-4000-8000-000000000001';
+const HIGHER_ID = '00000000-0000-4000-8000-000000000002';
+const POLL_OPTIONS = { timeout: 10_000 };
 
 function repeatConcurrently(count, work) {
   return Promise.all(Array.from({ length: count }, work));
@@ -76,4 +83,42 @@ test('two retries at once debit once', async () => {
   await server.runJobs();
 
   expect(server.paymentGateway.getTotals().processingCents).toBe(25_000);
+});
+
+/** Two siblings await one mandate. The invoice that is stored first has the higher ID. */
+async function createSiblingDrafts(classId) {
+  const parent = await createParent(server);
+  const { providerMethodId } = await client.submitMandate(parent);
+  for (const id of [HIGHER_ID, LOWER_ID]) {
+    const child = await createChild(server, parent);
+    const { id: enrolmentId } = await client.enrol({ parent, child }, { classId });
+    await server.database
+      .updateTable('invoices')
+      .set({ id })
+      .where('enrolmentId', '=', enrolmentId)
+      .execute();
+  }
+  return providerMethodId;
+}
+
+test('a failed mandate and a repricing of its drafts do not deadlock', async () => {
+  const { id: classId, sessions } = await createClass(server);
+  const providerMethodId = await createSiblingDrafts(classId);
+  const admin = await createAdminAgent(server);
+
+  // The lock holds both requests until each is about to lock the invoices.
+  const requests = await server.database.transaction().execute(async (transaction) => {
+    await transaction.selectFrom('invoices').where('id', '=', LOWER_ID).forUpdate().execute();
+    const webhook = server.paymentGateway.failMandate(providerMethodId);
+    await expect.poll(() => countBlockedSessions(server.database), POLL_OPTIONS).toBe(1);
+    const cancellation = admin
+      .post(`/admin/sessions/${sessions[0].id}/cancel`)
+      .send({ reason: 'The pool is closed for repairs.' })
+      .then((response) => response.status);
+    await expect.poll(() => countBlockedSessions(server.database), POLL_OPTIONS).toBe(2);
+    return { webhook, cancellation };
+  });
+
+  await expect(requests.webhook).resolves.toBeUndefined();
+  expect(await requests.cancellation).toBe(204);
 });

@@ -1,10 +1,10 @@
-import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { findActiveStaffMember } from '../../src/modules/administration/reference-queries.ts';
 import { createUserWithPassword, signIn } from '../auth/support.ts';
 import { createCamp, createClass, createTerm } from '../factories/catalogue.ts';
 import { createAdmin, createChild, createCoach, createParent } from '../factories/users.ts';
 import { createCompetition, createTeam } from '../factories/water-polo.ts';
+import { countBlockedSessions } from '../support/blocked-sessions.ts';
 import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
@@ -18,13 +18,6 @@ const deactivate = (admin, user) =>
 const reactivate = (admin, user) =>
   server.request(admin).post(`/admin/staff/${user.id}/reactivate`).send({ reason });
 const listAuditEntries = () => server.database.selectFrom('auditEntries').selectAll().execute();
-
-async function countBlockedSessions() {
-  const { rows } = await sql`
-    select pid from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`.execute(server.database);
-  return rows.length;
-}
 
 describe('changing a role', () => {
   test('it revokes the tokens, and the next sign-in has the new role', async () => {
@@ -170,7 +163,7 @@ test('a deactivation waits for a class that is being assigned, and is refused', 
   await createClass({ database: transaction, clock: server.clock }, { coachId: coach.id });
 
   const problemCode = deactivate(admin, coach).then((response) => response.body.code);
-  await expect.poll(countBlockedSessions, { timeout: 5000 }).toBe(1);
+  await expect.poll(() => countBlockedSessions(server.database), { timeout: 5000 }).toBe(1);
   await transaction.commit().execute();
 
   expect(await problemCode).toBe('staff_has_assignments');

@@ -32,9 +32,12 @@ export function createLevel(
   return runInTransaction(context, async (context) => {
     requireFound(await lockProgram(context.database, programId), 'program');
     const levels = await listLevels(context.database, programId);
+    if (levels.some((level) => level.id === id)) return updateLevel(context, id, { name, skills });
+
     const order = (levels.at(-1)?.order ?? 0) + 1;
     const level = await insertLevel(context.database, { id, programId, name, order });
-    if (!level) return updateLevel(context, id, { name, skills });
+    if (!level)
+      throw httpProblems.createForField('id', 'invalid', "id names another program's level");
     await saveSkills(context, level.id, skills);
     return level;
   });

@@ -66,6 +66,7 @@ export function lockDraftClassInvoices(database: Database, classIds: string[]) {
     .where('classId', '=', matchAnyId(classIds))
     .where('enrolments.status', 'in', HELD_STATUSES)
     .where('invoices.status', '=', 'draft')
+    .orderBy('invoices.id')
     .forNoKeyUpdate('invoices')
     .execute();
 }

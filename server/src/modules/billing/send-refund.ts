@@ -13,13 +13,15 @@ import {
 
 const RESEND_DELAY_MS = 5 * MINUTE_MS;
 
+interface SentRefund {
+  invoiceId: string;
+  refundId: string;
+  providerRefundId: string;
+}
+
 async function recordRefundSent(
   context: Context,
-  {
-    invoiceId,
-    refundId,
-    providerRefundId,
-  }: { invoiceId: string; refundId: string; providerRefundId: string },
+  { invoiceId, refundId, providerRefundId }: SentRefund,
 ): Promise<void> {
   const { database } = context;
   const invoice = await lockInvoice(database, invoiceId);

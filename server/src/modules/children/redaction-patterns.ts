@@ -17,14 +17,20 @@ function matchAnyCase(text: string): string {
   );
 }
 
+/** Requires the first capital of `word`, as in "d'Arcy", or a capital initial if it has none. */
+function matchCapitalisedWord(word: string): string {
+  const capitalIndex = Math.max(0, word.search(/\p{Lu}/u));
+  const prefix = word.slice(0, capitalIndex);
+  const [capital = '', ...letters] = word.slice(capitalIndex);
+  return matchAnyCase(prefix) + escapeText(capital.toUpperCase()) + matchAnyCase(letters.join(''));
+}
+
 /** The first and the last word need a capital, as in "Anna de Vries" and unlike "The pool". */
 function matchProperName(name: string): string {
   const words = name.split(/ +/);
-  const wordSources = words.map((word, index) => {
-    if (index > 0 && index < words.length - 1) return matchAnyCase(word);
-    const [initial = '', ...letters] = word;
-    return escapeText(initial.toUpperCase()) + matchAnyCase(letters.join(''));
-  });
+  const wordSources = words.map((word, index) =>
+    index === 0 || index === words.length - 1 ? matchCapitalisedWord(word) : matchAnyCase(word),
+  );
   return wordSources.join(' +');
 }
 
@@ -61,5 +67,5 @@ export function createPhonePatterns(phoneNumber: string, since: Date): Redaction
 
 /** Matches the sender's name in the last line of a notice. */
 export function createSignaturePattern(fullName: string, since: Date): RedactionPattern {
-  return { source: `(?<=From )${escapeText(fullName)}(?= to )`, since };
+  return { source: `(?<=From )${matchAnyCase(fullName)}(?= to )`, since };
 }

@@ -7,6 +7,7 @@ import { lockOfferings } from './offering-queries.ts';
 import type { OfferingReference } from './offering.ts';
 
 // Every transaction locks in this order: parent, class or camp, enrolment, invoice.
+// Several invoices are locked in ID order, because a mandate's webhook holds no lock of a class.
 
 /** Throws `not_found` unless the enrolment belongs to one of the user's children. */
 export async function requireOwnEnrolment({ database, user }: UserContext, enrolmentId: string) {

@@ -17,7 +17,9 @@ function groupByOfferingId(entries: WaitlistEntry[]) {
   const waitlists = new Map<string | null, WaitlistEntry[]>();
   for (const entry of entries) {
     const offeringId = entry.classId ?? entry.campId;
-    waitlists.set(offeringId, [...(waitlists.get(offeringId) ?? []), entry]);
+    const waitlist = waitlists.get(offeringId) ?? [];
+    waitlist.push(entry);
+    waitlists.set(offeringId, waitlist);
   }
   return waitlists;
 }

@@ -12,7 +12,7 @@ export function listAuditEntries(database: Database, { cursor, limit }: PageQuer
     .leftJoin('userProfiles as families', 'families.id', 'auditEntries.familyId')
     .selectAll('auditEntries')
     .select(['actors.fullName as actorName', 'families.fullName as familyName'])
-    .where(isAfterCursor(cursor, { table: 'audit_entries', key, direction: 'desc' }))
+    .where(isAfterCursor(cursor, { table: 'auditEntries', key, direction: 'desc' }))
     .orderBy('auditEntries.createdAt', 'desc')
     .orderBy('auditEntries.id', 'desc')
     .limit(limit + 1)

@@ -47,14 +47,9 @@ export function listFamilies(database: Database, page: PageQuery & { search?: st
     .where('fullName', '!=', '')
     .where(isFamily);
   if (page.search) query = query.where('id', 'in', selectMatchingParentIds(database, page.search));
+  const key = sql`full_name, id`;
   return query
-    .where(
-      isAfterCursor(page.cursor, {
-        table: 'user_profiles',
-        key: sql`full_name, id`,
-        direction: 'asc',
-      }),
-    )
+    .where(isAfterCursor(page.cursor, { table: 'userProfiles', key, direction: 'asc' }))
     .orderBy('fullName')
     .orderBy('id')
     .limit(page.limit + 1)
