@@ -6,7 +6,7 @@ import { createEarlierSchema } from '../support/earlier-schema.ts';
 const TABLES = ['userProfiles', 'children', 'notifications', 'broadcasts'];
 
 async function createEarlierData() {
-  const target = await createEarlierSchema('0015_redaction');
+  const target = await createEarlierSchema('0014_redaction');
   const { database, clock } = target;
   const { coach, team, match } = await createSchoolMatch(target);
   const { child } = await createFamily(target);
@@ -36,7 +36,7 @@ test('stored accounts, children, notifications and broadcasts keep their values'
     );
   const expectedRows = await listRows();
 
-  expect(await migrate()).toContain('0015_redaction');
+  expect(await migrate()).toContain('0014_redaction');
 
   expect(await listRows()).toMatchObject(expectedRows);
 });
