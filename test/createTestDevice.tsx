@@ -42,6 +42,7 @@ export function createTestDevice(credentials: StoredCredentials | null): Device 
       createChannels: resolveWith(undefined),
       getToken: resolveWith('device-token'),
       unregister: resolveWith(undefined),
+      dismissDelivered: resolveWith(undefined),
       subscribeToArrivals: createSubscribe(),
       subscribeToTaps: createSubscribe(),
     },

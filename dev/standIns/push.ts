@@ -32,6 +32,7 @@ export const push: PushAdapter = {
     return token;
   },
   unregister: async () => sessionStorage.removeItem(TOKEN_KEY),
+  dismissDelivered: async () => undefined,
   subscribeToArrivals(listener) {
     arrivalListeners.add(listener);
     return () => arrivalListeners.delete(listener);

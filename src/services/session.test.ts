@@ -125,3 +125,12 @@ test('signing out without a connection invalidates the push token on the phone',
 
   expect(device.push.unregister).toHaveBeenCalled();
 });
+
+test("signing out removes the user's pushes from the notification tray", async () => {
+  mockApi({ 'POST /auth/signout': null });
+  const { store, device } = await restoreSession();
+
+  await store.signOut();
+
+  expect(device.push.dismissDelivered).toHaveBeenCalled();
+});

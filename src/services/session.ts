@@ -54,14 +54,14 @@ export class SessionStore {
     await this.openSession(credentials, profile);
   };
 
-  /** Erases the user's token, cache and queue from the phone, also when the server is unreachable. */
+  /** Erases the user's token, cache, queue and pushes from the phone, also when the server is unreachable. */
   signOut = async (): Promise<void> => {
     if (this.state.status !== 'signed_in') return;
     const { session } = this.state;
     const revocation = api.post('/auth/signout').catch(() => this.device.push.unregister());
     await this.closeSession(session, false);
     await session.queue.erase();
-    await revocation.catch(() => undefined);
+    await Promise.allSettled([revocation, this.device.push.dismissDelivered()]);
   };
 
   private async openSession({ token, userId }: StoredCredentials, profile?: Schema<'Profile'>) {

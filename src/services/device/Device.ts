@@ -44,6 +44,8 @@ export interface PushAdapter {
   getToken(): Promise<string | null>;
   /** Invalidates the token, so that pushes stop without the server's help. */
   unregister(): Promise<void>;
+  /** Removes the app's delivered pushes from the notification tray. */
+  dismissDelivered(): Promise<void>;
   /** Calls `listener` when a push arrives in the foreground. Returns the unsubscribe function. */
   subscribeToArrivals(listener: () => void): () => void;
   /** Calls `listener` with the data of each tapped push, including one that launched the app. */

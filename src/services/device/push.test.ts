@@ -17,6 +17,7 @@ jest.mock('expo-notifications', () => {
     addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
     requestPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
     unregisterForNotificationsAsync: jest.fn(),
+    dismissAllNotificationsAsync: jest.fn(),
   };
 });
 
@@ -49,6 +50,12 @@ test('unregistering invalidates the device token', async () => {
   await push.unregister();
 
   expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
+});
+
+test('dismissing delivered pushes empties the notification tray', async () => {
+  await push.dismissDelivered();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 test('channels are created on Android only', async () => {

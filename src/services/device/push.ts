@@ -41,6 +41,8 @@ export const push: PushAdapter = {
     if (!isRunningInExpoGo()) await Notifications.unregisterForNotificationsAsync();
   },
 
+  dismissDelivered: () => Notifications.dismissAllNotificationsAsync(),
+
   subscribeToArrivals(listener) {
     const subscription = Notifications.addNotificationReceivedListener(listener);
     return () => subscription.remove();

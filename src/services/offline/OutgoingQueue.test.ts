@@ -95,7 +95,19 @@ test('a queue stored in format version 1 opens whole', async () => {
   expect((await openQueue()).getEntries()).toEqual(entries);
 });
 
-test('an unreadable queue opens empty', async () => {
+test('entries that the storage failed to read at start-up are not overwritten', async () => {
+  onlineManager.setOnline(false);
+  await storeEntries([createEntry('/first')]);
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('database is locked'));
+  const queue = await openQueue();
+
+  await queue.enqueue(createEntry('/second'));
+
+  const restartedQueue = await openQueue();
+  expect(restartedQueue.getEntries().map(({ label }) => label)).toEqual(['/first', '/second']);
+});
+
+test('a stored queue that is not JSON opens empty', async () => {
   await AsyncStorage.setItem('queue:coach-1', '{"version":1,"entr');
 
   expect((await openQueue()).getEntries()).toEqual([]);

@@ -39,10 +39,10 @@ function isRetryable({ code, status }: ApiError): boolean {
   return status < 400 || status >= 500 || [401, 408, 429].includes(status);
 }
 
-/** An unreadable queue counts as empty, so that it cannot stop the app from starting. */
+/** Rejects if the storage fails. A value that is not JSON has no entry to recover. */
 async function loadEntries(storageKey: string): Promise<QueueEntry[]> {
+  const stored = await AsyncStorage.getItem(storageKey);
   try {
-    const stored = await AsyncStorage.getItem(storageKey);
     return stored ? JSON.parse(stored).entries : [];
   } catch {
     return [];
@@ -62,22 +62,23 @@ function groupByQueryHash(entries: QueueEntry[]): EntriesByQueryHash {
 export class OutgoingQueue {
   private readonly listeners = new Set<() => void>();
   private readonly unsubscribe = onlineManager.subscribe(() => void this.flush());
-  private entriesByQueryHash: EntriesByQueryHash;
+  private entries: QueueEntry[] = [];
+  private entriesByQueryHash: EntriesByQueryHash = {};
   private retryTimer?: ReturnType<typeof setTimeout>;
+  private isLoaded = false;
   private isFlushing = false;
   private isClosed = false;
 
   private constructor(
     private readonly storageKey: string,
     private readonly queryClient: QueryClient,
-    private entries: QueueEntry[],
-  ) {
-    this.entriesByQueryHash = groupByQueryHash(entries);
-  }
+  ) {}
 
   static async open(userId: string, queryClient: QueryClient): Promise<OutgoingQueue> {
-    const storageKey = `queue:${userId}`;
-    return new OutgoingQueue(storageKey, queryClient, await loadEntries(storageKey));
+    const queue = new OutgoingQueue(`queue:${userId}`, queryClient);
+    // A storage failure must not stop the app from starting; `enqueue` loads again before it writes.
+    await queue.load().catch(() => undefined);
+    return queue;
   }
 
   getEntries = (): QueueEntry[] => this.entries;
@@ -94,6 +95,7 @@ export class OutgoingQueue {
 
   /** Subscribers see the entry at once. Rejects if the phone could not store it. */
   async enqueue(entry: Pick<QueueEntry, 'request' | 'queryKey' | 'label'>): Promise<void> {
+    if (!this.isLoaded) await this.load();
     try {
       await this.setEntries([...this.entries.filter((item) => !this.isRefetched(item)), entry]);
     } finally {
@@ -133,6 +135,14 @@ export class OutgoingQueue {
   async erase(): Promise<void> {
     this.close();
     await AsyncStorage.removeItem(this.storageKey);
+  }
+
+  private async load(): Promise<void> {
+    const entries = await loadEntries(this.storageKey);
+    if (this.isLoaded) return;
+    this.isLoaded = true;
+    this.entries = entries;
+    this.entriesByQueryHash = groupByQueryHash(entries);
   }
 
   private findNextEntry(): QueueEntry | undefined {
