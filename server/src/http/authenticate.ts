@@ -52,7 +52,7 @@ export async function authenticateRequest(
 
   const isEmailConfirmed = session.emailConfirmedAt !== null;
   const role = isEmailConfirmed ? session.role : 'parent';
-  return { ...context, user: { id: session.userId, role, isEmailConfirmed, tokenHash } };
+  return { user: { id: session.userId, role, isEmailConfirmed, tokenHash }, ...context };
 }
 
 export function assertRoleAllowed({ user }: UserContext, roles: readonly AccessRole[]): void {

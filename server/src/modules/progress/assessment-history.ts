@@ -6,12 +6,11 @@ import type { Assessment } from './queries.ts';
 
 /** The skills of `level`. A skill's state comes from the latest assessment that changed it. */
 export function listSkillProgress(level: Level, assessments: Assessment[], timeZone: string) {
+  const changes = assessments.flatMap(({ skillChanges, createdAt }) =>
+    skillChanges.map((change) => ({ createdAt, ...change })),
+  );
   return level.skills.map((skill) => {
-    const latestChange = assessments
-      .flatMap(({ skillChanges, createdAt }) =>
-        skillChanges.map((change) => ({ ...change, createdAt })),
-      )
-      .findLast(({ skillId }) => skillId === skill.id);
+    const latestChange = changes.findLast(({ skillId }) => skillId === skill.id);
     const achievedDate = latestChange?.isAchieved
       ? getVenueDate(latestChange.createdAt, timeZone)
       : null;
