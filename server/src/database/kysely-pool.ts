@@ -12,12 +12,24 @@ function openCursor(client: pg.PoolClient, cursor: Cursor): PostgresCursor<unkno
   return { read: (rowCount) => cursor.read(rowCount), close: async () => void cursor.close() };
 }
 
+/**
+ * Passes a callback. For its promise form, pg assigns a function literal to a property; V8 allocates
+ * that in the old generation, where it keeps every row in memory until the next full collection.
+ */
+function runStatement(client: pg.PoolClient, text: string, values: unknown[]) {
+  const name = getStatementName(text);
+  return new Promise<pg.QueryResult>((resolve, reject) =>
+    client.query({ name, text, values }, (error, result) =>
+      error ? reject(error) : resolve(result),
+    ),
+  );
+}
+
 function adaptClient(client: pg.PoolClient): PostgresPoolClient {
-  const query = (statement: string | Cursor, values: unknown[]) => {
-    if (typeof statement !== 'string') return openCursor(client, statement);
-    const name = getStatementName(statement);
-    return name ? client.query({ name, text: statement, values }) : client.query(statement, values);
-  };
+  const query = (statement: string | Cursor, values: unknown[]) =>
+    typeof statement === 'string'
+      ? runStatement(client, statement, values)
+      : openCursor(client, statement);
   const release = (isDiscarded: boolean) => client.release(isDiscarded);
   return { query, release } as unknown as PostgresPoolClient;
 }
