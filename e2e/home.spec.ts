@@ -49,6 +49,20 @@ test('signing in loads a complete Home with three requests, then registers the d
     .toEqual(['POST /auth/login', 'GET /me', 'GET /home', 'PUT /me/device']);
 });
 
+test('after a restart, Home renders from the cache before any response', async ({
+  server,
+  openApp,
+}) => {
+  const phone = await openApp('priya@example.com');
+  await expect(phone.getText('Next classes')).toBeVisible();
+  await phone.page.route(`${server.url}/**`, () => undefined);
+
+  await phone.restart();
+
+  await expect(phone.getText('Next classes')).toBeVisible();
+  await expect(phone.getText('Offline')).toBeHidden();
+});
+
 test('a push that launches the app opens its subject above Home', async ({ server, openApp }) => {
   const subject = { type: 'event', id: await findEventId(server, 'Presentation night') };
 

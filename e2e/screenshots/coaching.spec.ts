@@ -43,6 +43,12 @@ test("a coach's classes and rosters", async ({ server, openApp }) => {
   await phone.captureScreen('coaching-roster-offline');
   await phone.tapButton('Mark the other');
   await phone.captureScreen('coaching-roster-complete');
+
+  await phone.tapButton('Back');
+  await phone.tapTab('Account');
+  await phone.tapButton('Sign out');
+  await expect(phone.getButton('Stay signed in')).toBeVisible();
+  await phone.captureScreen('coaching-sign-out-unsent');
 });
 
 test('an assessment and its promotion', async ({ openApp }) => {

@@ -160,3 +160,28 @@ test('empty, offline, and a camp paid by card', async ({ server, openApp }) => {
   await phone.tapButton('View enrolment');
   await phone.captureScreen('enrolment-camp-active', { subject: phone.getText('What to bring') });
 });
+
+test('a family without children', async ({ server, openApp }) => {
+  const { parent } = await createFamily(server);
+  const phone = await openApp(parent);
+  await expect(phone.getText('No enrolments yet')).toBeVisible();
+  await server.database.deleteFrom('children').execute();
+  await phone.tapTab('Children');
+  await expect(phone.getText('No children yet')).toBeVisible();
+  await phone.captureScreen('children-empty');
+});
+
+test('a class that is cancelled after it was listed', async ({ server, openApp }) => {
+  const { parent } = await createFamily(server);
+  await createClass(server);
+  const phone = await openApp(parent);
+  await phone.tapTab('Programs');
+  await expect(phone.getButton('15A Girls squad')).toBeVisible();
+  await server.database
+    .updateTable('classes')
+    .set({ cancelledAt: server.clock.getNow() })
+    .execute();
+  await phone.tapButton('15A Girls squad');
+  await expect(phone.getText('This class is cancelled')).toBeVisible();
+  await phone.captureScreen('enrolment-class-cancelled');
+});

@@ -52,7 +52,7 @@ export function createOpenApiDocument(routes: Route[], problemCodes: string[]) {
   }
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Tumbleturn API', version: '1.0.0' },
+    info: { title: 'Tumbleturn API', version: '1.0.1' },
     paths,
     components: {
       securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } },

@@ -9,7 +9,7 @@ function confirmLosingChanges(unsentCount: number): Promise<boolean> {
     icon: 'cloud-off-outline',
     title: `${formatCount(unsentCount, 'change')} not sent yet`,
     message:
-      "Marks and scores that are only on this phone will be lost if you sign out now. They'll send by themselves when you're back online.",
+      "Marks and scores that are only on this phone will be lost if you sign out now. Stay signed in and they'll send when you're back online.",
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
     isDestructive: true,
